@@ -1,0 +1,31 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { getZonedDateTime } from '../../utils/dates';
+import { getPermissionFlags } from '../../utils/permissions';
+
+const MS_PER_MINUTE = 60000;
+
+export const selectCompany = state => state.cache.company;
+
+export const selectMember = state => state.cache.member;
+
+export const selectCurrency = state => selectCompany(state)?.currency ?? 'CNY';
+
+export const selectTimeZone = state => selectCompany(state)?.timeZone;
+
+// Every sync delivers a new permissions array; the joined string is stable.
+export const selectPermissions = createSelector(
+  [state => selectMember(state)?.permissions.join()],
+  joinedNames => getPermissionFlags(joinedNames?.split(',')),
+);
+
+const getDateOfMinute = lruMemoize(
+  (epochMinute, timeZone) =>
+    getZonedDateTime(epochMinute * MS_PER_MINUTE, timeZone).date,
+);
+
+/** Returns the current date in the company's time zone. */
+export const selectToday = state =>
+  getDateOfMinute(
+    Math.floor(Date.now() / MS_PER_MINUTE),
+    selectTimeZone(state),
+  );

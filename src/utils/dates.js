@@ -1,0 +1,70 @@
+import dayjs from 'dayjs';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const formattersByTimeZone = new Map();
+
+function getZonedFormatter(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formattersByTimeZone.get(timeZone);
+}
+
+/**
+ * Returns {date: 'YYYY-MM-DD', time: 'HH:mm'} of `timestamp` in `timeZone`.
+ * The dayjs timezone plugin is not used: it passes a locale string to the
+ * Date constructor, which Hermes does not parse.
+ */
+export function getZonedDateTime(timestamp, timeZone) {
+  const [month, day, year, hour, minute] = getZonedFormatter(timeZone)
+    .format(new Date(timestamp))
+    .match(/\d+/g);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+export function getToday(timeZone) {
+  return getZonedDateTime(Date.now(), timeZone).date;
+}
+
+export function addDays(date, dayCount) {
+  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(startDate, endDate) {
+  return dayjs(endDate).diff(startDate, 'day');
+}
+
+function getPreviousPeriod(day, unit) {
+  const previousDay = day.subtract(1, unit);
+  return [previousDay.startOf(unit), previousDay.endOf(unit)];
+}
+
+const RANGE_BUILDERS = {
+  today: day => [day, day],
+  last7Days: day => [day.subtract(6, 'day'), day],
+  last30Days: day => [day.subtract(29, 'day'), day],
+  thisMonth: day => [day.startOf('month'), day],
+  lastMonth: day => getPreviousPeriod(day, 'month'),
+  thisYear: day => [day.startOf('year'), day],
+  lastYear: day => getPreviousPeriod(day, 'year'),
+};
+
+export const DATE_PRESETS = Object.keys(RANGE_BUILDERS);
+
+/** Returns the inclusive date range of one of DATE_PRESETS. */
+export function getPresetRange(preset, today) {
+  const [startDay, endDay] = RANGE_BUILDERS[preset](dayjs(today));
+  return {
+    startDate: startDay.format(DATE_FORMAT),
+    endDate: endDay.format(DATE_FORMAT),
+  };
+}

@@ -1,0 +1,113 @@
+import dayjs from 'dayjs';
+import { hasSize } from './area';
+import { addDays, getToday, getZonedDateTime } from './dates';
+import { toDecimal } from './decimal';
+import {
+  EMPTY_VALUE,
+  formatCurrency,
+  formatNumber,
+  formatQty,
+  getCurrencySymbol,
+  isAbsent,
+} from './formatNumbers';
+import { GLASS_TYPES, PAYMENT_METHODS } from './presets';
+
+const MASKED_VALUE = '••••';
+
+function createMoneyFormatters({ t, currency, areCostsMasked }) {
+  const formatMoney = (amount, options) =>
+    formatCurrency(amount, currency, options);
+  const formatCost = (amount, options) =>
+    areCostsMasked ? MASKED_VALUE : formatMoney(amount, options);
+  const appendUnit = (text, unit) =>
+    `${text}/${t(`glass.unitSingular.${unit}`)}`;
+  return {
+    currencySymbol: getCurrencySymbol(currency).trim(),
+    formatMoney,
+    formatCost,
+    formatUnitPrice: (amount, unit) => appendUnit(formatMoney(amount), unit),
+    formatUnitCost: (amount, unit) => appendUnit(formatCost(amount), unit),
+    formatPaymentMethod: method =>
+      PAYMENT_METHODS.includes(method)
+        ? t(`glass.paymentMethods.${method}`)
+        : method ?? '',
+  };
+}
+
+function createQtyFormatters({ t }) {
+  const formatUnit = (unit, qty) =>
+    toDecimal(qty).abs().equals(1)
+      ? t(`glass.unitSingular.${unit}`)
+      : t(`glass.unitPlural.${unit}`);
+  const formatQtyWithUnit = (qty, unit, options) =>
+    `${formatQty(qty, unit, options)} ${formatUnit(unit, qty)}`;
+  return {
+    formatNumber,
+    formatQty,
+    formatUnit,
+    formatQtyWithUnit,
+    formatPieceCount: pieceCount => formatQtyWithUnit(pieceCount, 'piece'),
+    formatWeight: weightKg => `${formatNumber(weightKg)} kg`,
+    formatPercent: percent =>
+      isAbsent(percent)
+        ? EMPTY_VALUE
+        : `${formatNumber(percent, { decimalPlaces: 1 })}%`,
+  };
+}
+
+function createGlassFormatters({ t }) {
+  return {
+    formatSize: size =>
+      hasSize(size) ? `${size.widthMm} × ${size.heightMm}` : '',
+    formatThickness: thicknessMm =>
+      isAbsent(thicknessMm) ? '' : `${formatNumber(thicknessMm)} mm`,
+    formatGlassType: glassType =>
+      GLASS_TYPES.includes(glassType)
+        ? t(`glass.types.${glassType}`)
+        : glassType ?? '',
+  };
+}
+
+function createDateFormatters({ t, timeZone }) {
+  // `value` is a business date (YYYY-MM-DD) or an ISO timestamp.
+  const toDate = value =>
+    value.includes('T') ? getZonedDateTime(value, timeZone).date : value;
+  const createFormatter = patternName => value =>
+    value
+      ? dayjs(toDate(value)).format(t(`glass.datePatterns.${patternName}`))
+      : EMPTY_VALUE;
+  const formatDate = createFormatter('date');
+  const formatTime = timestamp =>
+    timestamp ? getZonedDateTime(timestamp, timeZone).time : EMPTY_VALUE;
+
+  function formatRelativeDate(value) {
+    const today = getToday(timeZone);
+    const date = toDate(value);
+    if (date === today) {
+      return t('glass.today');
+    }
+    return date === addDays(today, -1)
+      ? t('glass.yesterday')
+      : formatDate(date);
+  }
+
+  return {
+    formatDate,
+    formatShortDate: createFormatter('shortDate'),
+    formatMonth: createFormatter('month'),
+    formatRelativeDate,
+    formatTime,
+    formatDateTime: timestamp =>
+      `${formatDate(timestamp)} ${formatTime(timestamp)}`,
+  };
+}
+
+/** `settings` is {t, currency, timeZone, areCostsMasked}. */
+export function createFormatters(settings) {
+  return {
+    ...createMoneyFormatters(settings),
+    ...createQtyFormatters(settings),
+    ...createGlassFormatters(settings),
+    ...createDateFormatters(settings),
+  };
+}

@@ -1,0 +1,129 @@
+import { convertSheetsToArea } from './area';
+import {
+  isPositive,
+  subtractQty,
+  sumDecimals,
+  sumMoney,
+  sumQty,
+  toDecimal,
+} from './decimal';
+import { canManageOrderKind } from './permissions';
+import { isCutLine } from './pricing';
+
+export const CONTACT_KIND_BY_ORDER_KIND = {
+  sale: 'customer',
+  purchase: 'supplier',
+};
+export const ORDER_KIND_BY_CONTACT_KIND = {
+  customer: 'sale',
+  supplier: 'purchase',
+};
+export const ENTRY_TYPE_BY_ORDER_KIND = {
+  sale: 'receipt',
+  purchase: 'payment',
+};
+
+export function getRemainingQty(line) {
+  return subtractQty(line.qty, sumQty([line.fulfilledQty, line.cancelledQty]));
+}
+
+/** Returns null unless `line` has a cut size. */
+export function getRemainingPieceCount(line) {
+  return isCutLine(line)
+    ? line.pieceCount - line.fulfilledPieceCount - line.cancelledPieceCount
+    : null;
+}
+
+export function getReturnableQty(line) {
+  return subtractQty(line.fulfilledQty, line.returnedQty);
+}
+
+/** Returns null unless `line` has a cut size. */
+export function getReturnablePieceCount(line) {
+  return isCutLine(line)
+    ? line.fulfilledPieceCount - line.returnedPieceCount
+    : null;
+}
+
+/**
+ * Returns the area of `pieceCount` pieces of a cut line that follow
+ * `previousPieceCount`. Rounding cumulative areas makes the parts sum to line.qty.
+ */
+export function convertPiecesToQty(line, previousPieceCount, pieceCount) {
+  return subtractQty(
+    convertSheetsToArea(sumDecimals([previousPieceCount, pieceCount]), line),
+    convertSheetsToArea(previousPieceCount, line),
+  );
+}
+
+export function hasRemainingQty(line) {
+  // Most open lines are untouched, and order lists test thousands of them.
+  const isUntouched =
+    !isPositive(line.fulfilledQty) && !isPositive(line.cancelledQty);
+  return isUntouched || isPositive(getRemainingQty(line));
+}
+
+export function hasFulfilledQty(order) {
+  return order.lines.some(line => isPositive(line.fulfilledQty));
+}
+
+/** Returns the fulfilled or cancelled fraction of `line`, from 0 to 1. */
+export function getLineProgress(line) {
+  return sumDecimals([line.fulfilledQty, line.cancelledQty])
+    .dividedBy(toDecimal(line.qty))
+    .toNumber();
+}
+
+/** Returns the mean progress of the lines, since their units can differ. */
+export function getOrderProgress(order) {
+  const progressSum = order.lines.reduce(
+    (sum, line) => sum + getLineProgress(line),
+    0,
+  );
+  return order.lines.length > 0 ? progressSum / order.lines.length : 0;
+}
+
+/** Returns the total after returns, closing and price corrections. */
+export function getAdjustedTotal(order) {
+  return sumMoney([order.total, order.adjustmentAmount]);
+}
+
+/** A posted order counts in balances and in sales and purchase totals. */
+export function isOrderPosted(order) {
+  return order.status === 'confirmed' || order.status === 'completed';
+}
+
+export function isOrderUnpaid(order) {
+  return isOrderPosted(order) && isPositive(order.outstandingAmount);
+}
+
+export function isOrderOpen(order) {
+  return (
+    order.status === 'draft' ||
+    order.status === 'confirmed' ||
+    isOrderUnpaid(order)
+  );
+}
+
+/** `permissions` is the result of usePermissions(). `contact` is optional. */
+export function getOrderActions(order, permissions, contact) {
+  const canManage = canManageOrderKind(permissions, order.kind);
+  const isDraft = order.status === 'draft';
+  const isConfirmed = order.status === 'confirmed';
+  const isStarted = hasFulfilledQty(order);
+  const canRecordPayment = canManage && isOrderUnpaid(order);
+  return {
+    canEdit: canManage && isDraft,
+    canDelete: canManage && isDraft,
+    canConfirm: canManage && isDraft,
+    canCancel: canManage && (isDraft || (isConfirmed && !isStarted)),
+    canFulfill: (canManage || permissions.canManageStock) && isConfirmed,
+    canClose: canManage && isConfirmed && isStarted,
+    canReturn:
+      canManage && order.lines.some(line => isPositive(getReturnableQty(line))),
+    canAdjustPrice: permissions.canManageCompany && isOrderPosted(order),
+    canRecordPayment,
+    canAllocateCredit: canRecordPayment && isPositive(contact?.availableCredit),
+    canDuplicate: canManage,
+  };
+}
