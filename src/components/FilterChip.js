@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, useColors } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** `hasMenu` marks a chip that opens a sheet of choices. */
+export default function FilterChip({
+  label,
+  isSelected = false,
+  hasMenu = false,
+  disabled,
+  onPress,
+}) {
+  const colors = useColors();
+  const tone = isSelected ? 'onBrand' : 'brand';
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.card, borderColor: colors.fieldBorder };
+  return (
+    <Touchable
+      label={label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, hasMenu && styles.menuChip, colorStyle]}>
+        <AppText
+          variant="secondaryBold"
+          tone={tone}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {hasMenu && <Icon name="menu-down" size={18} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 34,
+    paddingHorizontal: 14,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  menuChip: { paddingRight: spacing.sm },
+  label: { maxWidth: 240 },
+});

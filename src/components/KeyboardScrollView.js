@@ -1,0 +1,43 @@
+import { useImperativeHandle, useRef } from 'react';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
+
+// Leaves room for the error message below the focused field.
+const FIELD_CLEARANCE = 40;
+
+/** A ScrollView that keeps its focused field visible when the keyboard shrinks it. */
+export default function KeyboardScrollView({ ref, ...scrollViewProps }) {
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
+  useImperativeHandle(ref, () => scrollViewRef.current);
+
+  function revealFocusedField(event) {
+    const viewportHeight = event.nativeEvent.layout.height;
+    if (!Keyboard.isVisible()) {
+      return;
+    }
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + FIELD_CLEARANCE - viewportHeight;
+      if (scrollOffsetRef.current < minOffset) {
+        scrollViewRef.current.scrollTo({ y: minOffset });
+      }
+    });
+  }
+
+  function storeScrollOffset(event) {
+    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      innerViewRef={contentRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onLayout={revealFocusedField}
+      onScroll={storeScrollOffset}
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useColors } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** `subtitle` is a string or an element; `children` are further lines below it. */
+export default function ListRow({
+  leading,
+  title,
+  titleTone,
+  subtitle,
+  trailing,
+  children,
+  onPress,
+  label = title,
+  isSelected = false,
+  hasChevron = false,
+  style,
+  ...touchableProps
+}) {
+  const colors = useColors();
+  const rowStyle = [
+    styles.row,
+    isSelected && { backgroundColor: colors.tint.info },
+    style,
+  ];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.columns}>
+        <View style={styles.text}>
+          <AppText variant="bodyBold" tone={titleTone} numberOfLines={2}>
+            {title}
+          </AppText>
+          {typeof subtitle === 'string'
+            ? subtitle !== '' && (
+                <AppText variant="secondary" tone="secondary" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              )
+            : subtitle}
+          {children}
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {hasChevron && <Icon name="chevron-right" size={20} tone="inactive" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={rowStyle}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={rowStyle}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  // A trailing figure that does not fit beside the text wraps below it.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+});

@@ -1,0 +1,99 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../hooks/useLayout';
+import { useScreenPlacement } from '../hooks/useScreenPlacement';
+import { sizes, spacing, useColors } from '../theme';
+import ButtonRow from './ButtonRow';
+import KeyboardScrollView from './KeyboardScrollView';
+import RoundButton from './RoundButton';
+import ScreenHeader from './ScreenHeader';
+
+/**
+ * The frame of every screen: header, sync banner, content column and footer.
+ *
+ * `headerActions` holds IconButton props, `menuActions` ActionSheet actions and
+ * `footerButtons` Button props; each skips falsy entries. With `isScrollable`, the
+ * children are padded and spaced; without it they fill the content area.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  headerActions,
+  menuActions,
+  headerContent,
+  primaryAction,
+  footerButtons = [],
+  footerContent,
+  isScrollable = false,
+  scrollViewRef,
+  maxWidth = sizes.formMaxWidth,
+  children,
+}) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const { isTab } = useScreenPlacement();
+
+  const hasFooterButtons = footerButtons.some(Boolean);
+  const hasFooter = hasFooterButtons || Boolean(footerContent);
+  const hasTabBar = isTab && !isWide;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const columnStyle = [styles.column, { maxWidth }];
+  const footerStyle = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    paddingBottom: Math.max(bottomInset, spacing.md),
+  };
+
+  // Edge-to-edge Android does not resize the window for the keyboard, so both
+  // platforms need the "padding" behavior.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={headerActions}
+        menuActions={menuActions}
+        columnStyle={columnStyle}
+        trailing={isWide && primaryAction && <RoundButton {...primaryAction} />}
+      >
+        {headerContent}
+      </ScreenHeader>
+      <View style={[styles.fill, !hasFooter && { marginBottom: bottomInset }]}>
+        {isScrollable ? (
+          <KeyboardScrollView
+            ref={scrollViewRef}
+            contentContainerStyle={[columnStyle, styles.scrollContent]}
+          >
+            {children}
+          </KeyboardScrollView>
+        ) : (
+          <View style={[styles.fill, columnStyle]}>{children}</View>
+        )}
+        {!isWide && primaryAction && (
+          <RoundButton isFloating {...primaryAction} />
+        )}
+      </View>
+      {hasFooter && (
+        <View style={[styles.footer, footerStyle]}>
+          <View style={[columnStyle, styles.footerContent]}>
+            {footerContent}
+            {hasFooterButtons && <ButtonRow buttons={footerButtons} />}
+          </View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  footer: { borderTopWidth: 1, paddingTop: spacing.md },
+  footerContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { radius, spacing, useColors } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+// The toast is placed below the header so that the back button stays reachable.
+const HEADER_CLEARANCE = 68;
+
+const ICONS_BY_TONE = {
+  success: 'check-circle',
+  info: 'information',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+function ToastMessage({ tone, message }) {
+  const colors = useColors();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  const colorStyle = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    boxShadow: `0 6px 20px ${colors.strongShadow}`,
+  };
+  return (
+    <View accessible role="alert" style={[styles.toast, colorStyle]}>
+      <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
+      <AppText variant="bodyBold" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const toastConfig = {
+  message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="message"
+      config={toastConfig}
+      topOffset={insets.top + HEADER_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: 480,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  message: { flexShrink: 1 },
+});

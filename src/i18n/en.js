@@ -1,0 +1,49 @@
+import auth from './en/auth.json';
+import common from './en/common.json';
+import contactForm from './en/contactForm.json';
+import contacts from './en/contacts.json';
+import documents from './en/documents.json';
+import errors from './en/errors.json';
+import finance from './en/finance.json';
+import format from './en/format.json';
+import forms from './en/forms.json';
+import glass from './en/glass.json';
+import home from './en/home.json';
+import imports from './en/imports.json';
+import movements from './en/movements.json';
+import orders from './en/orders.json';
+import productForm from './en/productForm.json';
+import products from './en/products.json';
+import queue from './en/queue.json';
+import reports from './en/reports.json';
+import settings from './en/settings.json';
+import stock from './en/stock.json';
+import team from './en/team.json';
+import warehouses from './en/warehouses.json';
+import writes from './en/writes.json';
+
+export const en = {
+  auth,
+  common,
+  contactForm,
+  contacts,
+  documents,
+  errors,
+  finance,
+  format,
+  forms,
+  glass,
+  home,
+  imports,
+  movements,
+  orders,
+  productForm,
+  products,
+  queue,
+  reports,
+  settings,
+  stock,
+  team,
+  warehouses,
+  writes,
+};

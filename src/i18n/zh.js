@@ -1,0 +1,49 @@
+import auth from './zh/auth.json';
+import common from './zh/common.json';
+import contactForm from './zh/contactForm.json';
+import contacts from './zh/contacts.json';
+import documents from './zh/documents.json';
+import errors from './zh/errors.json';
+import finance from './zh/finance.json';
+import format from './zh/format.json';
+import forms from './zh/forms.json';
+import glass from './zh/glass.json';
+import home from './zh/home.json';
+import imports from './zh/imports.json';
+import movements from './zh/movements.json';
+import orders from './zh/orders.json';
+import productForm from './zh/productForm.json';
+import products from './zh/products.json';
+import queue from './zh/queue.json';
+import reports from './zh/reports.json';
+import settings from './zh/settings.json';
+import stock from './zh/stock.json';
+import team from './zh/team.json';
+import warehouses from './zh/warehouses.json';
+import writes from './zh/writes.json';
+
+export const zh = {
+  auth,
+  common,
+  contactForm,
+  contacts,
+  documents,
+  errors,
+  finance,
+  format,
+  forms,
+  glass,
+  home,
+  imports,
+  movements,
+  orders,
+  productForm,
+  products,
+  queue,
+  reports,
+  settings,
+  stock,
+  team,
+  warehouses,
+  writes,
+};
