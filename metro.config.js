@@ -1,7 +1,12 @@
 const path = require('path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const UNWATCHED_DIRECTORIES = ['server', 'build', 'screenshots', 'test-results'];
+const UNWATCHED_DIRECTORIES = [
+  'server',
+  'build',
+  'screenshots',
+  'test-results',
+];
 
 function createDirectoryPattern(directoryName) {
   const prefix = path.join(__dirname, directoryName, path.sep);

@@ -1,0 +1,42 @@
+import { useSyncExternalStore } from 'react';
+
+const listeners = new Set();
+
+let cameraState = {
+  status:
+    new URLSearchParams(window.location.search).get('camera') ?? 'granted',
+  code: null,
+  error: null,
+};
+
+function updateCameraState(changes) {
+  cameraState = { ...cameraState, ...changes };
+  listeners.forEach(listener => listener());
+}
+
+function subscribeToCamera(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Controls the stand-in camera. Browser tests reach it as window.previewCamera. */
+export const previewCamera = {
+  setStatus: status => updateCameraState({ status }),
+  presentCode: code => updateCameraState({ code }),
+  removeCode: () => updateCameraState({ code: null }),
+  setError: error => updateCameraState({ error }),
+};
+
+export function useCameraState() {
+  return useSyncExternalStore(subscribeToCamera, () => cameraState);
+}
+
+async function requestAccess() {
+  if (cameraState.status === 'undetermined') {
+    previewCamera.setStatus('granted');
+  }
+}
+
+export function useCameraAccess() {
+  return { status: useCameraState().status, requestAccess };
+}

@@ -1,0 +1,14 @@
+<!DOCTYPE html>
+<html>
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Panebook</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/index.bundle?platform=web&dev=true&minify=false"></script>
+  </body>
+</html>
