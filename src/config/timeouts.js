@@ -1,0 +1,9 @@
+export const REQUEST_TIMEOUT_MS = 15000;
+
+/** For snapshots, file transfers and large stock counts. */
+export const LONG_REQUEST_TIMEOUT_MS = 120000;
+
+export const SYNC_INTERVAL_MS = 60000;
+
+/** The delay after each consecutive failure; the last value repeats. */
+export const RETRY_DELAYS_MS = [1000, 2000, 5000, 10000, 30000];

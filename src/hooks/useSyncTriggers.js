@@ -1,0 +1,84 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+
+import { connectCompanySocket } from '../api/companySocket';
+import { SYNC_INTERVAL_MS } from '../config/timeouts';
+import { selectSyncCursor } from '../store/cacheSlice';
+import { connectivityChanged } from '../store/connectionSlice';
+import { selectSessionMember } from '../store/sessionSlice';
+import { requestSync } from '../store/syncThunks';
+
+function useConnectivityTrigger(apiUrl) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    // The default probes of both platforms use hosts that are blocked in China.
+    NetInfo.configure({
+      reachabilityUrl: `${apiUrl}/health`,
+      reachabilityMethod: 'GET',
+      reachabilityTest: async response => response.status === 200,
+      useNativeReachability: false,
+    });
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      // null means that NetInfo does not know yet.
+      const isOnline = isConnected !== false && isInternetReachable !== false;
+      dispatch(connectivityChanged(isOnline));
+      if (isOnline) {
+        dispatch(requestSync());
+      }
+    });
+  }, [apiUrl, dispatch]);
+}
+
+function useForegroundTrigger() {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(requestSync());
+      }
+    });
+    const interval = setInterval(() => {
+      if (AppState.currentState !== 'background') {
+        dispatch(requestSync());
+      }
+    }, SYNC_INTERVAL_MS);
+    return () => {
+      subscription.remove();
+      clearInterval(interval);
+    };
+  }, [dispatch]);
+}
+
+function useSocketTrigger(apiUrl) {
+  const store = useStore();
+  const token = useSelector(state => state.session.token);
+  const companyId = useSelector(state => selectSessionMember(state)?.companyId);
+  useEffect(() => {
+    if (!token || !companyId) {
+      return undefined;
+    }
+    const triggerSync = () => store.dispatch(requestSync());
+    return connectCompanySocket({
+      apiUrl,
+      token,
+      companyId,
+      onJoin: triggerSync,
+      // The server closes the socket of a deactivated member, whose sync gets 401.
+      onDisconnect: triggerSync,
+      onRecordChanged: cursor => {
+        if (cursor !== selectSyncCursor(store.getState())) {
+          triggerSync();
+        }
+      },
+    });
+  }, [apiUrl, companyId, store, token]);
+}
+
+/** Requests a sync whenever the server may have changes. Mount it once. */
+export function useSyncTriggers(apiUrl) {
+  useConnectivityTrigger(apiUrl);
+  useForegroundTrigger();
+  useSocketTrigger(apiUrl);
+}

@@ -1,0 +1,53 @@
+import { createSerialExecutor } from './serialExecutor';
+
+const SESSION_KEY = 'session';
+const PREFERENCES_KEY = 'preferences';
+
+function getDraftsKey(memberId) {
+  return `drafts/${memberId}`;
+}
+
+/**
+ * Stores the small slices: session, preferences and drafts. An unreadable value
+ * loads as null, and a failed save is repeated by the next change of its slice.
+ */
+export function createSettingsStorage(storage) {
+  const runSerially = createSerialExecutor();
+
+  function loadValue(key) {
+    return runSerially(() => storage.getItem(key))
+      .then(JSON.parse)
+      .catch(() => null);
+  }
+
+  function saveValue(key, value) {
+    runSerially(() => storage.setItem(key, JSON.stringify(value))).catch(
+      () => {},
+    );
+  }
+
+  return {
+    loadSession: () => loadValue(SESSION_KEY),
+    loadPreferences: () => loadValue(PREFERENCES_KEY),
+    loadDrafts: memberId => loadValue(getDraftsKey(memberId)),
+    waitForSaves: () => runSerially(() => {}),
+
+    saveChangedSlices({ session, preferences, drafts }, previousState) {
+      const { token, email, members, memberId, lastMemberId } = session;
+      // Restoring changes the slices to what storage already holds.
+      if (previousState.session.status === 'restoring') {
+        return;
+      }
+      if (session !== previousState.session) {
+        saveValue(SESSION_KEY, { token, email, members, memberId, lastMemberId });
+      }
+      if (preferences !== previousState.preferences) {
+        saveValue(PREFERENCES_KEY, preferences);
+      }
+      const isSameMember = memberId === previousState.session.memberId;
+      if (memberId && isSameMember && drafts !== previousState.drafts) {
+        saveValue(getDraftsKey(memberId), drafts);
+      }
+    },
+  };
+}
