@@ -1,14 +1,24 @@
 import { AxiosError, CanceledError } from 'axios';
 
 import { TABLE_NAMES } from '../../src/store/cacheSlice';
-import { buildCompany, buildContact, buildMember, buildProduct, buildWarehouse } from './factories';
+import {
+  buildCompany,
+  buildContact,
+  buildMember,
+  buildProduct,
+  buildWarehouse,
+} from './factories';
 
 export const NETWORK_FAILURE = { errorCode: AxiosError.ERR_NETWORK };
 export const TIMEOUT = { errorCode: AxiosError.ETIMEDOUT };
 /** The server handles the request, but its response never arrives. */
 export const LOST_RESPONSE = { ...TIMEOUT, isHandled: true };
 
-const MASTER_RECORD_FACTORIES = { products: buildProduct, contacts: buildContact, warehouses: buildWarehouse };
+const MASTER_RECORD_FACTORIES = {
+  products: buildProduct,
+  contacts: buildContact,
+  warehouses: buildWarehouse,
+};
 
 const FIELD_PATTERN_BY_PERMISSION = {
   view_costs: /^purchasePrice|cost|^stockValue$/i,
@@ -20,7 +30,9 @@ function serializeForMember(data, { permissions }) {
     .filter(([permission]) => !permissions.includes(permission))
     .map(([, pattern]) => pattern);
   return JSON.parse(
-    JSON.stringify(data, (key, value) => (hiddenPatterns.some(pattern => pattern.test(key)) ? undefined : value)),
+    JSON.stringify(data, (key, value) =>
+      hiddenPatterns.some(pattern => pattern.test(key)) ? undefined : value,
+    ),
   );
 }
 
@@ -65,18 +77,28 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
       version += 1;
       TABLE_NAMES.forEach(tableName =>
         recordsByTable[tableName]?.forEach(record =>
-          changesById.set(`${tableName}/${record.id}`, { tableName, record, version }),
+          changesById.set(`${tableName}/${record.id}`, {
+            tableName,
+            record,
+            version,
+          }),
         ),
       );
     },
     deleteRecord(tableName, id) {
       version += 1;
-      changesById.set(`${tableName}/${id}`, { tableName: 'deletedRecords', record: { type: tableName, id }, version });
+      changesById.set(`${tableName}/${id}`, {
+        tableName: 'deletedRecords',
+        record: { type: tableName, id },
+        version,
+      });
     },
 
     buildSyncResponse({ since, pendingClientId } = {}) {
       const isSnapshot = !since || server.isSnapshotRequired;
-      const changes = [...changesById.values()].filter(change => isSnapshot || change.version > Number(since));
+      const changes = [...changesById.values()].filter(
+        change => isSnapshot || change.version > Number(since),
+      );
       const response = {
         cursor: String(version),
         isSnapshot,
@@ -86,7 +108,9 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
         dailyTotals: server.dailyTotals,
       };
       [...TABLE_NAMES, 'deletedRecords'].forEach(name => {
-        response[name] = changes.filter(({ tableName }) => tableName === name).map(({ record }) => record);
+        response[name] = changes
+          .filter(({ tableName }) => tableName === name)
+          .map(({ record }) => record);
       });
       return serializeForMember(response, server.member);
     },
@@ -102,7 +126,9 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
       return { id, ...request.data };
     }
     const storedRecord = changesById.get(`${tableName}/${id}`)?.record;
-    if (Date.parse(storedRecord?.updatedAt) > Date.parse(request.data?.updatedAt)) {
+    if (
+      Date.parse(storedRecord?.updatedAt) > Date.parse(request.data?.updatedAt)
+    ) {
       return storedRecord;
     }
     const record = buildRecord({ ...storedRecord, ...request.data, id });
@@ -134,8 +160,12 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
     if (handler?.isOnce) {
       handlers.splice(handlers.indexOf(handler), 1);
     }
-    const response = await (typeof handler?.response === 'function' ? handler.response(request) : handler?.response);
-    return !response || response.isHandled ? { data: buildDefaultBody(request), ...response } : response;
+    const response = await (typeof handler?.response === 'function'
+      ? handler.response(request)
+      : handler?.response);
+    return !response || response.isHandled
+      ? { data: buildDefaultBody(request), ...response }
+      : response;
   }
 
   async function httpAdapter(config) {
@@ -143,14 +173,26 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
     const request = {
       method: config.method.toUpperCase(),
       url,
-      params: { ...Object.fromEntries(new URLSearchParams(query)), ...config.params },
-      data: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      params: {
+        ...Object.fromEntries(new URLSearchParams(query)),
+        ...config.params,
+      },
+      data:
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       headers: config.headers.toJSON(),
       timeout: config.timeout,
     };
-    const { status = 200, data, errorCode } = await new Promise((resolve, reject) => {
-      config.signal?.addEventListener('abort', () => reject(new CanceledError(null, config)));
-      Promise.resolve(server.isReachable ? handleRequest(request) : NETWORK_FAILURE).then(resolve, reject);
+    const {
+      status = 200,
+      data,
+      errorCode,
+    } = await new Promise((resolve, reject) => {
+      config.signal?.addEventListener('abort', () =>
+        reject(new CanceledError(null, config)),
+      );
+      Promise.resolve(
+        server.isReachable ? handleRequest(request) : NETWORK_FAILURE,
+      ).then(resolve, reject);
     });
     if (errorCode) {
       throw new AxiosError('No response', errorCode, config);
@@ -162,6 +204,10 @@ export function createFakeServer({ role = 'owner', records = {} } = {}) {
     return response;
   }
 
-  server.saveRecords({ members: [server.member], warehouses: [buildWarehouse()], ...records });
+  server.saveRecords({
+    members: [server.member],
+    warehouses: [buildWarehouse()],
+    ...records,
+  });
   return server;
 }

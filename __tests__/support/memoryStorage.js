@@ -7,8 +7,10 @@ export function createMemoryStorage(initialEntries = []) {
     getItem: async key => getValue(key),
     setItem: async (key, value) => entries.set(key, value),
     removeItem: async key => entries.delete(key),
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, getValue(key)])),
-    setMany: async values => Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, getValue(key)])),
+    setMany: async values =>
+      Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
     removeMany: async keys => keys.forEach(key => entries.delete(key)),
     getAllKeys: async () => [...entries.keys()],
   };

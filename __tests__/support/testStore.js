@@ -9,11 +9,22 @@ import { createMemoryStorage } from './memoryStorage';
 const openStores = [];
 
 // Sign-out stops the retry timer and the timers of RTK Query.
-afterEach(() => Promise.all(openStores.splice(0).map(store => store.dispatch(signOut()))));
+afterEach(() =>
+  Promise.all(openStores.splice(0).map(store => store.dispatch(signOut()))),
+);
 
 /** Creates a store as at launch, before restoreSession(). */
-export function createTestStore({ server, storage = createMemoryStorage(), getLanguage = () => 'en' }) {
-  const store = createStore({ apiUrl: 'http://localhost:8000', storage, getLanguage, httpAdapter: server.httpAdapter });
+export function createTestStore({
+  server,
+  storage = createMemoryStorage(),
+  getLanguage = () => 'en',
+}) {
+  const store = createStore({
+    apiUrl: 'http://localhost:8000',
+    storage,
+    getLanguage,
+    httpAdapter: server.httpAdapter,
+  });
   openStores.push(store);
   return store;
 }
@@ -49,7 +60,13 @@ export function setUpStore({
   }
 
   const { member } = server;
-  const session = { token: `token-${member.id}`, email: member.email, members: [member], memberId: member.id, ...sessionFields };
+  const session = {
+    token: `token-${member.id}`,
+    email: member.email,
+    members: [member],
+    memberId: member.id,
+    ...sessionFields,
+  };
   const queuedWrites = writes.map((write, index) => ({
     clientId: `client-${index + 1}`,
     memberId: member.id,
@@ -61,7 +78,11 @@ export function setUpStore({
   store.dispatch(sessionStarted({ session, queue: { writes: queuedWrites } }));
   if (isSynced && session.memberId) {
     store.dispatch(
-      syncReceived({ response: server.buildSyncResponse(), committedClientIds: [], receivedAt: new Date().toISOString() }),
+      syncReceived({
+        response: server.buildSyncResponse(),
+        committedClientIds: [],
+        receivedAt: new Date().toISOString(),
+      }),
     );
   }
   return { store, server, storage };

@@ -39,7 +39,13 @@ export function createSettingsStorage(storage) {
         return;
       }
       if (session !== previousState.session) {
-        saveValue(SESSION_KEY, { token, email, members, memberId, lastMemberId });
+        saveValue(SESSION_KEY, {
+          token,
+          email,
+          members,
+          memberId,
+          lastMemberId,
+        });
       }
       if (preferences !== previousState.preferences) {
         saveValue(PREFERENCES_KEY, preferences);

@@ -1,0 +1,90 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import ConfirmProvider from '../../src/components/ConfirmProvider';
+import ToastHost from '../../src/components/ToastHost';
+import { AdaptersContext } from '../../src/hooks/useAdapters';
+import { i18n } from '../../src/i18n';
+import { createTestAdapters } from './testAdapters';
+import { setUpStore } from './testStore';
+
+const Stack = createNativeStackNavigator();
+
+// Destinations render nothing, so a test loads only the screen that it covers.
+const DESTINATION_ROUTE_NAMES =
+  `Previous Home Products Sales Purchases Stock Finance
+  SignIn SignInCode CompanySetup ProductDetail ProductForm OrderDetail OrderForm
+  Fulfillment OrderReturn Scan Transfer StockCount Breakage Conversion Revaluation
+  Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue
+  Team Warehouses Settings Import Labels`.split(/\s+/);
+
+/**
+ * Renders `element` as the route `routeName`, above a route named 'Previous',
+ * with the real store and a fake server. Other options go to setUpStore.
+ *
+ * @returns The render result, and {store, server, storage, adapters, navigation, getCurrentRoute}.
+ */
+export function renderScreen(
+  element,
+  {
+    params,
+    routeName = 'Subject',
+    language = 'en',
+    adapters = createTestAdapters(),
+    ...storeOptions
+  } = {},
+) {
+  i18n.changeLanguage(language);
+  const context = setUpStore({
+    ...storeOptions,
+    getLanguage: () => i18n.language,
+  });
+  const navigation = createNavigationContainerRef();
+  const initialState = {
+    routes: [{ name: 'Previous' }, { name: routeName, params }],
+  };
+
+  const result = render(
+    <Provider store={context.store}>
+      <AdaptersContext.Provider value={adapters}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ConfirmProvider>
+              <NavigationContainer ref={navigation} initialState={initialState}>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name={routeName}>
+                    {screenProps => (
+                      <element.type {...screenProps} {...element.props} />
+                    )}
+                  </Stack.Screen>
+                  {DESTINATION_ROUTE_NAMES.filter(
+                    name => name !== routeName,
+                  ).map(name => (
+                    <Stack.Screen key={name} name={name}>
+                      {() => null}
+                    </Stack.Screen>
+                  ))}
+                </Stack.Navigator>
+              </NavigationContainer>
+            </ConfirmProvider>
+            <ToastHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </AdaptersContext.Provider>
+    </Provider>,
+  );
+
+  function getCurrentRoute() {
+    const route = navigation.getCurrentRoute();
+    return { name: route.name, params: route.params };
+  }
+
+  return { ...result, ...context, adapters, navigation, getCurrentRoute };
+}

@@ -1,0 +1,95 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectCachedTable, selectHistoryBoundary } from '../store/cacheSlice';
+import { selectIsOnline } from '../store/connectionSlice';
+import { useGetOlderRecordsInfiniteQuery } from '../store/endpoints/history';
+import { getRecord } from '../store/table';
+
+// A shorter list may not scroll, so it loads its first page without loadMore().
+const MIN_SCROLLABLE_RECORD_COUNT = 20;
+
+// The cached version of a record is the current one, even if it no longer
+// matches the filters.
+function listUncachedRecords(page, table) {
+  return page.results.filter(({ id }) => !getRecord(table, id));
+}
+
+function compareNewestFirst(first, second) {
+  return (
+    Number(first.createdAt < second.createdAt) -
+    Number(first.createdAt > second.createdAt)
+  );
+}
+
+/**
+ * Extends `cachedRecords` with pages of the older records that the bounded
+ * cache lacks. While offline it requests nothing and reports no error.
+ *
+ * @param {object} options
+ * @param {'orders' | 'movements' | 'financeEntries'} options.resource
+ * @param {object} [options.filters] Query parameters of the list endpoint.
+ * @param {object[]} options.cachedRecords The cached records that match `filters`, newest first.
+ */
+export function usePagedHistory({ resource, filters, cachedRecords }) {
+  const isOnline = useSelector(selectIsOnline);
+  const table = useSelector(state => selectCachedTable(state, resource));
+  const isCacheComplete = useSelector(
+    state => selectHistoryBoundary(state, resource) === null,
+  );
+  const queryKey = JSON.stringify({ resource, filters });
+  const [startedQueryKey, setStartedQueryKey] = useState(null);
+  const isStarted = !isCacheComplete && startedQueryKey === queryKey;
+  const {
+    currentData,
+    error,
+    hasNextPage,
+    isFetching,
+    fetchNextPage,
+    refetch,
+  } = useGetOlderRecordsInfiniteQuery(
+    { resource, filters },
+    { skip: !isStarted },
+  );
+  const pages = currentData?.pages;
+
+  const records = useMemo(() => {
+    const olderRecords = pages?.flatMap(page =>
+      listUncachedRecords(page, table),
+    );
+    return olderRecords?.length
+      ? [...cachedRecords, ...olderRecords].sort(compareNewestFirst)
+      : cachedRecords;
+  }, [cachedRecords, pages, table]);
+
+  /** Loads the next page, or retries after an error. */
+  function loadMore() {
+    if (isCacheComplete || !isOnline || isFetching) {
+      return;
+    }
+    if (!isStarted) {
+      setStartedQueryKey(queryKey);
+    } else if (hasNextPage) {
+      fetchNextPage();
+    } else if (error) {
+      refetch();
+    }
+  }
+
+  // A page that adds no row does not make the list report its end again.
+  const needsNextPage = pages
+    ? listUncachedRecords(pages[pages.length - 1], table).length === 0
+    : cachedRecords.length < MIN_SCROLLABLE_RECORD_COUNT;
+  useEffect(() => {
+    if (needsNextPage && !error) {
+      loadMore();
+    }
+  });
+
+  return {
+    records,
+    loadMore,
+    isLoadingMore: isFetching,
+    error: isOnline && !isFetching ? error : undefined,
+  };
+}
