@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { selectActiveContacts } from '../../store/selectors/contacts';
+import { toDecimal } from '../../utils/decimal';
+import { searchRecords } from '../../utils/textSearch';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import ListRow from '../ListRow';
+import PickerList from './PickerList';
+
+function getSearchText({ name, person, phone }) {
+  return [name, person, phone].join(' ');
+}
+
+function ContactOption({ contact, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const balance = toDecimal(contact.balance);
+  return (
+    <ListRow
+      leading={<Avatar name={contact.name} />}
+      title={contact.name}
+      subtitle={[contact.person, contact.phone].filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={onPress}
+      trailing={
+        !balance.isZero() && (
+          <>
+            <AppText variant="bodyBold">{formatMoney(balance.abs())}</AppText>
+            <AppText variant="secondary" tone="secondary">
+              {t(`forms.${contact.kind}.${balance.gt(0) ? 'debt' : 'credit'}`)}
+            </AppText>
+          </>
+        )
+      }
+    />
+  );
+}
+
+export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const contacts = useSelector(state => selectActiveContacts(state, kind));
+  return (
+    <PickerList
+      query={query}
+      onQueryChange={setQuery}
+      searchPlaceholder={t('forms.contactSearch')}
+      addButton={{
+        label: t(`forms.${kind}.add`),
+        onPress: () => onAdd(query.trim()),
+      }}
+      emptyMessage={t(`forms.${kind}.empty`)}
+      data={searchRecords(contacts, query, getSearchText)}
+      keyExtractor={contact => contact.id}
+      onSelect={onSelect}
+      renderItem={({ item }) => (
+        <ContactOption
+          contact={item}
+          isSelected={item.id === value}
+          onPress={() => onSelect(item)}
+        />
+      )}
+    />
+  );
+}

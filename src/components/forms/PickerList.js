@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import Divider from '../Divider';
+import NoResults from '../NoResults';
+import SearchField from '../SearchField';
+
+function Separator() {
+  return <Divider isInset />;
+}
+
+/** The body of a tall picker sheet: search, an optional `addButton`, and a virtualized list. */
+export default function PickerList({
+  query,
+  onQueryChange,
+  searchPlaceholder,
+  addButton,
+  emptyMessage,
+  onSelect,
+  data,
+  ...listProps
+}) {
+  function selectOnlyResult() {
+    if (data.length === 1) {
+      onSelect(data[0]);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <SearchField
+          value={query}
+          onChangeText={onQueryChange}
+          placeholder={searchPlaceholder}
+          onSubmitEditing={selectOnlyResult}
+        />
+        {addButton && (
+          <Button
+            variant="link"
+            icon="plus-circle-outline"
+            style={styles.addButton}
+            {...addButton}
+          />
+        )}
+      </View>
+      <Divider />
+      <FlashList
+        data={data}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          query ? (
+            <NoResults query={query} onClear={() => onQueryChange('')} />
+          ) : (
+            <AppText tone="secondary" style={styles.emptyMessage}>
+              {emptyMessage}
+            </AppText>
+          )
+        }
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  addButton: { justifyContent: 'flex-start' },
+  emptyMessage: { padding: spacing.xl, textAlign: 'center' },
+});

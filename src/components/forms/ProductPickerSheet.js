@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useProductSearch } from '../../hooks/useProductSearch';
+import { useScreenResult } from '../../hooks/useScreenResult';
+import {
+  selectActiveProducts,
+  selectProductById,
+} from '../../store/selectors/products';
+import { selectOnHandQty } from '../../store/selectors/stock';
+import BottomSheet from '../BottomSheet';
+import ListRow from '../ListRow';
+import ProductThumbnail from '../ProductThumbnail';
+import QuantityText from '../QuantityText';
+import PickerList from './PickerList';
+
+function ProductOption({ product, warehouseId, onPress }) {
+  const { formatSize, formatThickness } = useFormat();
+  const qty = useSelector(state =>
+    selectOnHandQty(state, product.id, warehouseId),
+  );
+  const dimensions = [formatThickness(product.thicknessMm), formatSize(product)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={product} />}
+      title={product.name}
+      subtitle={`${dimensions}\n${product.sku}`}
+      trailing={<QuantityText qty={qty} unit={product.unit} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useProductSearch(useSelector(selectActiveProducts), query);
+  return (
+    <PickerList
+      query={query}
+      onQueryChange={setQuery}
+      searchPlaceholder={t('forms.product.search')}
+      addButton={{
+        label: t('forms.product.add'),
+        onPress: () => onAdd(query.trim()),
+      }}
+      emptyMessage={t('forms.product.empty')}
+      data={filterProduct ? matches.filter(filterProduct) : matches}
+      keyExtractor={product => product.id}
+      onSelect={onSelect}
+      renderItem={({ item }) => (
+        <ProductOption
+          product={item}
+          warehouseId={warehouseId}
+          onPress={() => onSelect(item)}
+        />
+      )}
+    />
+  );
+}
+
+/**
+ * Choose an active product or add one. Calls onClose, then onSelect(product). Rows show the stock
+ * in `warehouseId`, or in all warehouses. Keep it mounted while closed: it receives the new product.
+ */
+export default function ProductPickerSheet({
+  warehouseId,
+  filterProduct,
+  onSelect,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useStore();
+  const resultKey = useScreenResult(productId =>
+    onSelect(selectProductById(store.getState(), productId)),
+  );
+
+  function selectProduct(product) {
+    sheetProps.onClose();
+    onSelect(product);
+  }
+
+  function addProduct(name) {
+    sheetProps.onClose();
+    navigation.push('ProductForm', { name, resultKey });
+  }
+
+  return (
+    <BottomSheet
+      title={t('forms.product.title')}
+      isTall
+      isPadded={false}
+      isScrollable={false}
+      {...sheetProps}
+    >
+      <ProductPickerList
+        warehouseId={warehouseId}
+        filterProduct={filterProduct}
+        onSelect={selectProduct}
+        onAdd={addProduct}
+      />
+    </BottomSheet>
+  );
+}
