@@ -1,6 +1,7 @@
 const path = require('path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+const HTTPS_ORIGIN_PATTERN = /^https:\/\/[^\s/]+$/;
 const UNWATCHED_DIRECTORIES = [
   'server',
   'build',
@@ -15,9 +16,23 @@ function createDirectoryPattern(directoryName) {
 
 const defaultConfig = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaultConfig.resolver;
+const { PANEBOOK_API_URL: apiUrl = '' } = process.env;
+
+// Gradle and Xcode both bundle through Metro, so this check stops either release build.
+function getTransformOptions(entryPoints, options) {
+  if (!options.dev && !HTTPS_ORIGIN_PATTERN.test(apiUrl)) {
+    throw new Error(
+      `A release bundle requires PANEBOOK_API_URL in the form https://host[:port]; got "${apiUrl}".`,
+    );
+  }
+  return defaultConfig.transformer.getTransformOptions(entryPoints, options);
+}
 
 module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines apiUrl, so a cached transform is valid for one value only.
+  cacheVersion: defaultConfig.cacheVersion + apiUrl,
   transformer: {
+    getTransformOptions,
     babelTransformerPath: require.resolve(
       'react-native-svg-transformer/react-native',
     ),

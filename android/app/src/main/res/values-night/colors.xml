@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#86BCF5</color>
+</resources>

@@ -1,0 +1,17 @@
+import { errorCodes, pick, types } from '@react-native-documents/picker';
+
+export async function pickDocument() {
+  try {
+    const [{ uri, name, size, type }] = await pick({
+      type: [types.csv, types.xlsx],
+    });
+    // Android refuses a multipart file that has no content type.
+    const contentType = type ?? 'application/octet-stream';
+    return { name, size, formDataPart: { uri, name, type: contentType } };
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}

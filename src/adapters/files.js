@@ -1,0 +1,21 @@
+import {
+  CachesDirectoryPath,
+  downloadFile as startDownload,
+} from '@dr.pogodin/react-native-fs';
+
+// fileName can contain a contact's name.
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g;
+
+/** Downloads url into the cache directory, which the share sheet can read, and returns the path. */
+export async function downloadFile({ url, headers, fileName }) {
+  const safeFileName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_');
+  const path = `${CachesDirectoryPath}/${safeFileName}`;
+  const download = startDownload({ fromUrl: url, toFile: path, headers });
+  const { statusCode } = await download.promise;
+  if (statusCode !== 200) {
+    const error = new Error(`GET ${url} failed with status ${statusCode}`);
+    error.status = statusCode;
+    throw error;
+  }
+  return path;
+}
