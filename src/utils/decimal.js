@@ -59,7 +59,9 @@ export function negateQty(qty) {
 }
 
 export function getMinMoney(firstAmount, secondAmount) {
-  return roundMoney(Decimal.min(firstAmount, secondAmount));
+  return roundMoney(
+    Decimal.min(toDecimal(firstAmount), toDecimal(secondAmount)),
+  );
 }
 
 // Conversion to a number preserves the sign exactly, and is fast enough to

@@ -105,20 +105,26 @@ export function isOrderOpen(order) {
   );
 }
 
+export function canCancelOrder(order) {
+  return (
+    order.status === 'draft' ||
+    (order.status === 'confirmed' && !hasFulfilledQty(order))
+  );
+}
+
 /** `permissions` is the result of usePermissions(). `contact` is optional. */
 export function getOrderActions(order, permissions, contact) {
   const canManage = canManageOrderKind(permissions, order.kind);
   const isDraft = order.status === 'draft';
   const isConfirmed = order.status === 'confirmed';
-  const isStarted = hasFulfilledQty(order);
   const canRecordPayment = canManage && isOrderUnpaid(order);
   return {
     canEdit: canManage && isDraft,
     canDelete: canManage && isDraft,
     canConfirm: canManage && isDraft,
-    canCancel: canManage && (isDraft || (isConfirmed && !isStarted)),
+    canCancel: canManage && canCancelOrder(order),
     canFulfill: (canManage || permissions.canManageStock) && isConfirmed,
-    canClose: canManage && isConfirmed && isStarted,
+    canClose: canManage && isConfirmed && hasFulfilledQty(order),
     canReturn:
       canManage && order.lines.some(line => isPositive(getReturnableQty(line))),
     canAdjustPrice: permissions.canManageCompany && isOrderPosted(order),

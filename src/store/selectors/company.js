@@ -1,12 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { getZonedDateTime } from '../../utils/dates';
 import { getPermissionFlags } from '../../utils/permissions';
+import { selectSessionMember } from '../sessionSlice';
 
 const MS_PER_MINUTE = 60000;
 
 export const selectCompany = state => state.cache.company;
 
-export const selectMember = state => state.cache.member;
+/** Before the first sync, the member comes from the sign-in response. */
+export const selectMember = state =>
+  state.cache.member ?? selectSessionMember(state);
 
 export const selectCurrency = state => selectCompany(state)?.currency ?? 'CNY';
 

@@ -1,0 +1,76 @@
+import {
+  isPositive,
+  subtractMoney,
+  sumMoney,
+  ZERO_MONEY,
+} from '../../utils/decimal';
+import { BY_NAME } from '../sortOrders';
+import { createTableAggregate, createTableIndex } from '../tableIndex';
+import { selectRecordById, selectRecords } from './records';
+
+const MAX_AMOUNT_LENGTH = 20;
+
+// Positive amounts have 2 decimal places, so padded strings sort numerically.
+const BY_LARGEST_BALANCE = {
+  getSortKey: contact =>
+    `${contact.balance.padStart(MAX_AMOUNT_LENGTH, '0')}${contact.id}`,
+  isDescending: true,
+};
+
+const hasDebt = contact => isPositive(contact.balance);
+
+function createContactsSelector(isIncluded, sortOrder) {
+  const findContacts = createTableIndex(
+    contact => (isIncluded(contact) ? [contact.kind] : []),
+    sortOrder,
+  );
+  return (state, kind) => findContacts(selectRecords(state).contacts, kind);
+}
+
+function createDebtTotalSelector(kind) {
+  const sumDebts = contacts =>
+    sumMoney(
+      contacts
+        .filter(contact => contact.kind === kind && hasDebt(contact))
+        .map(contact => contact.balance),
+    );
+  const getTotal = createTableAggregate(ZERO_MONEY, (total, diff) =>
+    subtractMoney(
+      sumMoney([total, sumDebts(diff.addedRecords)]),
+      sumDebts(diff.removedRecords),
+    ),
+  );
+  return state => getTotal(selectRecords(state).contacts);
+}
+
+/** (state, kind): the customers or suppliers by name, archived ones included. */
+export const selectContacts = createContactsSelector(() => true, BY_NAME);
+
+export const selectActiveContacts = createContactsSelector(
+  contact => !contact.archived,
+  BY_NAME,
+);
+
+export const selectArchivedContacts = createContactsSelector(
+  contact => contact.archived,
+  BY_NAME,
+);
+
+/** (state, kind): the contacts with a positive balance, largest first. */
+export const selectContactsWithDebt = createContactsSelector(
+  hasDebt,
+  BY_LARGEST_BALANCE,
+);
+
+export const selectContactsWithCredit = createContactsSelector(
+  contact => isPositive(contact.availableCredit),
+  BY_NAME,
+);
+
+export const selectContactById = (state, contactId) =>
+  selectRecordById(state, 'contacts', contactId);
+
+/** Sums positive balances: one contact's credit does not offset another's debt. */
+export const selectReceivables = createDebtTotalSelector('customer');
+
+export const selectPayables = createDebtTotalSelector('supplier');

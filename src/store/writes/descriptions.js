@@ -1,0 +1,32 @@
+/** Joins the parts of a title or subtitle, omitting those that are unknown. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns {title, subtitle} such as "Stock-out · 12 sheets", "Low-iron 10 mm". */
+export function describeProductQty(
+  label,
+  { productId, qty },
+  { format, findRecord },
+) {
+  const product = findRecord('products', productId);
+  const qtyText = product
+    ? format.formatQtyWithUnit(qty, product.unit)
+    : format.formatNumber(qty);
+  return { title: joinParts(label, qtyText), subtitle: product?.name };
+}
+
+export function describeProductCount(lines, t) {
+  return lines.length === 1
+    ? t('writes.oneProduct')
+    : t('writes.productCount', { productCount: lines.length });
+}
+
+/** Returns a subtitle such as "SO-20270108-001 · Riverside Glazing". */
+export function describeOrder(orderId, { findRecord }) {
+  const order = findRecord('orders', orderId);
+  return joinParts(
+    order?.number,
+    findRecord('contacts', order?.contactId)?.name,
+  );
+}

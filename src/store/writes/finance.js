@@ -1,0 +1,106 @@
+import { negateMoney, roundMoney } from '../../utils/decimal';
+import { isOrderPosted, isOrderUnpaid } from '../../utils/orders';
+import { describeOrder, joinParts } from './descriptions';
+import { addContactAmounts } from './effects/balances';
+import { addOrderEvent, adjustOrder } from './effects/orderEvents';
+import { applyFinanceEntry, applyVoid } from './effects/payments';
+import { defineOrderAction } from './orderActions';
+import {
+  createPayloadCompleter,
+  getDateDefault,
+  getIdDefault,
+} from './payloads';
+import { createReferences, createRequestBuilder } from './requests';
+
+function describeEntry(label, entry, context) {
+  const contactName = context.findRecord('contacts', entry.contactId)?.name;
+  return {
+    title: joinParts(label, context.format.formatMoney(entry.amount)),
+    subtitle:
+      describeOrder(entry.orderId, context) || contactName || entry.note,
+  };
+}
+
+export const createFinanceEntry = {
+  completePayload: createPayloadCompleter(getIdDefault, getDateDefault),
+  buildRequest: createRequestBuilder('post', '/finance-entries'),
+  getReferencedIds: ({ payload }) =>
+    createReferences(
+      [payload.id],
+      [payload.contactId, payload.orderId, ...(payload.orderIds ?? [])],
+    ),
+  applyPendingWrite: (overlay, write) =>
+    applyFinanceEntry(overlay, write, write.payload),
+  describeWrite({ payload }, context) {
+    const isIncoming = payload.type === 'receipt' || payload.type === 'income';
+    return {
+      icon: 'wallet-outline',
+      tone: isIncoming ? 'success' : 'info',
+      ...describeEntry(
+        context.t(`writes.finance.${payload.type}`),
+        payload,
+        context,
+      ),
+    };
+  },
+};
+
+export const voidFinanceEntry = {
+  completePayload: createPayloadCompleter(getDateDefault),
+  buildRequest: createRequestBuilder('post', '/finance-entries/:entryId/void'),
+  getReferencedIds: ({ payload }) => createReferences([payload.entryId]),
+  applyPendingWrite(overlay, write) {
+    const entry = overlay.get('financeEntries', write.payload.entryId);
+    if (entry && !entry.isVoid && entry.syncStatus !== 'failed') {
+      applyVoid(overlay, write, entry);
+    }
+  },
+  describeWrite({ payload }, context) {
+    const title = context.t('writes.finance.void');
+    const entry = context.findRecord('financeEntries', payload.entryId);
+    return {
+      icon: 'cash-remove',
+      tone: 'warning',
+      title,
+      ...(entry && describeEntry(title, entry, context)),
+    };
+  },
+};
+
+export const adjustOrderPrice = defineOrderAction({
+  path: 'price-adjustments',
+  isAllowed: isOrderPosted,
+  applyToOrder: (overlay, write, order) =>
+    adjustOrder(overlay, write, order, {
+      type: 'price_adjustment',
+      adjustmentAmount: roundMoney(write.payload.amount),
+    }),
+  describeAction: (payload, { t, format }) => ({
+    icon: 'tag-edit-outline',
+    tone: 'warning',
+    title: joinParts(
+      t('writes.order.adjustPrice'),
+      format.formatMoney(payload.amount, { isSigned: true }),
+    ),
+  }),
+});
+
+export const allocateCredit = defineOrderAction({
+  path: 'allocations',
+  isAllowed: isOrderUnpaid,
+  applyToOrder(overlay, write, order) {
+    const paidAmount = roundMoney(write.payload.amount);
+    addOrderEvent(overlay, write, order.id, { type: 'allocation', paidAmount });
+    addContactAmounts(overlay, order.contactId, {
+      availableCredit: negateMoney(paidAmount),
+    });
+  },
+  describeAction: (payload, { t, format }) => ({
+    icon: 'cash-check',
+    tone: 'success',
+    title: joinParts(
+      t('writes.order.allocateCredit'),
+      format.formatMoney(payload.amount),
+    ),
+  }),
+});

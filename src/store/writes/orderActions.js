@@ -1,0 +1,33 @@
+import { describeOrder } from './descriptions';
+import { createPayloadCompleter, getDateDefault } from './payloads';
+import { createReferences, createRequestBuilder } from './requests';
+
+/**
+ * Defines the write type of POST /orders/:orderId/<path>.
+ * `applyToOrder(overlay, write, order)` runs only if `isAllowed(order)`: the
+ * server refuses the write otherwise, so no figure may change.
+ */
+export function defineOrderAction({
+  path,
+  defaultGetters = [getDateDefault],
+  isAllowed,
+  applyToOrder,
+  describeAction,
+}) {
+  return {
+    completePayload: createPayloadCompleter(...defaultGetters),
+    buildRequest: createRequestBuilder('post', `/orders/:orderId/${path}`),
+    getReferencedIds: ({ payload }) =>
+      createReferences([payload.orderId, payload.id], [payload.warehouseId]),
+    applyPendingWrite(overlay, write) {
+      const order = overlay.get('orders', write.payload.orderId);
+      if (order && isAllowed(order)) {
+        applyToOrder(overlay, write, order);
+      }
+    },
+    describeWrite: ({ payload }, context) => ({
+      ...describeAction(payload, context),
+      subtitle: describeOrder(payload.orderId, context),
+    }),
+  };
+}

@@ -1,0 +1,111 @@
+import { negateQty, roundMoney, ZERO_QTY } from '../../utils/decimal';
+import { describeProductQty, joinParts } from './descriptions';
+import { getStockLevel, getStockOutQty, postMovements } from './effects/stock';
+import {
+  createPayloadCompleter,
+  getIdDefault,
+  getStockDefaults,
+} from './payloads';
+import { createReferences, createRequestBuilder } from './requests';
+
+const OPPOSITE_MOVEMENT_TYPES = { in: 'out', out: 'in', adjust: 'adjust' };
+
+const completePayload = createPayloadCompleter(getIdDefault, getStockDefaults);
+
+function getLevelReferences({ payload }) {
+  return createReferences(
+    [payload.id],
+    [payload.productId, payload.warehouseId],
+  );
+}
+
+export const createBreakage = {
+  completePayload,
+  buildRequest: createRequestBuilder('post', '/breakages'),
+  getReferencedIds: getLevelReferences,
+  applyPendingWrite(overlay, write) {
+    const { id, productId, warehouseId, reason } = write.payload;
+    const qty = getStockOutQty(overlay, write.payload);
+    postMovements(overlay, write, [
+      {
+        id,
+        productId,
+        warehouseId,
+        qty,
+        reason,
+        type: 'adjust',
+        sourceType: 'breakage',
+      },
+    ]);
+  },
+  describeWrite: ({ payload }, context) => ({
+    icon: 'glass-fragile',
+    tone: 'warning',
+    ...describeProductQty(context.t('writes.stock.breakage'), payload, context),
+  }),
+};
+
+export const createRevaluation = {
+  completePayload,
+  buildRequest: createRequestBuilder('post', '/revaluations'),
+  getReferencedIds: getLevelReferences,
+  applyPendingWrite(overlay, write) {
+    const { id, productId, warehouseId, avgCost } = write.payload;
+    postMovements(overlay, write, [
+      {
+        id,
+        productId,
+        warehouseId,
+        qty: ZERO_QTY,
+        type: 'adjust',
+        sourceType: 'revaluation',
+      },
+    ]);
+    overlay.update('stockLevels', getStockLevel(overlay, write.payload).id, {
+      avgCost: roundMoney(avgCost),
+    });
+  },
+  describeWrite: ({ payload }, { t, format, findRecord }) => ({
+    icon: 'calculator-variant-outline',
+    tone: 'warning',
+    title: joinParts(
+      t('writes.stock.revaluation'),
+      format.formatCost(payload.avgCost),
+    ),
+    subtitle: findRecord('products', payload.productId)?.name,
+  }),
+};
+
+export const reverseMovement = {
+  completePayload,
+  buildRequest: createRequestBuilder('post', '/movements/:movementId/reverse'),
+  getReferencedIds: ({ payload }) => createReferences([payload.movementId]),
+  applyPendingWrite(overlay, write) {
+    const movement = overlay.get('movements', write.payload.movementId);
+    if (!movement || movement.isReversed || movement.syncStatus === 'failed') {
+      return;
+    }
+    overlay.update('movements', movement.id, { isReversed: true });
+    postMovements(overlay, write, [
+      {
+        id: write.payload.id,
+        productId: movement.productId,
+        warehouseId: movement.warehouseId,
+        type: OPPOSITE_MOVEMENT_TYPES[movement.type],
+        qty: negateQty(movement.qty),
+        sourceType: movement.sourceType,
+        reason: movement.reason,
+        reversesId: movement.id,
+      },
+    ]);
+  },
+  describeWrite({ payload }, { t, findRecord }) {
+    const movement = findRecord('movements', payload.movementId);
+    return {
+      icon: 'undo-variant',
+      tone: 'warning',
+      title: t('writes.stock.reverse'),
+      subtitle: findRecord('products', movement?.productId)?.name,
+    };
+  },
+};

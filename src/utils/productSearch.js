@@ -1,0 +1,85 @@
+import Fuse from 'fuse.js';
+import englishGlass from '../i18n/en/glass.json';
+import chineseGlass from '../i18n/zh/glass.json';
+import { hasSize } from './area';
+import { normalizeBarcode } from './barcodes';
+import { GLASS_TYPES } from './presets';
+import { foldText, memoizeByObject, splitTokens } from './textSearch';
+
+const SIZE_PATTERN = /(\d)\s*[x×*]\s*(\d+|$)(?:\s*mm?\b)?/g;
+const THICKNESS_PATTERN = /(\d+(?:\.\d+)?)\s*(?:mm|毫米|厘)/g;
+const WORD_PATTERN = /[a-z]{3,}|[\u4e00-\u9fff]{2,}/g;
+// A shorter token, such as a thickness, occurs in most barcodes by chance.
+const MIN_BARCODE_TOKEN_LENGTH = 4;
+const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true };
+
+// Writes sizes as "2440x1830" and thicknesses as "|6mm". The bar anchors the
+// number, so that "5mm" does not match "15mm".
+function normalizeDimensions(text) {
+  return text
+    .replace(SIZE_PATTERN, '$1x$2')
+    .replace(THICKNESS_PATTERN, ' |$1mm ');
+}
+
+function getGlassTypeNames(glassType) {
+  return GLASS_TYPES.includes(glassType)
+    ? `${englishGlass.types[glassType]} ${chineseGlass.types[glassType]}`
+    : glassType;
+}
+
+/** Returns the cached texts that queries for `product` are matched against. */
+export const getSearchTexts = memoizeByObject(product => {
+  const { name, sku, category, glassType, widthMm, heightMm } = product;
+  const label = foldText(`${name}\n${sku}`);
+  const text = [
+    label,
+    normalizeDimensions(label),
+    foldText([category, getGlassTypeNames(glassType)].join(' ')),
+    `|${Number(product.thicknessMm)}mm`,
+    hasSize(product) ? `${widthMm}x${heightMm} ${heightMm}x${widthMm}` : '',
+  ].join(' ');
+  const barcode = normalizeBarcode(product.barcode ?? '').toLowerCase();
+  return { text, textWithBarcode: [text, barcode].join(' ') };
+});
+
+function parseQuery(query) {
+  return splitTokens(normalizeDimensions(foldText(query)));
+}
+
+function filterByToken(products, token) {
+  const field =
+    token.length >= MIN_BARCODE_TOKEN_LENGTH ? 'textWithBarcode' : 'text';
+  return products.filter(product =>
+    getSearchTexts(product)[field].includes(token),
+  );
+}
+
+/** Returns the products that contain every token of `query`, in their given order. */
+export function searchProducts(products, query) {
+  return parseQuery(query).reduce(filterByToken, products);
+}
+
+// Fuse runs over the distinct words, which are far fewer than the products.
+const getWordIndex = memoizeByObject(products => {
+  const words = new Set(
+    products.flatMap(
+      product => getSearchTexts(product).text.match(WORD_PATTERN) ?? [],
+    ),
+  );
+  return new Fuse([...words], FUSE_OPTIONS);
+});
+
+function correctToken(products, token) {
+  // A similar number is a different thickness or size, not a typo.
+  if (/\d/.test(token) || filterByToken(products, token).length > 0) {
+    return token;
+  }
+  return getWordIndex(products).search(token, { limit: 1 })[0]?.item ?? token;
+}
+
+/** Searches with misspelled words corrected. Too slow to run per keystroke. */
+export function searchProductsWithTypos(products, query) {
+  return parseQuery(query)
+    .map(token => correctToken(products, token))
+    .reduce(filterByToken, products);
+}
