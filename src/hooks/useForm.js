@@ -45,9 +45,16 @@ export function useForm({ initialValues, schema, onSubmit, onCompleted }) {
 
   const formik = useFormik({
     initialValues,
+    validateOnChange: false,
     validate: values => runSchema(values).errors,
   });
   const registry = useFieldRegistry(formik.values);
+
+  // validateOnChange would see only the last of several fields that one event sets.
+  const { validateForm } = formik;
+  useEffect(() => {
+    validateForm(formik.values);
+  }, [validateForm, formik.values]);
 
   const notifyCompleted = useEffectEvent(result => onCompleted?.(result));
   useEffect(() => {

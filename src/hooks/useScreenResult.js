@@ -5,36 +5,42 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId } from 'react';
 
-/** Returns a resultKey to pass to another screen. onResult receives the value that it returns. */
+/**
+ * Returns an opaque resultKey to pass to another screen as a route parameter.
+ * onResult receives the value that the screen returns through useReturnResult.
+ */
 export function useScreenResult(onResult) {
   const navigation = useNavigation();
-  const screenResult = useRoute().params?.screenResult;
-  const resultKey = useId();
+  const route = useRoute();
+  const screenResult = route.params?.screenResult;
+  const listenerId = useId();
   const notifyResult = useEffectEvent(onResult);
 
   useEffect(() => {
-    if (screenResult?.resultKey === resultKey) {
+    if (screenResult?.listenerId === listenerId) {
       navigation.setParams({ screenResult: undefined });
       notifyResult(screenResult.value);
     }
-  }, [navigation, resultKey, screenResult]);
+  }, [navigation, listenerId, screenResult]);
 
-  return resultKey;
+  const navigatorKey = navigation.getState().key;
+  return { listenerId, routeKey: route.key, navigatorKey };
 }
 
-/** Returns a function that goes back, passing its argument to the previous screen's useScreenResult. */
+/** Returns a function that goes back and passes its argument to the owner of params.resultKey. */
 export function useReturnResult() {
   const navigation = useNavigation();
   const resultKey = useRoute().params?.resultKey;
 
   return function returnResult(value) {
+    navigation.goBack();
     if (resultKey) {
-      const { routes, index } = navigation.getState();
+      const { listenerId, routeKey, navigatorKey } = resultKey;
       navigation.dispatch({
-        ...CommonActions.setParams({ screenResult: { resultKey, value } }),
-        source: routes[index - 1].key,
+        ...CommonActions.setParams({ screenResult: { listenerId, value } }),
+        source: routeKey,
+        target: navigatorKey,
       });
     }
-    navigation.goBack();
   };
 }

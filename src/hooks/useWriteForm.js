@@ -18,8 +18,9 @@ function isRefusal({ outcome, error }) {
  *
  * - schema: as in useForm; a function also receives { recordId } as its second argument.
  * - buildWrite(convertedValues, { intent, changedValues, recordId, getRecordId }) returns
- *   { type, payload, successMessage? }, or null if there is nothing to save. recordId is the id
- *   of a new record, and getRecordId(name) that of any further one.
+ *   { type, payload, successMessage? }, or null if there is nothing to save. changedValues is
+ *   null if no field changed. recordId is the id of a new record, and getRecordId(name) that of
+ *   any further one.
  * - onSaved({ outcome, record, payload, intent }) runs once the write is saved or left in the
  *   queue. The default goes back.
  * - isReopenable: whether the queue's Edit can open the current route to show this form again.
@@ -65,11 +66,11 @@ export function useWriteForm({
   });
 
   async function submitValues(convertedValues, intent) {
-    const changedValues = Object.fromEntries(
-      Object.entries(convertedValues).filter(
-        ([name]) => form.values[name] !== originalValues[name],
-      ),
+    const changedEntries = Object.entries(convertedValues).filter(
+      ([name]) => form.values[name] !== originalValues[name],
     );
+    const changedValues =
+      changedEntries.length > 0 ? Object.fromEntries(changedEntries) : null;
     const context = { intent, changedValues, recordId, getRecordId };
     const write = buildWrite(convertedValues, context);
     if (!write) {

@@ -5,15 +5,11 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { selectActiveContacts } from '../../store/selectors/contacts';
 import { toDecimal } from '../../utils/decimal';
-import { searchRecords } from '../../utils/textSearch';
+import { getContactSearchText, searchRecords } from '../../utils/textSearch';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import PickerList from './PickerList';
-
-function getSearchText({ name, person, phone }) {
-  return [name, person, phone].join(' ');
-}
 
 function ContactOption({ contact, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -54,7 +50,7 @@ export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
         onPress: () => onAdd(query.trim()),
       }}
       emptyMessage={t(`forms.${kind}.empty`)}
-      data={searchRecords(contacts, query, getSearchText)}
+      data={searchRecords(contacts, query, getContactSearchText)}
       keyExtractor={contact => contact.id}
       onSelect={onSelect}
       renderItem={({ item }) => (

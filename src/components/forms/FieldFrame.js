@@ -4,7 +4,13 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 
 /** The label above an input, and its error or hint below. `field` comes from useFormField. */
-export default function FieldFrame({ field, label, hint, style, children }) {
+export default function FieldFrame({
+  field = {},
+  label,
+  hint,
+  style,
+  children,
+}) {
   return (
     <View
       ref={field.containerRef}

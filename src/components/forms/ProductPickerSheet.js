@@ -45,10 +45,12 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
       query={query}
       onQueryChange={setQuery}
       searchPlaceholder={t('forms.product.search')}
-      addButton={{
-        label: t('forms.product.add'),
-        onPress: () => onAdd(query.trim()),
-      }}
+      addButton={
+        onAdd && {
+          label: t('forms.product.add'),
+          onPress: () => onAdd(query.trim()),
+        }
+      }
       emptyMessage={t('forms.product.empty')}
       data={filterProduct ? matches.filter(filterProduct) : matches}
       keyExtractor={product => product.id}
@@ -71,6 +73,7 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
 export default function ProductPickerSheet({
   warehouseId,
   filterProduct,
+  canAdd = true,
   onSelect,
   ...sheetProps
 }) {
@@ -103,7 +106,7 @@ export default function ProductPickerSheet({
         warehouseId={warehouseId}
         filterProduct={filterProduct}
         onSelect={selectProduct}
-        onAdd={addProduct}
+        onAdd={canAdd && addProduct}
       />
     </BottomSheet>
   );

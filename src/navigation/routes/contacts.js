@@ -1,1 +1,9 @@
-export const contactsRoutes = [];
+import ContactFormScreen from '../../screens/contacts/ContactFormScreen';
+
+export const contactsRoutes = [
+  {
+    name: 'ContactForm',
+    component: ContactFormScreen,
+    permissions: ['canManageSales', 'canManagePurchases'],
+  },
+];

@@ -1,0 +1,54 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import FormScreen from '../../components/forms/FormScreen';
+import ListRow from '../../components/ListRow';
+import ProductGlassFields from '../../components/products/ProductGlassFields';
+import ProductIdentityFields from '../../components/products/ProductIdentityFields';
+import ProductPriceFields from '../../components/products/ProductPriceFields';
+import ProductThumbnail from '../../components/ProductThumbnail';
+import { useFormat } from '../../hooks/useFormat';
+import { useProductForm } from '../../hooks/useProductForm';
+import { convertSheetsToArea, hasSize } from '../../utils/area';
+import { readGlassSpec } from '../../utils/productForm';
+
+export default function ProductFormScreen() {
+  const { t } = useTranslation();
+  const { formatQtyWithUnit, formatSize } = useFormat();
+  const params = useRoute().params ?? {};
+  const { form, priceNames, changeGlassSpec } = useProductForm(params);
+  const { name, sku, barcode } = form.values;
+  const spec = readGlassSpec(form.values);
+  const sheetArea = formatQtyWithUnit(convertSheetsToArea(1, spec), 'm2');
+  const summary = [
+    hasSize(spec) && `${formatSize(spec)} · ${sheetArea}`,
+    [sku, barcode].filter(Boolean).join(' · '),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(
+        params.productId ? 'productForm.editTitle' : 'productForm.newTitle',
+      )}
+    >
+      <Card>
+        <ListRow
+          leading={<ProductThumbnail product={spec} size={64} />}
+          title={name || t('productForm.previewTitle')}
+          subtitle={summary || t('productForm.previewHint')}
+        />
+      </Card>
+      <ProductGlassFields spec={spec} onChange={changeGlassSpec} />
+      <ProductIdentityFields form={form} />
+      <ProductPriceFields
+        form={form}
+        productId={params.productId}
+        priceNames={priceNames}
+      />
+    </FormScreen>
+  );
+}
