@@ -1,0 +1,68 @@
+"""Tenant scoping: every lookup of a company's records starts here."""
+
+from collections.abc import Iterable
+from typing import TypeVar
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from panebook.accounts.models import User
+from panebook.common.errors import RecordNotFoundError, RoleDeniedError
+from panebook.companies.errors import AmbiguousCompanyError, MemberDeactivatedError, NoCompanyError
+from panebook.companies.models import CompanyRecord, Member, StoredResponse
+from panebook.companies.visibility import filter_visible_records
+
+RecordT = TypeVar("RecordT", bound=CompanyRecord)
+
+
+def get_active_member(user: User, company_id: UUID | None) -> Member:
+    """Return the membership of user in company_id, which is optional if user has only one."""
+    memberships = Member.objects.filter(user=user).select_related("company")
+    members = list(memberships.filter(company_id=company_id) if company_id else memberships)
+    if not members:
+        raise RecordNotFoundError if company_id else NoCompanyError
+    active_members = [member for member in members if member.active]
+    if not active_members:
+        raise MemberDeactivatedError
+    if len(active_members) > 1:
+        raise AmbiguousCompanyError
+    return active_members[0]
+
+
+def get_active_memberships(user: User) -> QuerySet[Member]:
+    return user.members.filter(active=True).select_related("company").order_by("created_at")
+
+
+def is_write_committed(member: Member, client_id: UUID) -> bool:
+    return StoredResponse.objects.filter(user=member.user_id, client_id=client_id).exists()
+
+
+def get_company_records(model: type[RecordT], member: Member) -> QuerySet[RecordT]:
+    """Return all records of member's company. Output must use get_visible_records instead."""
+    return model._default_manager.filter(company_id=member.company_id)
+
+
+def get_visible_records(model: type[RecordT], member: Member) -> QuerySet[RecordT]:
+    return filter_visible_records(get_company_records(model, member), member)
+
+
+def get_records_by_id(
+    model: type[RecordT], member: Member, record_ids: Iterable[UUID]
+) -> dict[UUID, RecordT]:
+    """Load record_ids in one query.
+
+    Raises RoleDeniedError if member's role hides one, and RecordNotFoundError if one is missing or
+    belongs to another company.
+    """
+    unique_ids = set(record_ids)
+    records = get_visible_records(model, member).filter(id__in=unique_ids)
+    records_by_id = {record.id: record for record in records}
+    missing_ids = unique_ids - records_by_id.keys()
+    if missing_ids:
+        is_hidden = get_company_records(model, member).filter(id__in=missing_ids).exists()
+        raise RoleDeniedError if is_hidden else RecordNotFoundError
+    return records_by_id
+
+
+def get_record(model: type[RecordT], member: Member, record_id: UUID) -> RecordT:
+    return get_records_by_id(model, member, [record_id])[record_id]

@@ -1,0 +1,101 @@
+"""The write path: company lock, clientId replay and sync timestamp, in one transaction."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from functools import partial
+from itertools import count
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.utils import timezone
+
+from panebook.accounts.models import User
+from panebook.common.transactions import open_write_transaction
+from panebook.companies.errors import MemberDeactivatedError
+from panebook.companies.events import publish_record_changed
+from panebook.companies.models import Company, Member, StoredResponse
+
+MICROSECOND = timedelta(microseconds=1)
+
+
+@dataclass(frozen=True)
+class WriteContext:
+    """One write, whose transaction holds the company lock."""
+
+    company: Company
+    member: Member
+    timestamp: datetime
+    client_id: UUID
+    _record_indexes: Iterator[int] = field(default_factory=count)
+
+    def issue_created_at(self) -> datetime:
+        """Return a distinct timestamp per call, which orders the records of one write."""
+        return self.timestamp + next(self._record_indexes) * MICROSECOND
+
+
+def run_member_write(
+    member: Member, client_id: UUID, perform_write: Callable[[WriteContext], StoredResponse]
+) -> StoredResponse:
+    """Call perform_write under the company lock, unless client_id has a stored response."""
+    with open_write_transaction():
+        _lock_company(member)
+        return _replay_or_perform(
+            member.user_id, client_id, lambda: perform_write(_start_write(member, client_id))
+        )
+
+
+def run_user_write(
+    user: User, client_id: UUID, perform_write: Callable[[], StoredResponse]
+) -> StoredResponse:
+    """Like run_member_write, under the lock of user, for the write that creates a company."""
+    with open_write_transaction():
+        User.objects.select_for_update(no_key=True).get(id=user.id)
+        return _replay_or_perform(user.id, client_id, perform_write)
+
+
+@contextmanager
+def open_write(member: Member) -> Iterator[WriteContext]:
+    """Open a write that the server starts itself, so that there is no clientId to replay."""
+    with open_write_transaction():
+        _lock_company(member)
+        yield _start_write(member, uuid4())
+
+
+def advance_sync_timestamp(company: Company) -> datetime:
+    """Issue the next timestamp of company, whose row the caller has locked."""
+    company.sync_timestamp = max(timezone.now(), company.sync_timestamp + MICROSECOND)
+    company.save(update_fields=["sync_timestamp"])
+    transaction.on_commit(partial(publish_record_changed, company.id, company.sync_timestamp))
+    return company.sync_timestamp
+
+
+def _lock_company(member: Member) -> None:
+    """Lock member.company and bring member up to date."""
+    company = Company.objects.select_for_update(no_key=True).get(id=member.company_id)
+    if company.sync_timestamp != member.company.sync_timestamp:
+        # A write committed since member was loaded, and it may have changed member.
+        member.refresh_from_db(fields=["role", "active"])
+    member.company = company
+    if not member.active:
+        raise MemberDeactivatedError
+
+
+def _start_write(member: Member, client_id: UUID) -> WriteContext:
+    return WriteContext(member.company, member, advance_sync_timestamp(member.company), client_id)
+
+
+def _replay_or_perform(
+    user_id: UUID | None, client_id: UUID, perform_write: Callable[[], StoredResponse]
+) -> StoredResponse:
+    assert user_id is not None, "an invited member cannot send a request"
+    try:
+        return StoredResponse.objects.get(user_id=user_id, client_id=client_id)
+    except StoredResponse.DoesNotExist:
+        pass
+    response = perform_write()
+    response.user_id = user_id
+    response.client_id = client_id
+    response.save()
+    return response
