@@ -1,0 +1,16 @@
+from django.utils.translation import gettext_lazy as _
+
+from panebook.common.errors import PanebookError
+
+
+class ContactHasBalanceError(PanebookError):
+    code = "has_balance"
+    message_template = _("%(name)s has a balance of %(balance)s, so it cannot be archived.")
+
+
+class OpeningCreditUsedError(PanebookError):
+    code = "opening_credit_used"
+    field_name = "opening_balance"
+    message_template = _(
+        "This removes %(used_amount)s of credit that has already been applied or refunded."
+    )

@@ -1,0 +1,83 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+
+from panebook.common.decimals import ZERO
+from panebook.companies.master_records import (
+    advance_updated_at,
+    cap_updated_at,
+    delete_or_archive_record,
+)
+from panebook.companies.records import assign_fields, save_record
+from panebook.companies.roles import Permission
+from panebook.companies.writes import WriteContext
+from panebook.contacts.errors import ContactHasBalanceError, OpeningCreditUsedError
+from panebook.contacts.models import CONTACT_PERMISSIONS, Contact
+
+
+def create_contact(
+    write_context: WriteContext,
+    *,
+    updated_at: datetime | None = None,
+    opening_balance: Decimal = ZERO,
+    **values: Any,
+) -> Contact:
+    contact = Contact(updated_at=cap_updated_at(write_context, updated_at), **values)
+    write_context.member.require_permission(CONTACT_PERMISSIONS[contact.kind])
+    set_opening_balance(write_context, contact, opening_balance)
+    save_record(write_context, contact)
+    return contact
+
+
+def update_contact(
+    write_context: WriteContext,
+    contact: Contact,
+    *,
+    updated_at: datetime | None = None,
+    opening_balance: Decimal | None = None,
+    **changes: Any,
+) -> Contact:
+    write_context.member.require_permission(CONTACT_PERMISSIONS[contact.kind])
+    if not advance_updated_at(write_context, contact, updated_at):
+        return contact
+    if opening_balance is not None:
+        set_opening_balance(write_context, contact, opening_balance)
+    if changes.get("archived"):
+        _check_archivable(contact)
+    assign_fields(contact, changes)
+    save_contact(write_context, contact)
+    return contact
+
+
+def remove_contact(write_context: WriteContext, contact: Contact) -> bool:
+    """Return True if contact was deleted, and False if it was archived."""
+    write_context.member.require_permission(CONTACT_PERMISSIONS[contact.kind])
+    _check_archivable(contact)
+    return delete_or_archive_record(write_context, contact)
+
+
+def save_contact(write_context: WriteContext, contact: Contact) -> None:
+    """Save contact. An archived contact that gains a balance is restored, so no debt is hidden."""
+    if contact.balance != 0:
+        contact.archived = False
+    save_record(write_context, contact)
+
+
+def set_opening_balance(
+    write_context: WriteContext, contact: Contact, opening_balance: Decimal
+) -> None:
+    """Set opening_balance and the figures that follow from it, without saving contact."""
+    difference = opening_balance - contact.opening_balance
+    if difference == 0:
+        return
+    write_context.member.require_permission(Permission.MANAGE_COMPANY)
+    contact.opening_balance = opening_balance
+    contact.balance += difference
+    contact.add_unallocated_amount(-difference)
+    if used_amount := contact.get_overdrawn_credit():
+        raise OpeningCreditUsedError(used_amount=used_amount)
+
+
+def _check_archivable(contact: Contact) -> None:
+    if contact.balance != 0:
+        raise ContactHasBalanceError(name=contact.name, balance=contact.balance)
