@@ -1,0 +1,4309 @@
+openapi: 3.0.3
+info:
+  title: Panebook API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: Mails a sign-in code. The answer is the same for known and unknown
+        emails.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/memberships:
+    post:
+      operationId: auth_memberships_create
+      description: Accepts invitations that arrived after sign-in, and lists the active
+        memberships.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/revoke-tokens:
+    post:
+      operationId: auth_revoke_tokens_create
+      description: Signs the user out on every device.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      description: Exchanges a sign-in code for a token, and accepts the email's invitations.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerification'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /breakages:
+    post:
+      operationId: breakages_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - breakages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Breakage'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Movement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /companies:
+    post:
+      operationId: companies_create
+      description: Creates a company with its first warehouse and the user as its
+        owner.
+      tags:
+      - companies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanySetup'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /companies/{id}:
+    patch:
+      operationId: companies_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - companies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCompanyUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /contacts:
+    get:
+      operationId: contacts_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: b1686a5c2d16ebb5
+          enum:
+          - customer
+          - supplier
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContactList'
+          description: ''
+    post:
+      operationId: contacts_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /contacts/{id}:
+    get:
+      operationId: contacts_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: contacts_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedContactUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: contacts_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        description: A repeated clientId returns the first response.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /contacts/{id}/last-prices:
+    get:
+      operationId: contacts_last_prices_retrieve
+      description: Lists each product's price on the contact's latest confirmed or
+        completed order.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LastPriceList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /conversions:
+    post:
+      operationId: conversions_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - conversions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Conversion'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementBatch'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /counter-sales:
+    post:
+      operationId: counter_sales_create
+      description: Confirms, ships and pays a sale, all or nothing.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - counter-sales
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CounterSale'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /finance-entries:
+    get:
+      operationId: finance_entries_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 3c16d7e82f9f7f86
+            enum:
+            - expense
+            - income
+            - payment
+            - receipt
+            - refund
+        explode: true
+        style: form
+      tags:
+      - finance-entries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFinanceEntryList'
+          description: ''
+    post:
+      operationId: finance_entries_create
+      description: A receipt or payment settles orderId, or orderIds, or all that
+        the contact owes.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - finance-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceEntryCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /finance-entries/{id}/void:
+    post:
+      operationId: finance_entries_void_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Void'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /finance-entries/totals:
+    get:
+      operationId: finance_entries_totals_retrieve
+      description: Sums the matching entries that are not void.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 3c16d7e82f9f7f86
+            enum:
+            - expense
+            - income
+            - payment
+            - receipt
+            - refund
+        explode: true
+        style: form
+      tags:
+      - finance-entries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashFlow'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /fulfillments/{id}/reverse:
+    post:
+      operationId: fulfillments_reverse_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fulfillments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reversal'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Answers while the process serves requests. Devices use it as their
+        reachability probe.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+  /members:
+    get:
+      operationId: members_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - members
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+  /members/{id}:
+    patch:
+      operationId: members_partial_update
+      description: Any member can change their own name. Every other change needs
+        an owner.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /members/invite:
+    post:
+      operationId: members_invite_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Invitation'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /movements:
+    get:
+      operationId: movements_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: sourceType
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 7e507ed05dd9a82f
+            enum:
+            - breakage
+            - conversion
+            - count
+            - opening
+            - purchase
+            - purchase_return
+            - revaluation
+            - sale
+            - sale_return
+            - scan
+            - transfer
+        explode: true
+        style: form
+      - in: query
+        name: type
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: b105de8590397a73
+            enum:
+            - adjust
+            - in
+            - out
+            - transfer_in
+            - transfer_out
+        explode: true
+        style: form
+      - in: query
+        name: warehouseId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - movements
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMovementList'
+          description: ''
+    post:
+      operationId: movements_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Scan'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Movement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /movements/{id}/reverse:
+    post:
+      operationId: movements_reverse_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reversal'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Movement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders:
+    get:
+      operationId: orders_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: c7e7034eacb16da4
+          enum:
+          - purchase
+          - sale
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 3c8557f5d6cda5b1
+          enum:
+          - cancelled
+          - completed
+          - confirmed
+          - draft
+      tags:
+      - orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+    post:
+      operationId: orders_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}:
+    get:
+      operationId: orders_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: orders_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrderUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: orders_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        description: A repeated clientId returns the first response.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/allocations:
+    post:
+      operationId: orders_allocations_create
+      description: Pays the order from its contact's availableCredit.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Allocation'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/cancel:
+    post:
+      operationId: orders_cancel_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderAction'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/close:
+    post:
+      operationId: orders_close_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderAction'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/confirm:
+    post:
+      operationId: orders_confirm_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Write'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/fulfillments:
+    post:
+      operationId: orders_fulfillments_create
+      description: Ships a sale or receives a purchase. The fulfillment is an item
+        of the order's events.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Fulfillment'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/price-adjustments:
+    post:
+      operationId: orders_price_adjustments_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceAdjustment'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{id}/returns:
+    post:
+      operationId: orders_returns_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Return'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /products:
+    get:
+      operationId: products_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - products
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+    post:
+      operationId: products_create
+      description: Any role can create a product. Fields that the role cannot see
+        are ignored.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /products/{id}:
+    get:
+      operationId: products_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: products_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProductUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: products_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        description: A repeated clientId returns the first response.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /revaluations:
+    post:
+      operationId: revaluations_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - revaluations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Revaluation'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Movement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /stock-counts:
+    post:
+      operationId: stock_counts_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - stock-counts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockCount'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementBatch'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sync:
+    get:
+      operationId: sync_retrieve
+      description: Returns the records changed after since, or a snapshot that replaces
+        the cache.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: pendingClientId
+        schema:
+          type: string
+          format: uuid
+        description: The clientId of a write that was sent without an answer.
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+        description: A cursor from an earlier sync.
+      tags:
+      - sync
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sync'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers:
+    post:
+      operationId: transfers_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Transfer'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementBatch'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses:
+    get:
+      operationId: warehouses_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - warehouses
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWarehouseList'
+          description: ''
+    post:
+      operationId: warehouses_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - warehouses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WarehouseCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{id}:
+    get:
+      operationId: warehouses_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: warehouses_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - warehouses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWarehouseUpdate'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: warehouses_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        description: A repeated clientId returns the first response.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    Allocation:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - clientId
+    Breakage:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+        reason:
+          enum:
+          - in_transit
+          - handling
+          - cutting
+          - other
+          - damaged_return
+          type: string
+          x-spec-enum-id: 9cb6e8641d877e50
+      required:
+      - clientId
+      - productId
+      - qty
+      - reason
+      - warehouseId
+    CashFlow:
+      type: object
+      properties:
+        inAmount:
+          type: string
+          format: decimal
+        outAmount:
+          type: string
+          format: decimal
+      required:
+      - inAmount
+      - outAmount
+    CodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    CodeVerification:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Company:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          type: string
+          maxLength: 3
+        timeZone:
+          type: string
+        address:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        minBillableAreaM2:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        staffDiscountLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - createdAt
+      - currency
+      - id
+      - minBillableAreaM2
+      - name
+      - phone
+      - timeZone
+    CompanyCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+        timeZone:
+          type: string
+          maxLength: 200
+        address:
+          type: string
+          nullable: true
+          maxLength: 2000
+        phone:
+          type: string
+          nullable: true
+          maxLength: 200
+        minBillableAreaM2:
+          type: string
+          format: decimal
+        staffDiscountLimit:
+          type: string
+          format: decimal
+        warehouseName:
+          type: string
+          maxLength: 200
+        memberName:
+          type: string
+          maxLength: 200
+      required:
+      - clientId
+      - name
+      - warehouseName
+    CompanySetup:
+      type: object
+      properties:
+        company:
+          $ref: '#/components/schemas/Company'
+        warehouse:
+          $ref: '#/components/schemas/Warehouse'
+        member:
+          $ref: '#/components/schemas/Membership'
+      required:
+      - company
+      - member
+      - warehouse
+    Contact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - customer
+          - supplier
+          type: string
+          x-spec-enum-id: b1686a5c2d16ebb5
+        name:
+          type: string
+        person:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        address:
+          type: string
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        showsPricesOnDeliveryNote:
+          type: boolean
+        openingBalance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        openingOutstandingAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        availableCredit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        archived:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - archived
+      - companyId
+      - createdAt
+      - id
+      - kind
+      - name
+      - note
+      - person
+      - phone
+      - showsPricesOnDeliveryNote
+      - updatedAt
+    ContactCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        person:
+          type: string
+          nullable: true
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 200
+        address:
+          type: string
+          nullable: true
+          maxLength: 2000
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        showsPricesOnDeliveryNote:
+          type: boolean
+        openingBalance:
+          type: string
+          format: decimal
+        kind:
+          enum:
+          - customer
+          - supplier
+          type: string
+          x-spec-enum-id: 66c39ef907da90f5
+      required:
+      - clientId
+      - kind
+      - name
+    Conversion:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+          description: The sourceId of the movements.
+        fromProductId:
+          type: string
+          format: uuid
+        toProductId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+      required:
+      - clientId
+      - fromProductId
+      - qty
+      - toProductId
+      - warehouseId
+    CounterReceipt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        method:
+          type: string
+          maxLength: 200
+        discountAmount:
+          type: string
+          format: decimal
+      required:
+      - method
+    CounterSale:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        fulfillmentId:
+          type: string
+          format: uuid
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        receipt:
+          $ref: '#/components/schemas/CounterReceipt'
+      required:
+      - clientId
+      - contactId
+      - lines
+      - receipt
+      - warehouseId
+    DailyTotal:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        salesAmount:
+          type: string
+          format: decimal
+        purchasesAmount:
+          type: string
+          format: decimal
+      required:
+      - date
+    DeletedRecord:
+      type: object
+      properties:
+        type:
+          enum:
+          - warehouse
+          - product
+          - contact
+          - order
+          type: string
+          x-spec-enum-id: 464275b4354e15ae
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - type
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        details:
+          type: object
+          additionalProperties: {}
+      required:
+      - code
+      - message
+    FinanceEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - receipt
+          - payment
+          - income
+          - expense
+          - refund
+          type: string
+          x-spec-enum-id: 3c16d7e82f9f7f86
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: c71440dfeca08948
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        discountAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        isPrepayment:
+          type: boolean
+        method:
+          type: string
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        isVoid:
+          type: boolean
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        voidedById:
+          type: string
+          format: uuid
+          nullable: true
+        voidNote:
+          type: string
+          nullable: true
+      required:
+      - amount
+      - companyId
+      - contactId
+      - createdAt
+      - date
+      - direction
+      - discountAmount
+      - id
+      - isPrepayment
+      - isVoid
+      - memberId
+      - method
+      - note
+      - orderId
+      - type
+      - voidNote
+      - voidedAt
+      - voidedById
+    FinanceEntryCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - receipt
+          - payment
+          - income
+          - expense
+          - refund
+          type: string
+          x-spec-enum-id: 98ef26231763b95c
+        amount:
+          type: string
+          format: decimal
+        discountAmount:
+          type: string
+          format: decimal
+        method:
+          type: string
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        orderIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        isPrepayment:
+          type: boolean
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - amount
+      - clientId
+      - method
+      - type
+    Fulfillment:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/FulfillmentLine'
+      required:
+      - clientId
+      - lines
+    FulfillmentLine:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+        pieceCount:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+          description: Replaces qty on a cut-size line.
+      required:
+      - lineId
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    Invitation:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - sales
+          - purchaser
+          - warehouse
+          type: string
+          x-spec-enum-id: 9a7aa79ffaf74f27
+        name:
+          type: string
+          maxLength: 200
+      required:
+      - clientId
+      - email
+      - role
+    LastPrice:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        unitPrice:
+          type: string
+          format: decimal
+        priceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - priceUnit
+      - productId
+      - unitPrice
+    LastPriceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LastPrice'
+      required:
+      - results
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - sales
+          - purchaser
+          - warehouse
+          type: string
+          x-spec-enum-id: 22c9e62c9706c582
+        active:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - active
+      - companyId
+      - createdAt
+      - id
+      - name
+      - role
+      - userId
+    Membership:
+      type: object
+      description: The signed-in user's own member record.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - owner
+          - sales
+          - purchaser
+          - warehouse
+          type: string
+          x-spec-enum-id: 9a7aa79ffaf74f27
+        active:
+          type: boolean
+        permissions:
+          type: array
+          items:
+            enum:
+            - view_prices
+            - view_costs
+            - manage_sales
+            - manage_purchases
+            - manage_stock
+            - manage_company
+            type: string
+            x-spec-enum-id: 263d0b784ebf9ed7
+      required:
+      - active
+      - companyId
+      - companyName
+      - email
+      - id
+      - name
+      - permissions
+      - role
+      - userId
+    MembershipList:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+      required:
+      - members
+    Movement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          - transfer_in
+          - transfer_out
+          - adjust
+          type: string
+          x-spec-enum-id: b105de8590397a73
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        unitCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        costAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        varianceAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        sourceType:
+          enum:
+          - purchase
+          - sale
+          - scan
+          - transfer
+          - count
+          - sale_return
+          - purchase_return
+          - breakage
+          - revaluation
+          - conversion
+          - opening
+          type: string
+          x-spec-enum-id: 7e507ed05dd9a82f
+        sourceId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceNumber:
+          type: string
+          nullable: true
+        counterpartWarehouseId:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          enum:
+          - in_transit
+          - handling
+          - cutting
+          - other
+          - damaged_return
+          - null
+          type: string
+          x-spec-enum-id: 1ee1fb8eb7b78c5d
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        reversesId:
+          type: string
+          format: uuid
+          nullable: true
+        isReversed:
+          type: boolean
+        memberId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - companyId
+      - counterpartWarehouseId
+      - createdAt
+      - date
+      - id
+      - isReversed
+      - memberId
+      - note
+      - productId
+      - qty
+      - reason
+      - reversesId
+      - sourceId
+      - sourceNumber
+      - sourceType
+      - type
+      - warehouseId
+    MovementBatch:
+      type: object
+      properties:
+        movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+      required:
+      - movements
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - sale
+          - purchase
+          type: string
+          x-spec-enum-id: c7e7034eacb16da4
+        number:
+          type: string
+        contactId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - draft
+          - confirmed
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 3c8557f5d6cda5b1
+        note:
+          type: string
+          nullable: true
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        adjustmentAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        paid:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        discountAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        outstandingAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        memberId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+      required:
+      - companyId
+      - contactId
+      - createdAt
+      - date
+      - events
+      - id
+      - kind
+      - lines
+      - memberId
+      - note
+      - number
+      - status
+      - warehouseId
+    OrderAction:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - clientId
+    OrderCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        status:
+          enum:
+          - draft
+          - confirmed
+          type: string
+          x-spec-enum-id: 44e0dbbc70af606a
+        kind:
+          enum:
+          - sale
+          - purchase
+          type: string
+          x-spec-enum-id: 749b08501360a356
+      required:
+      - clientId
+      - contactId
+      - kind
+      - lines
+      - warehouseId
+    OrderEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - confirmation
+          - cancellation
+          - fulfillment
+          - reversal
+          - return
+          - closing
+          - price_adjustment
+          - payment
+          - allocation
+          - release
+          - void
+          type: string
+          x-spec-enum-id: ffc68d603441565f
+        date:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        memberId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        reversesId:
+          type: string
+          format: uuid
+          nullable: true
+        isReversed:
+          type: boolean
+        adjustmentAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        paidAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        discountAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        financeEntryId:
+          type: string
+          format: uuid
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEventLine'
+      required:
+      - createdAt
+      - date
+      - id
+      - isReversed
+      - lines
+      - memberId
+      - note
+      - reversesId
+      - type
+      - warehouseId
+    OrderEventLine:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        pieceCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        isDamaged:
+          type: boolean
+      required:
+      - isDamaged
+      - lineId
+      - pieceCount
+      - qty
+    OrderLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        note:
+          type: string
+          nullable: true
+        widthMm:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        pieceCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        priceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 6594264d5465bd22
+        minBillableAreaM2:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        billedQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        edgingPricePerM:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        edgingAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        extraAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        fulfilledQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        returnedQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        cancelledQty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        fulfilledPieceCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        returnedPieceCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        cancelledPieceCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        fulfilledAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        returnedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        cancelledAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - cancelledPieceCount
+      - cancelledQty
+      - fulfilledPieceCount
+      - fulfilledQty
+      - heightMm
+      - id
+      - note
+      - orderId
+      - pieceCount
+      - productId
+      - qty
+      - returnedPieceCount
+      - returnedQty
+      - widthMm
+    OrderLineInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          description: A cut size replaces it.
+        unitPrice:
+          type: string
+          format: decimal
+        priceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        widthMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        pieceCount:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        minBillableAreaM2:
+          type: string
+          format: decimal
+          description: Defaults to the company's.
+        edgingPricePerM:
+          type: string
+          format: decimal
+        extraAmount:
+          type: string
+          format: decimal
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - productId
+      - unitPrice
+    PaginatedContactList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedFinanceEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedMemberList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedMovementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedOrderList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedProductList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedWarehouseList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Warehouse'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedCompanyUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        name:
+          type: string
+          maxLength: 200
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+        timeZone:
+          type: string
+          maxLength: 200
+        address:
+          type: string
+          nullable: true
+          maxLength: 2000
+        phone:
+          type: string
+          nullable: true
+          maxLength: 200
+        minBillableAreaM2:
+          type: string
+          format: decimal
+        staffDiscountLimit:
+          type: string
+          format: decimal
+    PatchedContactUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        updatedAt:
+          type: string
+          format: date-time
+          description: An edit older than the stored record is ignored.
+        archived:
+          type: boolean
+        name:
+          type: string
+          maxLength: 200
+        person:
+          type: string
+          nullable: true
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 200
+        address:
+          type: string
+          nullable: true
+          maxLength: 2000
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        showsPricesOnDeliveryNote:
+          type: boolean
+        openingBalance:
+          type: string
+          format: decimal
+    PatchedMemberUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        role:
+          enum:
+          - owner
+          - sales
+          - purchaser
+          - warehouse
+          type: string
+          x-spec-enum-id: 9a7aa79ffaf74f27
+        active:
+          type: boolean
+        name:
+          type: string
+          maxLength: 200
+    PatchedOrderUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        contactId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        status:
+          enum:
+          - draft
+          - confirmed
+          type: string
+          x-spec-enum-id: 44e0dbbc70af606a
+    PatchedProductUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        updatedAt:
+          type: string
+          format: date-time
+          description: An edit older than the stored record is ignored.
+        archived:
+          type: boolean
+        name:
+          type: string
+          maxLength: 200
+        sku:
+          type: string
+          maxLength: 200
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 200
+        category:
+          type: string
+          nullable: true
+          maxLength: 200
+        glassType:
+          type: string
+          nullable: true
+          maxLength: 200
+        thicknessMm:
+          type: string
+          format: decimal
+        widthMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        purchasePrice:
+          type: string
+          format: decimal
+        purchasePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        salePrice:
+          type: string
+          format: decimal
+        salePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        lowStock:
+          type: string
+          format: decimal
+    PatchedWarehouseUpdate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        updatedAt:
+          type: string
+          format: date-time
+          description: An edit older than the stored record is ignored.
+        archived:
+          type: boolean
+        name:
+          type: string
+          maxLength: 200
+    PriceAdjustment:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 2000
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - clientId
+      - note
+    Product:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        sku:
+          type: string
+        barcode:
+          type: string
+          nullable: true
+        name:
+          type: string
+        category:
+          type: string
+          nullable: true
+        glassType:
+          type: string
+          nullable: true
+        thicknessMm:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,2})?$
+        widthMm:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 6594264d5465bd22
+        purchasePrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        purchasePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 6594264d5465bd22
+        salePrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        salePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 6594264d5465bd22
+        lowStock:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        archived:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - archived
+      - barcode
+      - category
+      - companyId
+      - createdAt
+      - glassType
+      - heightMm
+      - id
+      - lowStock
+      - name
+      - sku
+      - thicknessMm
+      - unit
+      - updatedAt
+      - widthMm
+    ProductCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        sku:
+          type: string
+          maxLength: 200
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 200
+        category:
+          type: string
+          nullable: true
+          maxLength: 200
+        glassType:
+          type: string
+          nullable: true
+          maxLength: 200
+        thicknessMm:
+          type: string
+          format: decimal
+        widthMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        purchasePrice:
+          type: string
+          format: decimal
+        purchasePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        salePrice:
+          type: string
+          format: decimal
+        salePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        lowStock:
+          type: string
+          format: decimal
+      required:
+      - clientId
+      - name
+      - sku
+    Return:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReturnLine'
+      required:
+      - clientId
+      - lines
+    ReturnLine:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+        pieceCount:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+          description: Replaces qty on a cut-size line.
+        isDamaged:
+          type: boolean
+      required:
+      - lineId
+    Revaluation:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        avgCost:
+          type: string
+          format: decimal
+      required:
+      - avgCost
+      - clientId
+      - productId
+      - warehouseId
+    Reversal:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+      required:
+      - clientId
+    Scan:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: e5ae62c3f7783fbb
+        qty:
+          type: string
+          format: decimal
+        unitCost:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - clientId
+      - productId
+      - qty
+      - type
+      - warehouseId
+    Session:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        token:
+          type: string
+      required:
+      - members
+      - token
+    StockCount:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+          description: The sourceId of the movements.
+        warehouseId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockCountLine'
+      required:
+      - clientId
+      - lines
+      - warehouseId
+    StockCountLine:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        countedQty:
+          type: string
+          format: decimal
+        expectedQty:
+          type: string
+          format: decimal
+      required:
+      - countedQty
+      - expectedQty
+      - productId
+    StockLevel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,17}(?:\.\d{0,3})?$
+        avgCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        stockValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        needsRecount:
+          type: boolean
+      required:
+      - id
+      - needsRecount
+      - productId
+      - qty
+      - warehouseId
+    Sync:
+      type: object
+      properties:
+        cursor:
+          type: string
+        isSnapshot:
+          type: boolean
+        isPendingCommitted:
+          type: boolean
+        company:
+          $ref: '#/components/schemas/Company'
+        member:
+          $ref: '#/components/schemas/Membership'
+        dailyTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyTotal'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        warehouses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Warehouse'
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        stockLevels:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockLevel'
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+        financeEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceEntry'
+        deletedRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletedRecord'
+      required:
+      - company
+      - contacts
+      - cursor
+      - dailyTotals
+      - deletedRecords
+      - financeEntries
+      - isPendingCommitted
+      - isSnapshot
+      - member
+      - members
+      - movements
+      - orders
+      - products
+      - stockLevels
+      - warehouses
+    Transfer:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        date:
+          type: string
+          format: date
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+          description: The sourceId of the movements.
+        fromWarehouseId:
+          type: string
+          format: uuid
+        toWarehouseId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferLine'
+      required:
+      - clientId
+      - fromWarehouseId
+      - lines
+      - toWarehouseId
+    TransferLine:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: string
+          format: decimal
+      required:
+      - productId
+      - qty
+    Void:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - clientId
+    Warehouse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        archived:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - archived
+      - companyId
+      - createdAt
+      - id
+      - name
+      - updatedAt
+    WarehouseCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+      required:
+      - clientId
+      - name
+    Write:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+      required:
+      - clientId
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

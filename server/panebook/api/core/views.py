@@ -1,0 +1,152 @@
+"""Decorators that declare an endpoint's schema, roles and input."""
+
+from collections.abc import Callable, Sequence
+from functools import wraps
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model
+from django.http import HttpResponse, HttpResponseBase
+from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from panebook.accounts.models import User
+from panebook.api.core.json import JsonObject, encode_json
+from panebook.api.core.records import serialize_record
+from panebook.api.core.serializers import ErrorSerializer, WriteSerializer, validate_input
+from panebook.common.errors import InvalidInputError
+from panebook.common.transactions import open_read_transaction
+from panebook.companies.models import Member, StoredResponse
+from panebook.companies.roles import Permission
+from panebook.companies.selectors import get_active_member
+from panebook.companies.writes import WriteContext, run_member_write
+
+Handler = Callable[..., Any]
+
+COMPANY_ID_HEADER = OpenApiParameter(
+    "X-Company-Id",
+    UUID,
+    OpenApiParameter.HEADER,
+    description="Optional for a user with one membership.",
+)
+
+
+def get_request_user(request: Request) -> User:
+    assert isinstance(request.user, User), "the view must require authentication"
+    return request.user
+
+
+def get_request_member(request: Request) -> Member:
+    header_value = request.META.get("HTTP_X_COMPANY_ID")
+    try:
+        company_id = UUID(header_value) if header_value else None
+    except ValueError as error:
+        raise InvalidInputError(field_name=COMPANY_ID_HEADER.name) from error
+    return get_active_member(get_request_user(request), company_id)
+
+
+def read_endpoint(
+    *,
+    response: Any,
+    query: type[serializers.Serializer] | None = None,
+    permissions: Sequence[Permission] = (),
+    **schema_options: Any,
+) -> Callable[[Handler], Handler]:
+    """Declare a GET method as handler(view, member, **path_and_query_values).
+
+    The member needs one of permissions, if any are given. The handler reads one database snapshot.
+    It returns JSON data, an HTTP response, or a model instance to be serialized with response.
+    """
+
+    def decorate(handler: Handler) -> Handler:
+        @extend_schema(
+            parameters=[COMPANY_ID_HEADER, *([query] if query else [])],
+            responses={200: response, "default": ErrorSerializer},
+            **schema_options,
+        )
+        @wraps(handler)
+        def handle_request(view: APIView, request: Request, **path_values: Any) -> HttpResponseBase:
+            with open_read_transaction():
+                member = get_request_member(request)
+                if permissions:
+                    member.require_permission(*permissions)
+                query_values = validate_input(query, request.query_params) if query else {}
+                result = handler(view, member, **path_values, **query_values)
+                if isinstance(result, HttpResponseBase):
+                    return result
+                return Response(_serialize_result(response, result, member))
+
+        return handle_request
+
+    return decorate
+
+
+def write_endpoint(
+    *,
+    response: Any,
+    body: type[WriteSerializer] = WriteSerializer,
+    permissions: Sequence[Permission] = (),
+    status_code: int = 200,
+) -> Callable[[Handler], Handler]:
+    """Declare a write as handler(view, write_context, values, **path_values).
+
+    The member needs one of permissions, if any are given. The handler runs in the write path, at
+    most once per clientId. It returns JSON data, or a model instance that response serializes.
+    """
+
+    def decorate(handler: Handler) -> Handler:
+        is_delete = handler.__name__ == "delete"
+
+        @extend_schema(
+            parameters=[COMPANY_ID_HEADER, *([body] if is_delete else [])],
+            request=body,
+            responses={status_code: response, "default": ErrorSerializer},
+        )
+        @wraps(handler)
+        def handle_request(view: APIView, request: Request, **path_values: Any) -> HttpResponse:
+            member = get_request_member(request)
+            data = request.query_params if is_delete else request.data
+
+            def perform_write(write_context: WriteContext) -> StoredResponse:
+                if permissions:
+                    member.require_permission(*permissions)
+                values = validate_write(body, data, is_partial=request.method == "PATCH")
+                result = handler(view, write_context, values, **path_values)
+                response_body = encode_json(_serialize_result(response, result, member))
+                return StoredResponse(status_code=status_code, body=response_body)
+
+            return build_write_response(
+                run_member_write(member, get_client_id(data), perform_write)
+            )
+
+        return handle_request
+
+    return decorate
+
+
+def get_client_id(data: Any) -> UUID:
+    return validate_input(WriteSerializer, data)["client_id"]
+
+
+def validate_write(
+    serializer_class: type[WriteSerializer], data: Any, *, is_partial: bool = False
+) -> JsonObject:
+    """Return the values of data without client_id, which belongs to the write path."""
+    values = validate_input(serializer_class, data, is_partial=is_partial)
+    del values["client_id"]
+    return values
+
+
+def build_write_response(stored_response: StoredResponse) -> HttpResponse:
+    return HttpResponse(
+        stored_response.body, content_type="application/json", status=stored_response.status_code
+    )
+
+
+def _serialize_result(serializer_class: Any, result: Any, member: Member) -> Any:
+    if isinstance(result, Model):
+        return serialize_record(serializer_class, result, member)
+    return result

@@ -1,0 +1,107 @@
+"""Selects the records of a sync response: a delta, or a bounded snapshot."""
+
+from datetime import datetime
+from typing import Any
+
+from django.db.models import QuerySet
+from django_filters import rest_framework as filters
+from rest_framework import serializers
+
+from panebook.api.contacts import ContactSerializer
+from panebook.api.core.json import JsonObject
+from panebook.api.core.lists import NEWEST_FIRST
+from panebook.api.core.records import RecordSerializer, serialize_records
+from panebook.api.finance import FinanceEntrySerializer
+from panebook.api.members import MemberSerializer
+from panebook.api.orders.records import OrderSerializer
+from panebook.api.products import ProductSerializer
+from panebook.api.stock.serializers import MovementSerializer, StockLevelSerializer
+from panebook.api.warehouses import WarehouseSerializer
+from panebook.companies.models import CompanyRecord, Member, Tombstone, Warehouse
+from panebook.companies.roles import Permission
+from panebook.companies.selectors import get_visible_records
+from panebook.contacts.models import Contact
+from panebook.finance.models import FinanceEntry
+from panebook.orders.models import IS_OPEN, IS_UNFINISHED, Order
+from panebook.products.models import Product
+from panebook.stock.models import StockLevel, StockMovement
+
+SNAPSHOT_HISTORY_COUNT = 500
+MAX_DELTA_ROW_COUNT = 2000
+
+
+class DeletedRecordSerializer(RecordSerializer):
+    type = serializers.ChoiceField(
+        ["warehouse", "product", "contact", "order"], source="record_type"
+    )
+    id = serializers.UUIDField(source="record_id")
+
+    class Meta:
+        model = Tombstone
+        fields = ["type", "id"]
+
+
+# By the key in the response.
+COLLECTIONS: dict[str, tuple[type[CompanyRecord], type[RecordSerializer]]] = {
+    "members": (Member, MemberSerializer),
+    "warehouses": (Warehouse, WarehouseSerializer),
+    "products": (Product, ProductSerializer),
+    "stockLevels": (StockLevel, StockLevelSerializer),
+    "contacts": (Contact, ContactSerializer),
+    "orders": (Order, OrderSerializer),
+    "movements": (StockMovement, MovementSerializer),
+    "financeEntries": (FinanceEntry, FinanceEntrySerializer),
+    "deletedRecords": (Tombstone, DeletedRecordSerializer),
+}
+
+
+class ChangeFilter(filters.FilterSet):
+    since = filters.IsoDateTimeFilter("sync_timestamp", "gt")
+
+
+def read_changes(member: Member, since: datetime | None) -> JsonObject:
+    """Return isSnapshot and every collection."""
+    delta = _read_delta(member, since) if since and _is_cursor_usable(member, since) else None
+    if delta is not None:
+        return {"isSnapshot": False, **delta}
+    snapshot = {
+        name: serialize_records(serializer_class, _get_snapshot_records(model, member), member)
+        for name, (model, serializer_class) in COLLECTIONS.items()
+    }
+    return {"isSnapshot": True, **snapshot}
+
+
+def _is_cursor_usable(member: Member, since: datetime) -> bool:
+    if member.snapshot_required_at and since < member.snapshot_required_at:
+        return False
+    # A later cursor was issued by a database that has since been restored from a backup.
+    return since <= member.company.sync_timestamp
+
+
+def _read_delta(member: Member, since: datetime) -> JsonObject | None:
+    """Return the records changed after since, or None if a collection has too many."""
+    if since == member.company.sync_timestamp:
+        return {name: [] for name in COLLECTIONS}
+    delta = {}
+    for name, (model, serializer_class) in COLLECTIONS.items():
+        records = ChangeFilter({"since": since}, get_visible_records(model, member)).qs
+        delta[name] = serialize_records(
+            serializer_class, records[: MAX_DELTA_ROW_COUNT + 1], member
+        )
+        if len(delta[name]) > MAX_DELTA_ROW_COUNT:
+            return None
+    return delta
+
+
+def _get_snapshot_records(model: type[CompanyRecord], member: Member) -> QuerySet[Any]:
+    records = get_visible_records(model, member)
+    if model is Tombstone:
+        return records.none()
+    if model in (StockMovement, FinanceEntry):
+        return records.order_by(NEWEST_FIRST)[:SNAPSHOT_HISTORY_COUNT]
+    if model is Order:
+        is_open = IS_OPEN if Permission.VIEW_PRICES in member.permissions else IS_UNFINISHED
+        order_ids = records.values("id")
+        latest_ids = order_ids.exclude(is_open).order_by(NEWEST_FIRST)[:SNAPSHOT_HISTORY_COUNT]
+        return records.filter(id__in=order_ids.filter(is_open).union(latest_ids, all=True))
+    return records

@@ -1,0 +1,3 @@
+from dev.settings import *  # noqa: F403
+
+CELERY_TASK_EAGER_PROPAGATES = True
