@@ -25,10 +25,14 @@ export default function Button({
   style,
 }) {
   const colors = useColors();
-  const colorStyles = {
+  const variantStyles = {
     primary: { backgroundColor: colors.primary },
-    secondary: { backgroundColor: colors.card, borderColor: colors.text[tone] },
+    secondary: [
+      styles.secondary,
+      { backgroundColor: colors.card, borderColor: colors.text[tone] },
+    ],
     danger: { backgroundColor: colors.danger },
+    link: styles.link,
   };
   return (
     <Touchable
@@ -38,8 +42,7 @@ export default function Button({
       aria-busy={isLoading}
       style={[
         styles.button,
-        styles[variant],
-        colorStyles[variant],
+        variantStyles[variant],
         isLoading && styles.loading,
         style,
       ]}

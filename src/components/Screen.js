@@ -8,6 +8,7 @@ import ButtonRow from './ButtonRow';
 import KeyboardScrollView from './KeyboardScrollView';
 import RoundButton from './RoundButton';
 import ScreenHeader from './ScreenHeader';
+import SyncBanner from './SyncBanner';
 
 /**
  * The frame of every screen: header, sync banner, content column and footer.
@@ -33,7 +34,7 @@ export default function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const { isTab } = useScreenPlacement();
+  const { isTab, isDetailPane } = useScreenPlacement();
 
   const hasFooterButtons = footerButtons.some(Boolean);
   const hasFooter = hasFooterButtons || Boolean(footerContent);
@@ -63,6 +64,11 @@ export default function Screen({
       >
         {headerContent}
       </ScreenHeader>
+      {!isDetailPane && (
+        <View style={columnStyle}>
+          <SyncBanner />
+        </View>
+      )}
       <View style={[styles.fill, !hasFooter && { marginBottom: bottomInset }]}>
         {isScrollable ? (
           <KeyboardScrollView

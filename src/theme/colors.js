@@ -16,6 +16,7 @@ export const lightColors = {
   border: '#E5E7EB',
   fieldBorder: '#CBD2DC',
   track: '#E4E9F0',
+  activeTab: '#DDE7F3',
   backdrop: 'rgba(14, 21, 29, 0.5)',
   text: {
     default: '#111827',
@@ -52,6 +53,7 @@ export const darkColors = {
   border: '#2B3846',
   fieldBorder: '#435366',
   track: '#2B3846',
+  activeTab: '#2C435A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   text: {
     default: '#F1F4F8',

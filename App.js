@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useDispatch } from 'react-redux';
+
+import ConfirmProvider from './src/components/ConfirmProvider';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import ToastHost from './src/components/ToastHost';
+import { AdaptersContext } from './src/hooks/useAdapters';
+import { useLanguagePreference } from './src/hooks/useLanguagePreference';
+import { useSyncTriggers } from './src/hooks/useSyncTriggers';
+import { i18n } from './src/i18n';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createStore } from './src/store/createStore';
+import { restoreSession } from './src/store/sessionThunks';
+import { useColors } from './src/theme';
+
+function StoreEffects({ apiUrl }) {
+  const dispatch = useDispatch();
+  useLanguagePreference();
+  useSyncTriggers(apiUrl);
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+  return null;
+}
+
+export default function App({ adapters, apiUrl }) {
+  const colors = useColors();
+  const [store] = useState(() =>
+    createStore({
+      apiUrl,
+      storage: AsyncStorage,
+      getLanguage: () => i18n.language,
+    }),
+  );
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: colors.page }]}
+    >
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <AdaptersContext value={adapters}>
+            <StoreEffects apiUrl={apiUrl} />
+            <ErrorBoundary>
+              <ConfirmProvider>
+                <RootNavigator />
+              </ConfirmProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </AdaptersContext>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

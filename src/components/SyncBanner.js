@@ -1,0 +1,88 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLayout } from '../hooks/useLayout';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { spacing } from '../theme';
+import Banner from './Banner';
+
+// Every online write is pending briefly; the delay keeps the banner from flashing.
+const PENDING_DELAY_MS = 3000;
+
+function useIsQueueDelayed(hasPendingWrites) {
+  const [isDelayed, setIsDelayed] = useState(false);
+  useEffect(() => {
+    if (!hasPendingWrites) {
+      setIsDelayed(false);
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setIsDelayed(true), PENDING_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hasPendingWrites]);
+  return hasPendingWrites && isDelayed;
+}
+
+function getBannerProps(
+  { isOnline, syncError, pendingCount, failedCount },
+  isQueueDelayed,
+  t,
+) {
+  if (failedCount > 0) {
+    return {
+      tone: 'error',
+      icon: 'alert-circle-outline',
+      message: t('common.sync.failedCount', { count: failedCount }),
+    };
+  }
+  if (!isOnline) {
+    const message =
+      pendingCount > 0
+        ? t('common.sync.offlinePending', { count: pendingCount })
+        : t('common.sync.offline');
+    return { tone: 'warning', icon: 'cloud-off-outline', message };
+  }
+  if (syncError) {
+    return {
+      tone: 'warning',
+      icon: 'cloud-alert-outline',
+      message: t('common.sync.unreachable'),
+    };
+  }
+  if (isQueueDelayed) {
+    return {
+      tone: 'info',
+      icon: 'cloud-sync-outline',
+      message: t('common.sync.pendingCount', { count: pendingCount }),
+    };
+  }
+  return null;
+}
+
+/** Reports offline, pending and failed work, and opens the queue. */
+export default function SyncBanner({ style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isQueueScreen = useRoute().name === 'Queue';
+  const { isWide } = useLayout();
+  const syncStatus = useSyncStatus();
+  const isQueueDelayed = useIsQueueDelayed(syncStatus.pendingCount > 0);
+
+  const bannerProps = getBannerProps(syncStatus, isQueueDelayed, t);
+  if (!bannerProps) {
+    return null;
+  }
+  return (
+    <Banner
+      {...bannerProps}
+      onPress={isQueueScreen ? undefined : () => navigation.navigate('Queue')}
+      style={style ?? (isWide ? styles.inset : styles.fullWidth)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { borderRadius: 0 },
+  inset: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});
