@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { AdaptersContext } from './src/hooks/useAdapters';
 import { useLanguagePreference } from './src/hooks/useLanguagePreference';
+import { useQueueNotices } from './src/hooks/useQueueNotices';
 import { useSyncTriggers } from './src/hooks/useSyncTriggers';
 import { i18n } from './src/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -21,6 +23,7 @@ function StoreEffects({ apiUrl }) {
   const dispatch = useDispatch();
   useLanguagePreference();
   useSyncTriggers(apiUrl);
+  useQueueNotices();
   useEffect(() => {
     dispatch(restoreSession());
   }, [dispatch]);
@@ -32,7 +35,7 @@ export default function App({ adapters, apiUrl }) {
   const [store] = useState(() =>
     createStore({
       apiUrl,
-      storage: AsyncStorage,
+      storage: createAsyncStorage('panebook'),
       getLanguage: () => i18n.language,
     }),
   );
@@ -43,17 +46,19 @@ export default function App({ adapters, apiUrl }) {
     >
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
-        <Provider store={store}>
-          <AdaptersContext value={adapters}>
-            <StoreEffects apiUrl={apiUrl} />
-            <ErrorBoundary>
-              <ConfirmProvider>
-                <RootNavigator />
-              </ConfirmProvider>
-            </ErrorBoundary>
-            <ToastHost />
-          </AdaptersContext>
-        </Provider>
+        <I18nextProvider i18n={i18n}>
+          <Provider store={store}>
+            <AdaptersContext value={adapters}>
+              <StoreEffects apiUrl={apiUrl} />
+              <ErrorBoundary>
+                <ConfirmProvider>
+                  <RootNavigator />
+                </ConfirmProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </AdaptersContext>
+          </Provider>
+        </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -24,18 +24,18 @@ function useIsQueueDelayed(hasPendingWrites) {
   return hasPendingWrites && isDelayed;
 }
 
-function getBannerProps(
-  { isOnline, syncError, pendingCount, failedCount },
-  isQueueDelayed,
-  t,
-) {
-  if (failedCount > 0) {
-    return {
-      tone: 'error',
-      icon: 'alert-circle-outline',
-      message: t('common.sync.failedCount', { count: failedCount }),
-    };
+function getFailureNotice({ failedCount, hasUnreadableWrites }, t) {
+  if (failedCount === 0 && !hasUnreadableWrites) {
+    return null;
   }
+  const message =
+    failedCount > 0
+      ? t('common.sync.failedCount', { count: failedCount })
+      : t('common.sync.unreadable');
+  return { tone: 'error', icon: 'alert-circle-outline', message };
+}
+
+function getConnectionNotice({ isOnline, syncError, pendingCount }, t) {
   if (!isOnline) {
     const message =
       pendingCount > 0
@@ -50,14 +50,15 @@ function getBannerProps(
       message: t('common.sync.unreachable'),
     };
   }
-  if (isQueueDelayed) {
-    return {
-      tone: 'info',
-      icon: 'cloud-sync-outline',
-      message: t('common.sync.pendingCount', { count: pendingCount }),
-    };
-  }
   return null;
+}
+
+function getPendingNotice({ pendingCount }, t) {
+  return {
+    tone: 'info',
+    icon: 'cloud-sync-outline',
+    message: t('common.sync.pendingCount', { count: pendingCount }),
+  };
 }
 
 /** Reports offline, pending and failed work, and opens the queue. */
@@ -69,13 +70,21 @@ export default function SyncBanner({ style }) {
   const syncStatus = useSyncStatus();
   const isQueueDelayed = useIsQueueDelayed(syncStatus.pendingCount > 0);
 
-  const bannerProps = getBannerProps(syncStatus, isQueueDelayed, t);
-  if (!bannerProps) {
+  const connectionNotice = getConnectionNotice(syncStatus, t);
+  const notices = isQueueScreen
+    ? [connectionNotice]
+    : [
+        getFailureNotice(syncStatus, t),
+        connectionNotice,
+        isQueueDelayed && getPendingNotice(syncStatus, t),
+      ];
+  const notice = notices.find(Boolean);
+  if (!notice) {
     return null;
   }
   return (
     <Banner
-      {...bannerProps}
+      {...notice}
       onPress={isQueueScreen ? undefined : () => navigation.navigate('Queue')}
       style={style ?? (isWide ? styles.inset : styles.fullWidth)}
     />

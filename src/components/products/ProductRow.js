@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { selectOnHandQty } from '../../store/selectors/stock';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import ListRow from '../ListRow';
+import ProductThumbnail from '../ProductThumbnail';
+import QuantityText from '../QuantityText';
+import ProductStockChip from './ProductStockChip';
+
+function ProductRow({ product, isSelected, onPress }) {
+  const { formatQtyWithUnit, formatSize, formatThickness } = useFormat();
+  const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
+  const dimensions = joinDetails([
+    formatThickness(product.thicknessMm),
+    formatSize(product),
+  ]);
+
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={product} />}
+      title={product.name}
+      subtitle={dimensions}
+      trailing={
+        <>
+          <QuantityText qty={onHandQty} unit={product.unit} />
+          <ProductStockChip product={product} />
+        </>
+      }
+      accessibilityHint={joinDetails([
+        formatQtyWithUnit(onHandQty, product.unit),
+        dimensions,
+      ])}
+      isSelected={isSelected}
+      onPress={() => onPress(product.id)}
+    >
+      <AppText variant="secondary" tone="secondary" numberOfLines={1}>
+        {product.sku}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export default memo(ProductRow);

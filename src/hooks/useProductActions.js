@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectOnHandQty } from '../store/selectors/stock';
+import { selectActiveWarehouses } from '../store/selectors/warehouses';
+import { hasSize } from '../utils/area';
+import { isPositive } from '../utils/decimal';
+import { showToast } from '../utils/toast';
+import { useConfirm } from './useConfirm';
+import { useFormat } from './useFormat';
+import { usePermissions } from './usePermissions';
+import { useWrite } from './useWrite';
+
+function useProductArchiving(product, onHandQty) {
+  const { t } = useTranslation();
+  const { formatQtyWithUnit } = useFormat();
+  const confirm = useConfirm();
+  const { saveWrite, isSaving } = useWrite();
+
+  function saveArchived(archived) {
+    return saveWrite({
+      type: 'updateProduct',
+      payload: { id: product.id, archived },
+      successMessage: t(
+        archived ? 'products.archivedToast' : 'products.restoredToast',
+      ),
+    });
+  }
+
+  async function archiveProduct() {
+    if (isPositive(onHandQty)) {
+      showToast({
+        tone: 'warning',
+        message: t('products.archiveHasStock', {
+          qty: formatQtyWithUnit(onHandQty, product.unit),
+        }),
+      });
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: t('products.archiveConfirm.title'),
+      message: t('products.archiveConfirm.message', { name: product.name }),
+      confirmLabel: t('common.archive'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveArchived(true);
+    }
+  }
+
+  return {
+    archiveProduct,
+    restoreProduct: () => saveArchived(false),
+    isSaving,
+  };
+}
+
+/** Returns the Screen props that hold the role's actions on `product`. */
+export function useProductActions(product) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    canManageCompany,
+    canManagePurchases,
+    canManageSales,
+    canManageStock,
+  } = usePermissions();
+  const productId = product.id;
+  const onHandQty = useSelector(state => selectOnHandQty(state, productId));
+  const warehouseCount = useSelector(
+    state => selectActiveWarehouses(state).length,
+  );
+  const { archiveProduct, restoreProduct, isSaving } = useProductArchiving(
+    product,
+    onHandQty,
+  );
+
+  if (product.archived) {
+    return {
+      footerButtons: [
+        canManageCompany && {
+          label: t('common.restore'),
+          isLoading: isSaving,
+          onPress: restoreProduct,
+        },
+      ],
+    };
+  }
+
+  function buildLink(labelKey, routeName, params = { productId }) {
+    return {
+      label: t(`products.actions.${labelKey}`),
+      onPress: () => navigation.navigate(routeName, params),
+    };
+  }
+
+  const hasStock = isPositive(onHandQty);
+  const canMoveStock = canManageStock && hasStock;
+  const isCuttable = product.unit === 'sheet' && hasSize(product);
+  const lines = [{ productId }];
+  const saleLink = buildLink('newSale', 'OrderForm', { kind: 'sale', lines });
+  const purchaseLink = buildLink('newPurchase', 'OrderForm', {
+    kind: 'purchase',
+    lines,
+  });
+  const scanButtons = [
+    buildLink('stockOut', 'Scan', { type: 'out', productId }),
+    buildLink('stockIn', 'Scan', { type: 'in', productId }),
+  ];
+  const orderButtons = [
+    canManagePurchases && purchaseLink,
+    canManageSales && saleLink,
+  ];
+
+  return {
+    headerActions: [
+      canManageCompany && {
+        icon: 'pencil-outline',
+        ...buildLink('edit', 'ProductForm'),
+      },
+    ],
+    footerButtons: canManageStock ? scanButtons : orderButtons,
+    menuActions: [
+      canManageSales && { icon: 'tag-plus-outline', ...saleLink },
+      canManagePurchases && { icon: 'cart-plus', ...purchaseLink },
+      canMoveStock &&
+        warehouseCount > 1 && {
+          icon: 'swap-horizontal',
+          ...buildLink('transfer', 'Transfer'),
+        },
+      canManageStock && {
+        icon: 'clipboard-check-outline',
+        ...buildLink('count', 'StockCount'),
+      },
+      canMoveStock && {
+        icon: 'image-broken-variant',
+        ...buildLink('breakage', 'Breakage'),
+      },
+      canMoveStock &&
+        isCuttable && {
+          icon: 'content-cut',
+          ...buildLink('conversion', 'Conversion'),
+        },
+      canManageCompany &&
+        hasStock && {
+          icon: 'scale-balance',
+          ...buildLink('revaluation', 'Revaluation'),
+        },
+      {
+        icon: 'qrcode',
+        ...buildLink('labels', 'Labels', { productIds: [productId] }),
+      },
+      canManageCompany && {
+        icon: 'archive-outline',
+        label: t('common.archive'),
+        isDestructive: true,
+        onPress: archiveProduct,
+      },
+    ],
+  };
+}
