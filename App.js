@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 
-import ConfirmProvider from './src/components/ConfirmProvider';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { AdaptersContext } from './src/hooks/useAdapters';
@@ -51,9 +50,7 @@ export default function App({ adapters, apiUrl }) {
             <AdaptersContext value={adapters}>
               <StoreEffects apiUrl={apiUrl} />
               <ErrorBoundary>
-                <ConfirmProvider>
-                  <RootNavigator />
-                </ConfirmProvider>
+                <RootNavigator />
               </ErrorBoundary>
               <ToastHost />
             </AdaptersContext>

@@ -23,6 +23,7 @@ export default function ActionSheet({ isVisible, title, actions, onClose }) {
           title={action.label}
           titleTone={action.isDestructive ? 'error' : 'default'}
           subtitle={action.description}
+          isDense
           onPress={() => {
             onClose();
             action.onPress();

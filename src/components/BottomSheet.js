@@ -1,4 +1,5 @@
-import { useLayoutEffect } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -102,19 +103,26 @@ function SheetPanel({
   );
 }
 
+// An overlay would otherwise cover a screen pushed from inside the sheet.
+function ScreenFocusGate({ children }) {
+  return useIsFocused() ? children : null;
+}
+
 /**
  * A sheet on a phone and a centred dialog when wide. Its children are mounted only
  * while `isVisible`. For a virtualized list pass `isTall` and `isScrollable={false}`.
  */
 export default function BottomSheet({ isVisible, ...panelProps }) {
+  const isInsideScreen = Boolean(useContext(NavigationContext));
   if (!isVisible) {
     return null;
   }
-  return (
+  const sheet = (
     <Overlay onClose={() => panelProps.onClose()}>
       <SheetPanel {...panelProps} />
     </Overlay>
   );
+  return isInsideScreen ? <ScreenFocusGate>{sheet}</ScreenFocusGate> : sheet;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import IconBadge from './IconBadge';
@@ -71,7 +71,11 @@ export default function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  scrollContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingBottom: sizes.button,
+  },
   content: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
   text: {
     gap: spacing.sm,

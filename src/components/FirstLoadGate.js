@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getErrorMessage } from '../api/errorMessage';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { spacing } from '../theme';
 import ErrorState from './ErrorState';
@@ -25,7 +26,9 @@ export default function FirstLoadGate({ children }) {
     );
   }
   if (syncError) {
-    return <ErrorState message={syncError.message} onRetry={refresh} />;
+    return (
+      <ErrorState message={getErrorMessage(syncError, t)} onRetry={refresh} />
+    );
   }
   return <SkeletonRows style={styles.skeleton} />;
 }

@@ -17,15 +17,18 @@ export default function ListRow({
   label = title,
   isSelected = false,
   hasChevron = false,
+  isDense = false,
   style,
   ...touchableProps
 }) {
   const colors = useColors();
   const rowStyle = [
     styles.row,
+    isDense && styles.dense,
     isSelected && { backgroundColor: colors.tint.info },
     style,
   ];
+  const isTextSubtitle = typeof subtitle === 'string';
   const content = (
     <>
       {leading}
@@ -34,7 +37,7 @@ export default function ListRow({
           <AppText variant="bodyBold" tone={titleTone} numberOfLines={2}>
             {title}
           </AppText>
-          {typeof subtitle === 'string'
+          {isTextSubtitle
             ? subtitle !== '' && (
                 <AppText variant="secondary" tone="secondary" numberOfLines={2}>
                   {subtitle}
@@ -55,6 +58,7 @@ export default function ListRow({
   return (
     <Touchable
       label={label}
+      accessibilityHint={isTextSubtitle ? subtitle : undefined}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={rowStyle}
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  dense: { paddingVertical: spacing.sm },
   // A trailing figure that does not fit beside the text wraps below it.
   columns: {
     flex: 1,
@@ -83,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

@@ -79,7 +79,8 @@ export default function SyncBanner({ style }) {
         isQueueDelayed && getPendingNotice(syncStatus, t),
       ];
   const notice = notices.find(Boolean);
-  if (!notice) {
+  // FirstLoadGate reports a connection problem before the first sync.
+  if (!notice || (syncStatus.isFirstLoad && notice === connectionNotice)) {
     return null;
   }
   return (

@@ -24,8 +24,8 @@ function ToastMessage({ tone, message }) {
   }, [message]);
 
   const colorStyle = {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
+    backgroundColor: colors.tint[tone],
+    borderColor: colors.text[tone],
     boxShadow: `0 6px 20px ${colors.strongShadow}`,
   };
   return (

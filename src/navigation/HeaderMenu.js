@@ -51,7 +51,7 @@ export default function HeaderMenu({ onSelect, onClose }) {
                 title={t(`common.routes.${name}`)}
                 hasChevron
                 onPress={() => onSelect(name)}
-                style={styles.item}
+                isDense
               />
             ))}
           </ScrollView>
@@ -78,5 +78,4 @@ const styles = StyleSheet.create({
   },
   member: { flex: 1 },
   items: { paddingVertical: spacing.sm },
-  item: { paddingVertical: spacing.sm },
 });

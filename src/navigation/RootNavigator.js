@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import ConfirmProvider from '../components/ConfirmProvider';
 import Splash from '../components/Splash';
 import { useColors } from '../theme';
 import { renderScreens } from './renderScreens';
@@ -28,24 +29,30 @@ function renderSidebarLayout(layoutProps) {
   return <SidebarLayout {...layoutProps} />;
 }
 
-function useNavigationTheme() {
+/** Unmounts when the session changes, which also closes an open confirmation. */
+function SessionContainer(containerProps) {
   const colors = useColors();
-  return useMemo(
+  const theme = useMemo(
     () => ({
       ...DefaultTheme,
       colors: { ...DefaultTheme.colors, background: colors.page },
     }),
     [colors],
   );
+  return (
+    <ConfirmProvider>
+      <NavigationContainer theme={theme} {...containerProps} />
+    </ConfirmProvider>
+  );
 }
 
 function AuthNavigator({ routes }) {
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <SessionContainer>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {renderScreens(Stack, routes)}
       </Stack.Navigator>
-    </NavigationContainer>
+    </SessionContainer>
   );
 }
 
@@ -71,9 +78,8 @@ function MemberNavigator() {
   }
 
   return (
-    <NavigationContainer
+    <SessionContainer
       ref={navigationRef}
-      theme={useNavigationTheme()}
       onUnhandledAction={forwardActionToTabs}
     >
       <Stack.Navigator
@@ -83,7 +89,7 @@ function MemberNavigator() {
         <Stack.Screen name={TABS_ROUTE_NAME} component={Tabs} />
         {renderScreens(Stack, stackRoutes)}
       </Stack.Navigator>
-    </NavigationContainer>
+    </SessionContainer>
   );
 }
 
@@ -95,10 +101,10 @@ export default function RootNavigator() {
     return <Splash />;
   }
   if (status === 'signedOut') {
-    return <AuthNavigator routes={SIGN_IN_ROUTES} />;
+    return <AuthNavigator key={status} routes={SIGN_IN_ROUTES} />;
   }
   if (!memberId) {
-    return <AuthNavigator routes={COMPANY_SETUP_ROUTES} />;
+    return <AuthNavigator key={status} routes={COMPANY_SETUP_ROUTES} />;
   }
   // The key discards the screens of the previous company after a switch.
   return <MemberNavigator key={memberId} />;

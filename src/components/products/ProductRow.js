@@ -1,7 +1,9 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { selectOnHandQty } from '../../store/selectors/stock';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -12,6 +14,7 @@ import ProductStockChip from './ProductStockChip';
 
 function ProductRow({ product, isSelected, onPress }) {
   const { formatQtyWithUnit, formatSize, formatThickness } = useFormat();
+  const { isNarrow } = useLayout();
   const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
   const dimensions = joinDetails([
     formatThickness(product.thicknessMm),
@@ -25,8 +28,12 @@ function ProductRow({ product, isSelected, onPress }) {
       subtitle={dimensions}
       trailing={
         <>
-          <QuantityText qty={onHandQty} unit={product.unit} />
-          <ProductStockChip product={product} />
+          <QuantityText
+            qty={onHandQty}
+            unit={product.unit}
+            isStacked={isNarrow}
+          />
+          {!isNarrow && <ProductStockChip product={product} />}
         </>
       }
       accessibilityHint={joinDetails([
@@ -39,8 +46,17 @@ function ProductRow({ product, isSelected, onPress }) {
       <AppText variant="secondary" tone="secondary" numberOfLines={1}>
         {product.sku}
       </AppText>
+      {isNarrow && (
+        <View style={styles.chip}>
+          <ProductStockChip product={product} />
+        </View>
+      )}
     </ListRow>
   );
 }
 
 export default memo(ProductRow);
+
+const styles = StyleSheet.create({
+  chip: { alignItems: 'flex-start' },
+});

@@ -9,7 +9,7 @@ import { selectToday } from '../../store/selectors/company';
 import { selectProductById } from '../../store/selectors/products';
 import { selectMemberById } from '../../store/selectors/team';
 import { selectWarehouseById } from '../../store/selectors/warehouses';
-import { isPositive } from '../../utils/decimal';
+import { isPositive, roundQty, toDecimal } from '../../utils/decimal';
 import { canOpenSourceOrder, getMovementKind } from '../../utils/movementKinds';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -69,7 +69,7 @@ function MovementFigure({ movement, unit }) {
     <QuantityText
       isStacked
       variant="bodyBold"
-      qty={movement.qty}
+      qty={isSigned ? movement.qty : roundQty(toDecimal(movement.qty).abs())}
       unit={unit}
       isSigned={isSigned}
       tone={movement.isReversed ? 'inactive' : tone}
@@ -118,17 +118,13 @@ function MovementRow({
   const title = hasProductName ? product?.name ?? kindLabel : kindLabel;
   const reason =
     movement.reason && t(`glass.breakageReasons.${movement.reason}`);
-  const source = joinDetails([
+  const subtitle = joinDetails([
     hasProductName && kindLabel,
     movement.sourceNumber,
     reason,
-  ]);
-  const subtitle = source || location;
-  const context = joinDetails([
     formatWhen(movement),
-    memberName,
-    source && location,
   ]);
+  const context = joinDetails([location, memberName]);
   const openSourceOrder = canOpenSourceOrder(movement, permissions)
     ? () => navigation.navigate('OrderDetail', { orderId: movement.sourceId })
     : undefined;
