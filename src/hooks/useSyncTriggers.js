@@ -20,9 +20,15 @@ function useConnectivityTrigger(apiUrl) {
       reachabilityTest: async response => response.status === 200,
       useNativeReachability: false,
     });
+    let wasOnline = true;
     return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
       // null means that NetInfo does not know yet.
       const isOnline = isConnected !== false && isInternetReachable !== false;
+      // NetInfo also reports changes of details such as the signal strength.
+      if (isOnline === wasOnline) {
+        return;
+      }
+      wasOnline = isOnline;
       dispatch(connectivityChanged(isOnline));
       if (isOnline) {
         dispatch(requestSync());

@@ -17,15 +17,19 @@ const initialState = {
   company: null,
   member: null,
   dailyTotals: [],
+  // The writes that the last sync removed from the queue. After a crash they may
+  // still be in the stored queue, where they would count twice.
+  committedClientIds: [],
   // By table name; see pruneHistory.
   historyBoundaries: {},
   ...Object.fromEntries(TABLE_NAMES.map(tableName => [tableName, {}])),
 };
 
-function applySyncResponse(state, response) {
+function applySyncResponse(state, { response, committedClientIds }) {
   const base = response.isSnapshot ? initialState : state;
   const cache = {
     cursor: response.cursor,
+    committedClientIds,
     company: reuseIfEqual(state.company, response.company),
     member: reuseIfEqual(state.member, response.member),
     dailyTotals: reuseIfEqual(state.dailyTotals, response.dailyTotals ?? []),
@@ -64,7 +68,7 @@ export function cacheReducer(state = initialState, action) {
     case sessionEnded.type:
       return initialState;
     case syncReceived.type:
-      return applySyncResponse(state, action.payload.response);
+      return applySyncResponse(state, action.payload);
     default:
       return state;
   }

@@ -1,5 +1,5 @@
 import { buildRequestHeaders } from '../api/apiClient';
-import { ApiError, serializeError } from '../api/apiError';
+import { serializeError } from '../api/apiError';
 import { sessionEnded, sessionStarted } from './events';
 import { preferencesRestored } from './preferencesSlice';
 import { serverApi } from './serverApi';
@@ -15,11 +15,12 @@ function startSession({ token, email, members, memberId: preferredId }) {
     const { generation } = getState().session;
     const member = members.find(({ id }) => id === preferredId) ?? members[0];
     const memberId = member?.id ?? null;
-    const [cache, queue, drafts] = await Promise.all([
-      cacheStorage.loadCache(memberId),
-      queueStorage.loadQueue(memberId),
-      settingsStorage.loadDrafts(memberId),
-    ]);
+    const cache = await cacheStorage.loadCache(memberId);
+    const queue = await queueStorage.loadQueue(
+      memberId,
+      cache?.committedClientIds,
+    );
+    const drafts = await settingsStorage.loadDrafts(memberId);
     if (getState().session.generation !== generation) {
       return;
     }
@@ -55,7 +56,7 @@ export function restoreSession() {
  * Clears the token, the cache and query results. The member's queue and drafts
  * stay in storage for their next sign-in.
  *
- * @param {ApiError} [error] The 401 that forces the sign-out.
+ * @param {import('../api/apiError').ApiError} [error] The 401 that forces the sign-out.
  */
 export function signOut(error) {
   return async (dispatch, getState, { cacheStorage, settingsStorage }) => {

@@ -19,14 +19,15 @@ function filterTableKeys(keys, tableName) {
 }
 
 function serializeHeader(cache) {
-  const { cursor, company, member, dailyTotals, historyBoundaries } = cache;
   return JSON.stringify({
     version: CACHE_VERSION,
     chunkCount: TABLE_NAMES.reduce(
       (count, tableName) => count + Object.keys(cache[tableName]).length,
       0,
     ),
-    fields: { cursor, company, member, dailyTotals, historyBoundaries },
+    fields: Object.fromEntries(
+      Object.entries(cache).filter(([key]) => !TABLE_NAMES.includes(key)),
+    ),
   });
 }
 

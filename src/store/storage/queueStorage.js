@@ -40,7 +40,12 @@ export function createQueueStorage(storage, migrations = WRITE_MIGRATIONS) {
     return migratedWrite;
   }
 
-  async function readQueue(memberId) {
+  async function readQueue(memberId, committedClientIds) {
+    await Promise.allSettled(
+      committedClientIds.map(clientId =>
+        storage.removeItem(getKey({ memberId, clientId })),
+      ),
+    );
     const keys = await listKeys(storage, getKeyPrefix(memberId));
     const results = await Promise.all(
       keys.map(key => readWrite(key).catch(() => null)),
@@ -56,8 +61,9 @@ export function createQueueStorage(storage, migrations = WRITE_MIGRATIONS) {
   }
 
   return {
-    loadQueue: memberId =>
-      runSerially(() => readQueue(memberId)).catch(() => ({
+    /** First removes the writes of `committedClientIds`, which the cache includes. */
+    loadQueue: (memberId, committedClientIds = []) =>
+      runSerially(() => readQueue(memberId, committedClientIds)).catch(() => ({
         writes: [],
         hasUnreadableWrites: true,
       })),
