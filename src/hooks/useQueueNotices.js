@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectSupersededWrites } from '../store/queueSlice';
 import { showToast } from '../utils/toast';
+import { useWriteLabeler } from './useWriteLabeler';
 
 // Lets the form show its "Saved" toast first, which the notice then replaces.
 const NOTICE_DELAY_MS = 300;
@@ -11,19 +12,19 @@ const NOTICE_DELAY_MS = 300;
 /** Shows a toast when an edit loses to a newer edit. Mount it once. */
 export function useQueueNotices() {
   const { t } = useTranslation();
-  const supersededCount = useSelector(selectSupersededWrites).length;
+  const getWriteLabel = useWriteLabeler();
+  const writes = useSelector(selectSupersededWrites);
   const previousCountRef = useRef(0);
 
   useEffect(() => {
-    const hasIncreased = supersededCount > previousCountRef.current;
-    previousCountRef.current = supersededCount;
-    if (!hasIncreased) {
-      return undefined;
+    if (writes.length > previousCountRef.current) {
+      const title = getWriteLabel(writes[writes.length - 1]);
+      const message = t('queue.newerEditWonToast', { title });
+      setTimeout(
+        () => showToast({ tone: 'warning', message }),
+        NOTICE_DELAY_MS,
+      );
     }
-    const timer = setTimeout(
-      () => showToast({ tone: 'warning', message: t('queue.newerEditWon') }),
-      NOTICE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [supersededCount, t]);
+    previousCountRef.current = writes.length;
+  });
 }

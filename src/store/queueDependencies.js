@@ -30,9 +30,7 @@ export function findHeldBackWrites(writes) {
     if (!isFailed) {
       failedWriteByClientId.set(write.clientId, failedWrite);
     }
-    changedIds
-      .filter(Boolean)
-      .forEach(id => failedWriteByRecordId.set(id, failedWrite));
+    changedIds.forEach(id => failedWriteByRecordId.set(id, failedWrite));
   });
 
   return failedWriteByClientId;

@@ -37,7 +37,9 @@ function buildWrite({ type, clientId, payload, form }, state, queueStorage) {
     clientId,
     memberId: state.session.memberId,
     sequence: failedWrite?.sequence ?? queueStorage.issueSequence(),
-    payload: getWriteType(type).completePayload?.(payload, state) ?? payload,
+    payload:
+      getWriteType(type).completePayload?.(payload, state, failedWrite) ??
+      payload,
     form,
     createdAt: failedWrite?.createdAt ?? new Date().toISOString(),
     status: 'pending',

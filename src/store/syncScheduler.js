@@ -23,15 +23,20 @@ export function createSyncScheduler(runCycle) {
       failureCount = 0;
     } else if (!signal.aborted) {
       const delayIndex = Math.min(failureCount, RETRY_DELAYS_MS.length - 1);
-      retryTimer = setTimeout(requestCycle, RETRY_DELAYS_MS[delayIndex]);
+      retryTimer = setTimeout(enqueueCycle, RETRY_DELAYS_MS[delayIndex]);
       failureCount += 1;
     }
   }
 
-  /** Resolves at the end of a cycle that starts after this call. */
-  function requestCycle() {
+  function enqueueCycle() {
     nextCycle = nextCycle ?? runSerially(startCycle);
     return nextCycle;
+  }
+
+  /** Restarts the backoff. Resolves at the end of a cycle that starts after this call. */
+  function requestCycle() {
+    failureCount = 0;
+    return enqueueCycle();
   }
 
   /** Aborts the signal of the running cycle and cancels a scheduled retry. */

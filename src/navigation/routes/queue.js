@@ -1,1 +1,3 @@
-export const queueRoutes = [];
+import QueueScreen from '../../screens/queue/QueueScreen';
+
+export const queueRoutes = [{ name: 'Queue', component: QueueScreen }];

@@ -34,9 +34,8 @@ export function createQueueStorage(storage, migrations = WRITE_MIGRATIONS) {
     const migratedWrite = migrations
       .slice(version - 1)
       .reduce((result, migrate) => migrate(result), write);
-    if (!getWriteType(migratedWrite.type)) {
-      throw new Error(`${key} has the unknown type ${migratedWrite.type}`);
-    }
+    // Throws if this version of the app cannot send the write.
+    getWriteType(migratedWrite.type).buildRequest(migratedWrite);
     return migratedWrite;
   }
 
