@@ -139,7 +139,7 @@ describe('another user signs in on the device', () => {
 
   test('a late 401 for the first user does not sign them out', async () => {
     const device = await setUpDevice();
-    const { release } = holdRequest(device.server, 'GET /auth/memberships');
+    const { release } = holdRequest(device.server, 'POST /auth/memberships');
     const request = device.dispatch(refreshMemberships());
     await signInAs(device, OTHER_MEMBER);
 
@@ -185,7 +185,7 @@ test('a user without a company enters the one that invited them', async () => {
 
 test('switching company requests a snapshot of that company', async () => {
   const device = await setUpDevice();
-  device.server.respond('GET /auth/memberships', {
+  device.server.respond('POST /auth/memberships', {
     data: { members: [buildMember(), OTHER_MEMBER] },
   });
   device.server.requests = [];

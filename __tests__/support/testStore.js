@@ -29,6 +29,25 @@ export function createTestStore({
   return store;
 }
 
+function buildSessionStart(member, sessionFields, writes) {
+  const session = {
+    token: `token-${member.id}`,
+    email: member.email,
+    members: [member],
+    memberId: member.id,
+    ...sessionFields,
+  };
+  const queuedWrites = writes.map((write, index) => ({
+    clientId: `client-${index + 1}`,
+    memberId: member.id,
+    sequence: index,
+    createdAt: '2026-03-02T02:41:00.000Z',
+    status: 'pending',
+    ...write,
+  }));
+  return sessionStarted({ session, queue: { writes: queuedWrites } });
+}
+
 /**
  * Creates a signed-in store whose cache holds the server's records, without a request.
  *
@@ -52,31 +71,11 @@ export function setUpStore({
   getLanguage,
 } = {}) {
   const store = createTestStore({ server, storage, getLanguage });
-  server.isReachable = isOnline;
-  store.dispatch(connectivityChanged(isOnline));
   store.dispatch(signedOutSessionRestored());
-  if (sessionFields === null) {
-    return { store, server, storage };
+  if (sessionFields !== null) {
+    store.dispatch(buildSessionStart(server.member, sessionFields, writes));
   }
-
-  const { member } = server;
-  const session = {
-    token: `token-${member.id}`,
-    email: member.email,
-    members: [member],
-    memberId: member.id,
-    ...sessionFields,
-  };
-  const queuedWrites = writes.map((write, index) => ({
-    clientId: `client-${index + 1}`,
-    memberId: member.id,
-    sequence: index,
-    createdAt: '2026-03-02T02:41:00.000Z',
-    status: 'pending',
-    ...write,
-  }));
-  store.dispatch(sessionStarted({ session, queue: { writes: queuedWrites } }));
-  if (isSynced && session.memberId) {
+  if (isSynced && store.getState().session.memberId) {
     store.dispatch(
       syncReceived({
         response: server.buildSyncResponse(),
@@ -85,5 +84,7 @@ export function setUpStore({
       }),
     );
   }
+  server.isReachable = isOnline;
+  store.dispatch(connectivityChanged(isOnline));
   return { store, server, storage };
 }

@@ -1,16 +1,12 @@
+import { isOrderOpen } from '../utils/orders';
 import { listRecords, removeRecords } from './table';
 
 // The bounds of the server's snapshot: every open order, and the latest
 // HISTORY_LIMIT each of other orders, movements and finance entries.
-export const HISTORY_LIMIT = 500;
-
-function isClosedOrder({ status, outstandingAmount }) {
-  const isUnpaid = Number(outstandingAmount) > 0;
-  return status !== 'draft' && status !== 'confirmed' && !isUnpaid;
-}
+const HISTORY_LIMIT = 500;
 
 const HISTORY_PREDICATES = {
-  orders: isClosedOrder,
+  orders: order => !isOrderOpen(order),
   movements: () => true,
   financeEntries: () => true,
 };

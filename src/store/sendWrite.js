@@ -3,7 +3,7 @@ import { connectivityChanged } from './connectionSlice';
 import { writeRemoved, writeSuperseded, writeUpserted } from './queueSlice';
 import { getWriteType } from './writes/writeTypes';
 
-export const MAX_SERVER_ERROR_COUNT = 5;
+const MAX_SERVER_ERROR_COUNT = 5;
 
 function isTransientError({ code, status }) {
   return (

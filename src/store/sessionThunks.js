@@ -106,12 +106,12 @@ export function createCompany(body) {
 }
 
 /**
- * Reloads the user's memberships and resolves to them. A user whose current
- * member is not among them, or who has none, enters the first company.
+ * Accepts open invitations and resolves to the user's memberships. A user whose
+ * current member is not among them, or who has none, enters the first company.
  */
 export function refreshMemberships() {
   return async (dispatch, getState, { apiClient }) => {
-    const { members } = (await apiClient.get('/auth/memberships')).data;
+    const { members } = (await apiClient.post('/auth/memberships')).data;
     const { session } = getState();
     if (members.some(({ id }) => id === session.memberId)) {
       dispatch(membershipsReceived(members));
