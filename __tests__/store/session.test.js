@@ -164,6 +164,17 @@ test('a sync answered after sign-out leaves no record on the device', async () =
   expect(device.getStoredText()).not.toContain('Clear float');
 });
 
+test('sign-out removes the token even if storage is full', async () => {
+  const device = await setUpDevice();
+  jest
+    .spyOn(device.storage, 'setItem')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await device.dispatch(signOut());
+
+  expect(device.getStoredText()).not.toContain('token-member-1');
+});
+
 test('creating a company enters it', async () => {
   const { store, server } = setUpStore(NO_COMPANY);
   server.respond('POST /companies', { data: { member: buildMember() } });

@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux';
 import { selectCachedTable, selectHistoryBoundary } from '../store/cacheSlice';
 import { selectIsOnline } from '../store/connectionSlice';
 import { useGetOlderRecordsInfiniteQuery } from '../store/endpoints/history';
+import { BY_NEWEST_CREATION } from '../store/sortOrders';
 import { getRecord } from '../store/table';
+import { sortRecords } from '../store/tableIndex';
 
 // A shorter list may not scroll, so it loads its first page without loadMore().
 const MIN_SCROLLABLE_RECORD_COUNT = 20;
@@ -13,13 +15,6 @@ const MIN_SCROLLABLE_RECORD_COUNT = 20;
 // matches the filters.
 function listUncachedRecords(page, table) {
   return page.results.filter(({ id }) => !getRecord(table, id));
-}
-
-function compareNewestFirst(first, second) {
-  return (
-    Number(first.createdAt < second.createdAt) -
-    Number(first.createdAt > second.createdAt)
-  );
 }
 
 /**
@@ -58,7 +53,7 @@ export function usePagedHistory({ resource, filters, cachedRecords }) {
       listUncachedRecords(page, table),
     );
     return olderRecords?.length
-      ? [...cachedRecords, ...olderRecords].sort(compareNewestFirst)
+      ? sortRecords([...cachedRecords, ...olderRecords], BY_NEWEST_CREATION)
       : cachedRecords;
   }, [cachedRecords, pages, table]);
 

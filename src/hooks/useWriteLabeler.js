@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { selectWriteDescription } from '../store/selectors/writeDescriptions';
+import { joinDetails } from '../utils/text';
 import { useFormat } from './useFormat';
 
 /** Returns getWriteLabel(write), which names a write in one line of a message. */
@@ -15,6 +16,6 @@ export function useWriteLabeler() {
       write,
       { t, format },
     );
-    return [title, subtitle].filter(Boolean).join(' · ');
+    return joinDetails([title, subtitle]);
   };
 }

@@ -107,7 +107,7 @@ function fetchChanges(signal) {
 export function runSyncCycle(signal) {
   return async (dispatch, getState) => {
     const isQueueSent = await dispatch(sendQueue());
-    if (!getState().session.memberId) {
+    if (signal.aborted || !getState().session.memberId) {
       return true;
     }
     const isSynced = await dispatch(fetchChanges(signal));

@@ -26,6 +26,14 @@ export function createSettingsStorage(storage) {
     );
   }
 
+  function saveSession({ token, email, members, memberId, lastMemberId }) {
+    if (!token) {
+      // Sign-out must remove the token even if storage is too full for a save.
+      runSerially(() => storage.removeItem(SESSION_KEY)).catch(() => {});
+    }
+    saveValue(SESSION_KEY, { token, email, members, memberId, lastMemberId });
+  }
+
   return {
     loadSession: () => loadValue(SESSION_KEY),
     loadPreferences: () => loadValue(PREFERENCES_KEY),
@@ -33,19 +41,13 @@ export function createSettingsStorage(storage) {
     waitForSaves: () => runSerially(() => {}),
 
     saveChangedSlices({ session, preferences, drafts }, previousState) {
-      const { token, email, members, memberId, lastMemberId } = session;
+      const { memberId } = session;
       // Restoring changes the slices to what storage already holds.
       if (previousState.session.status === 'restoring') {
         return;
       }
       if (session !== previousState.session) {
-        saveValue(SESSION_KEY, {
-          token,
-          email,
-          members,
-          memberId,
-          lastMemberId,
-        });
+        saveSession(session);
       }
       if (preferences !== previousState.preferences) {
         saveValue(PREFERENCES_KEY, preferences);
