@@ -18,7 +18,7 @@ function nestFieldErrors(fieldErrors) {
 function findFirstMessage(errors) {
   return typeof errors === 'string'
     ? errors
-    : Object.values(errors).map(findFirstMessage)[0];
+    : Object.values(errors).filter(Boolean).map(findFirstMessage)[0];
 }
 
 /**

@@ -20,6 +20,7 @@ export default function SwipeToRemove({ label, onRemove, children }) {
   const [translateX] = useState(() => new Animated.Value(0));
 
   const panGesture = usePanGesture({
+    testID: 'swipe-to-remove',
     activeOffsetX: -spacing.xl,
     failOffsetY: [-spacing.md, spacing.md],
     onUpdate: event => translateX.setValue(Math.min(0, event.translationX)),

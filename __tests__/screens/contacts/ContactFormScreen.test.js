@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import ContactFormScreen from '../../../src/screens/contacts/ContactFormScreen';
+import { buildContact } from '../../support/factories';
+import { fillField, pressButton } from '../../support/formActions';
+import { renderScreen } from '../../support/renderScreen';
+
+test('the owner creates a supplier with an opening balance', async () => {
+  const { server } = renderScreen(<ContactFormScreen />, {
+    params: { kind: 'supplier' },
+  });
+
+  await fillField('Name', 'Northern Float');
+  await fillField('Opening balance', '1,200');
+  await pressButton('Save');
+
+  expect(server.committedWrites[0].data).toMatchObject({
+    kind: 'supplier',
+    name: 'Northern Float',
+    openingBalance: '1200.00',
+  });
+});
+
+test('hides the opening balance from the sales role', async () => {
+  renderScreen(<ContactFormScreen />, {
+    role: 'sales',
+    params: { kind: 'customer' },
+  });
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Opening balance')).not.toBeOnTheScreen();
+});
+
+test('clearing the phone sends only a null phone', async () => {
+  const { server } = renderScreen(<ContactFormScreen />, {
+    params: { kind: 'customer', contactId: 'contact-1' },
+    records: { contacts: [buildContact({ phone: '13800138000' })] },
+  });
+
+  await fillField('Phone', '');
+  await pressButton('Save');
+
+  const { clientId, updatedAt, ...fields } = server.committedWrites[0].data;
+  expect(fields).toEqual({ phone: null });
+});
