@@ -55,6 +55,7 @@ export function buildProductSchema(values, priceNames) {
     thicknessMm: buildDecimalRule({
       decimalPlaces: 2,
       limit: THICKNESS_LIMIT_MM,
+      sign: 'nonNegative',
     }),
     widthMm: sizeRule,
     heightMm: sizeRule,
