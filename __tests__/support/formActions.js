@@ -1,15 +1,21 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-// Formik validates asynchronously, so each action waits for the updates that it causes.
+// Flushes the asynchronous updates that the event causes. It does not await the handler's own
+// promise, which stays pending while a confirmation is open.
+function fireAndFlush(element, eventName, ...eventData) {
+  return act(async () => {
+    fireEvent(element, eventName, ...eventData);
+  });
+}
 
 export function fillField(label, text) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+  return fireAndFlush(screen.getByLabelText(label), 'changeText', text);
 }
 
 export function pressButton(name, role = 'button') {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
+  return fireAndFlush(screen.getByRole(role, { name }), 'press');
 }
 
 export function pressReturnKey(label) {
-  return fireEventAsync(screen.getByLabelText(label), 'submitEditing');
+  return fireAndFlush(screen.getByLabelText(label), 'submitEditing');
 }

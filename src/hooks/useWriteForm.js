@@ -93,7 +93,8 @@ export function useWriteForm({
     if (isRefusal(result)) {
       return { error: result.error };
     }
-    showWriteToast(result, successMessage, t);
+    // With a resultKey, a toast would cover the field that shows the new record.
+    showWriteToast(result, resultKey ? null : successMessage, t);
     return ['saved', 'queued'].includes(result.outcome)
       ? completeWrite(write, result)
       : { isIncomplete: true };

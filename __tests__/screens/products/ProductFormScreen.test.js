@@ -14,7 +14,7 @@ const EDIT_OPTIONS = {
 async function selectPresets() {
   await pressButton('Clear');
   await pressButton('6');
-  await pressButton('2440 × 1830');
+  await pressButton('2440×1830');
 }
 
 async function saveProduct(server) {

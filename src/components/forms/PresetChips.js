@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
 import FilterChip from '../FilterChip';
 
 /** One-tap choices. `presets` holds { value, label }; `children` are further chips. */
@@ -27,5 +26,5 @@ export default function PresetChips({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

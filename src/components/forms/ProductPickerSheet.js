@@ -11,6 +11,7 @@ import {
   selectProductById,
 } from '../../store/selectors/products';
 import { selectOnHandQty } from '../../store/selectors/stock';
+import { joinDetails } from '../../utils/text';
 import BottomSheet from '../BottomSheet';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
@@ -22,9 +23,10 @@ function ProductOption({ product, warehouseId, onPress }) {
   const qty = useSelector(state =>
     selectOnHandQty(state, product.id, warehouseId),
   );
-  const dimensions = [formatThickness(product.thicknessMm), formatSize(product)]
-    .filter(Boolean)
-    .join(' · ');
+  const dimensions = joinDetails([
+    formatThickness(product.thicknessMm),
+    formatSize(product),
+  ]);
   return (
     <ListRow
       leading={<ProductThumbnail product={product} />}

@@ -1,23 +1,41 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { typography, useColors } from '../../theme';
+import { sizes, spacing, typography, useColors } from '../../theme';
 import { Decimal } from '../../utils/decimal';
 import { formatNumberInput, readNumberInput } from '../../utils/numberInput';
 import IconButton from '../IconButton';
 import NumberInput from './NumberInput';
 
-/** A number input between − and + buttons. While `value` is empty, they step from `startValue`. */
+const DIGIT_WIDTH_EM = 0.6;
+
+/** Returns the largest font size at which `text` fits between the buttons. */
+function getFittingFontSize(text, stepperWidth) {
+  const inputWidth = stepperWidth - 2 * sizes.touchTarget - spacing.sm;
+  const textWidthEm = text.length * DIGIT_WIDTH_EM * PixelRatio.getFontScale();
+  return Math.floor(inputWidth / textWidthEm);
+}
+
+/**
+ * A number input between − and + buttons. While `value` is empty, they step from `startValue`.
+ * A long value shrinks, then replaces the buttons, so that it is never truncated.
+ */
 export default function StepperInput({
   label,
-  value,
+  value = '',
   onChangeText,
   startValue = 0,
   isLarge = false,
+  style,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const [width, setWidth] = useState(Infinity);
+  const maxFontSize = typography[isLarge ? 'title' : 'heading'].fontSize;
+  const fontSize = Math.min(maxFontSize, getFittingFontSize(value, width));
+  const hasButtons = fontSize >= typography.secondary.fontSize;
   const buttonStyle = [styles.button, { backgroundColor: colors.tint.brand }];
 
   function addStep(step) {
@@ -26,32 +44,45 @@ export default function StepperInput({
   }
 
   return (
-    <NumberInput
-      label={label}
-      value={value}
-      onChangeText={onChangeText}
-      placeholder="–"
-      inputStyle={[styles.input, isLarge && styles.largeInput]}
-      leading={
-        <IconButton
-          icon="minus"
-          size={20}
-          label={t('forms.decrease', { label })}
-          onPress={() => addStep(-1)}
-          style={buttonStyle}
-        />
-      }
-      trailing={
-        <IconButton
-          icon="plus"
-          size={20}
-          label={t('forms.increase', { label })}
-          onPress={() => addStep(1)}
-          style={buttonStyle}
-        />
-      }
-      {...inputProps}
-    />
+    <View
+      style={style}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      <NumberInput
+        label={label}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder="–"
+        inputStyle={[
+          styles.input,
+          isLarge && styles.largeInput,
+          { fontSize: hasButtons ? fontSize : maxFontSize },
+        ]}
+        leading={
+          hasButtons && (
+            <IconButton
+              icon="minus"
+              size={20}
+              label={t('forms.decrease', { label })}
+              onPress={() => addStep(-1)}
+              style={buttonStyle}
+            />
+          )
+        }
+        trailing={
+          hasButtons && (
+            <IconButton
+              icon="plus"
+              size={20}
+              label={t('forms.increase', { label })}
+              onPress={() => addStep(1)}
+              style={buttonStyle}
+            />
+          )
+        }
+        {...inputProps}
+      />
+    </View>
   );
 }
 
@@ -60,7 +91,6 @@ const styles = StyleSheet.create({
   input: {
     paddingHorizontal: 2,
     textAlign: 'center',
-    fontSize: typography.heading.fontSize,
   },
-  largeInput: { minHeight: 54, fontSize: typography.title.fontSize },
+  largeInput: { minHeight: 54 },
 });

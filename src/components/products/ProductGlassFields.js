@@ -45,7 +45,7 @@ export default function ProductGlassFields({ spec, onChange }) {
           presets={SHEET_SIZES.map(size => ({
             ...size,
             value: formatSize(size),
-            label: formatSize(size),
+            label: `${size.widthMm}×${size.heightMm}`,
           }))}
           value={formatSize(spec)}
           onSelect={selectSize}

@@ -12,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useProductForm } from '../../hooks/useProductForm';
 import { convertSheetsToArea, hasSize } from '../../utils/area';
 import { readGlassSpec } from '../../utils/productForm';
+import { joinDetails } from '../../utils/text';
 
 export default function ProductFormScreen() {
   const { t } = useTranslation();
@@ -22,8 +23,8 @@ export default function ProductFormScreen() {
   const spec = readGlassSpec(form.values);
   const sheetArea = formatQtyWithUnit(convertSheetsToArea(1, spec), 'm2');
   const summary = [
-    hasSize(spec) && `${formatSize(spec)} · ${sheetArea}`,
-    [sku, barcode].filter(Boolean).join(' · '),
+    hasSize(spec) && joinDetails([formatSize(spec), sheetArea]),
+    joinDetails([sku, barcode]),
   ]
     .filter(Boolean)
     .join('\n');
