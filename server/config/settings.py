@@ -61,23 +61,48 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="panebook")
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 CACHES: dict[str, Any] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": {"socket_connect_timeout": 2, "socket_timeout": 2},
+        "OPTIONS": REDIS_TIMEOUTS,
     }
 }
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+        "CONFIG": {
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 2,
+                    # Longer than the 5 s for which an idle consumer blocks in BZPOPMIN.
+                    "socket_timeout": 10,
+                    # Every device of a process rejoins at once after a restart.
+                    "max_connections": 2000,
+                }
+            ],
+            "prefix": REDIS_KEY_PREFIX,
+            # All sockets of a process share one queue of this length.
+            "capacity": 2000,
+            # Each heartbeat renews a socket's memberships.
+            "group_expiry": 60 * 60,
+        },
     }
 }
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **REDIS_TIMEOUTS,
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    # A request answers 503 instead of waiting for the broker. Workers still reconnect.
+    "max_retries": 0,
+}
+# One retry replaces a pooled connection that the broker has closed.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 
 vars().update(env.email_url("EMAIL_URL"))
@@ -92,6 +117,7 @@ TIME_ZONE = "UTC"
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["panebook.api.core.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_PARSER_CLASSES": ["panebook.api.core.json.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["panebook.api.core.json.JsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",

@@ -33,9 +33,7 @@ def build_sale_lines(shop: DemoShop, quantities: Quantities) -> list[OrderLineIn
     ]
 
 
-def build_purchase_lines(
-    shop: DemoShop, quantities: Quantities
-) -> list[OrderLineInput]:
+def build_purchase_lines(shop: DemoShop, quantities: Quantities) -> list[OrderLineInput]:
     """Return lines whose prices differ from the products' by a few percent, as glass prices do."""
     price_factor = Decimal(shop.random.randint(95, 105)) / 100
     return [
@@ -71,9 +69,7 @@ def place_order(
     note: str | None = None,
 ) -> Order:
     contact = shop.contacts[contact_name]
-    kind = (
-        OrderKind.SALE if contact.kind == ContactKind.CUSTOMER else OrderKind.PURCHASE
-    )
+    kind = OrderKind.SALE if contact.kind == ContactKind.CUSTOMER else OrderKind.PURCHASE
     return shop.write(
         role or ORDER_ROLES[kind],
         create_order,
@@ -122,11 +118,7 @@ def record_entry(
     )
 
 
-def pay_order(
-    shop: DemoShop, order: Order, amount: Decimal | int, **values: Any
-) -> FinanceEntry:
-    entry_type = (
-        EntryType.RECEIPT if order.kind == OrderKind.SALE else EntryType.PAYMENT
-    )
+def pay_order(shop: DemoShop, order: Order, amount: Decimal | int, **values: Any) -> FinanceEntry:
+    entry_type = EntryType.RECEIPT if order.kind == OrderKind.SALE else EntryType.PAYMENT
     role = ORDER_ROLES[order.kind]
     return record_entry(shop, role, entry_type, amount, order_id=order.id, **values)

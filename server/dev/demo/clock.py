@@ -28,9 +28,7 @@ class BusinessClock:
 
     def advance(self) -> None:
         """Skip a random fraction of the rest of the day, so that any number of writes fits."""
-        self._move_to(
-            self.time + (self.end_time - self.time) * self.random.uniform(0.04, 0.2)
-        )
+        self._move_to(self.time + (self.end_time - self.time) * self.random.uniform(0.04, 0.2))
 
     def _combine(self, time: datetime.time) -> datetime.datetime:
         return datetime.datetime.combine(self.date, time, TIME_ZONE)

@@ -72,9 +72,7 @@ class Routine:
             self._restock(*CATEGORY_SUPPLIERS[restock_index % len(CATEGORY_SUPPLIERS)])
         if monthly_entry := MONTHLY_ENTRIES.get(self.shop.clock.date.day):
             entry_type, amount, method, note = monthly_entry
-            actions.record_entry(
-                self.shop, Role.OWNER, entry_type, amount, method, note=note
-            )
+            actions.record_entry(self.shop, Role.OWNER, entry_type, amount, method, note=note)
 
     def _schedule(self, delay_days: int, write: Callable[[], object]) -> None:
         self.scheduled_writes[self.shop.clock.days_ago - delay_days].append(write)
@@ -82,38 +80,25 @@ class Routine:
     def _sell_on_account(self) -> None:
         stock = self.shop.get_quantities(self.shop.main_warehouse)
         # With lines of at most a sixth of the target, a third stays for the scenarios.
-        skus = [
-            sku
-            for sku, qty in stock.items()
-            if qty > self.shop.target_quantities[sku] / 2
-        ]
+        skus = [sku for sku, qty in stock.items() if qty > self.shop.target_quantities[sku] / 2]
         order = actions.place_order(
             self.shop,
             self.random.choice(self.customer_names),
-            [
-                self._draw_line(sku)
-                for sku in self.random.sample(skus, self.random.randint(1, 4))
-            ],
+            [self._draw_line(sku) for sku in self.random.sample(skus, self.random.randint(1, 4))],
             role=Role.OWNER if self.random.random() < 0.3 else Role.SALES,
         )
         actions.deliver_order(self.shop, order)
-        self._schedule(
-            self.random.randint(1, 18), partial(self._collect_receipt, order)
-        )
+        self._schedule(self.random.randint(1, 18), partial(self._collect_receipt, order))
 
     def _draw_line(self, sku: str) -> OrderLineInput:
         qty = self.random.randint(2, self.shop.target_quantities[sku] // 6)
         if self.shop.products[sku].unit == Unit.M2:
-            return actions.build_cut_line(
-                self.shop, sku, self.random.choice(CUT_SIZES_MM), qty
-            )
+            return actions.build_cut_line(self.shop, sku, self.random.choice(CUT_SIZES_MM), qty)
         return actions.build_sale_lines(self.shop, {sku: qty})[0]
 
     def _collect_receipt(self, order: Order) -> None:
         round_off = order.total % 10 if self.random.random() < 0.3 else Decimal(0)
-        method = (
-            PaymentMethod.WECHAT if order.total < 3000 else PaymentMethod.BANK_TRANSFER
-        )
+        method = PaymentMethod.WECHAT if order.total < 3000 else PaymentMethod.BANK_TRANSFER
         actions.pay_order(
             self.shop,
             order,

@@ -34,26 +34,20 @@ def settle_opening_balances(shop: DemoShop) -> None:
         contact = shop.contacts[name]
         is_customer = contact.kind == ContactKind.CUSTOMER
         entry_type = EntryType.RECEIPT if is_customer else EntryType.PAYMENT
-        record_entry(
-            shop, Role.OWNER, entry_type, contact.opening_balance, contact_id=contact.id
-        )
+        record_entry(shop, Role.OWNER, entry_type, contact.opening_balance, contact_id=contact.id)
 
 
 def close_part_shipped_sale(shop: DemoShop) -> None:
     order = _sell(shop, "Sunrise Greenhouses", {"CL-4-2440": 40})
     order = deliver_order(shop, order, is_partial=True)
-    shop.write(
-        Role.SALES, close_order, order, note="The second greenhouse is postponed"
-    )
+    shop.write(Role.SALES, close_order, order, note="The second greenhouse is postponed")
     pay_order(shop, order, order.outstanding_amount)
 
 
 def return_to_supplier(shop: DemoShop) -> None:
     order = deliver_order(shop, _buy(shop, "Coastal Glass Imports", {"LI-5-2440": 20}))
     lines = [{"line_id": order.lines.get().id, "qty": Decimal(3)}]
-    shop.write(
-        Role.PURCHASER, return_order_lines, order, lines=lines, note="Water stains"
-    )
+    shop.write(Role.PURCHASER, return_order_lines, order, lines=lines, note="Water stains")
     pay_order(shop, order, order.outstanding_amount)
 
 
@@ -93,9 +87,7 @@ def sell_against_prepayment(shop: DemoShop) -> None:
         note="Deposit for the bathroom mirrors",
     )
     lines = [build_cut_line(shop, "MR-5-CUT", (1200, 800), 24)]
-    order = deliver_order(
-        shop, place_order(shop, customer.name, lines, note="Floors 2 and 3")
-    )
+    order = deliver_order(shop, place_order(shop, customer.name, lines, note="Floors 2 and 3"))
     shop.write(Role.SALES, allocate_credit, order, amount=order.total)
 
 
@@ -139,9 +131,7 @@ def break_sheets(shop: DemoShop) -> None:
     shop.write(
         Role.WAREHOUSE,
         post_breakage,
-        product_id=shop.products[
-            shop.random.choice(["CL-4-2440", "CL-5-2440", "GY-5-2440"])
-        ].id,
+        product_id=shop.products[shop.random.choice(["CL-4-2440", "CL-5-2440", "GY-5-2440"])].id,
         warehouse_id=shop.main_warehouse.id,
         qty=Decimal(shop.random.randint(1, 3)),
         reason=shop.random.choice([BreakageReason.HANDLING, BreakageReason.IN_TRANSIT]),

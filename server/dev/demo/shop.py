@@ -41,10 +41,7 @@ def get_login_email(role: Role) -> str:
 def read_rows(file_name: str) -> list[dict[str, Any]]:
     """Return the rows of a CSV file in this directory, without their empty cells."""
     with Path(__file__).with_name(file_name).open(encoding="utf-8", newline="") as file:
-        return [
-            {name: cell for name, cell in row.items() if cell}
-            for row in csv.DictReader(file)
-        ]
+        return [{name: cell for name, cell in row.items() if cell} for row in csv.DictReader(file)]
 
 
 class DemoShop:
@@ -76,10 +73,7 @@ class DemoShop:
         return {sku: quantities.get(sku, Decimal(0)) for sku in self.products}
 
     def _create_team(self) -> None:
-        users = {
-            role: User.objects.get_or_create(email=get_login_email(role))[0]
-            for role in Role
-        }
+        users = {role: User.objects.get_or_create(email=get_login_email(role))[0] for role in Role}
         owner, self.main_warehouse = create_company(
             users.pop(Role.OWNER),
             uuid4(),

@@ -19,3 +19,21 @@ class EmailLockedError(PanebookError):
     status_code = 429
     code = "email_locked"
     message_template = _("Too many wrong codes. Try again in %(remaining_minutes)s min.")
+
+
+class RateLimitedError(PanebookError):
+    status_code = 429
+    code = "rate_limited"
+    message_template = _("Too many attempts. Try again in %(remaining_minutes)s min.")
+
+
+class SignInUnavailableError(PanebookError):
+    status_code = 503
+    code = "sign_in_unavailable"
+    message_template = _("Signing in is not available right now. Try again in a few minutes.")
+
+
+class MailUnavailableError(PanebookError):
+    status_code = 503
+    code = "mail_unavailable"
+    message_template = _("Email cannot be sent right now. Try again in a few minutes.")

@@ -2,6 +2,7 @@ import uuid
 
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
+from django.utils import timezone
 
 
 class User(AbstractBaseUser):
@@ -19,6 +20,6 @@ class SignInChallenge(models.Model):
 
     email = models.EmailField(primary_key=True)
     code_hash = models.CharField(max_length=64, default="")
-    expires_at = models.DateTimeField(null=True)
+    expires_at = models.DateTimeField(default=timezone.now, db_index=True)
     failure_count = models.PositiveSmallIntegerField(default=0)
     locked_until = models.DateTimeField(null=True)

@@ -1,5 +1,7 @@
 import math
 import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 
 from django.db.models import F
@@ -15,37 +17,52 @@ from panebook.common.transactions import open_write_transaction
 CODE_LIFETIME = timedelta(minutes=10)
 LOCKOUT_DURATION = timedelta(minutes=15)
 MAX_FAILURE_COUNT = 5
+# How long the failure count outlives an expired code.
+CHALLENGE_RETENTION = timedelta(days=1)
 
 
 def send_sign_in_code(email: str) -> None:
     """Replace the code of email and mail it. The failure count is unchanged."""
+    _delete_expired_challenges()
     code = f"{secrets.randbelow(10**6):06d}"
-    SignInChallenge.objects.update_or_create(
-        email=email,
-        defaults={
-            "code_hash": _hash_code(email, code),
-            "expires_at": timezone.now() + CODE_LIFETIME,
-        },
-    )
     body = _(
         "Your Panebook sign-in code is %(code)s.\n\n"
         "It works for 10 minutes. If you did not ask for it, you can ignore this message."
     )
-    enqueue_mail(email, _("Your Panebook sign-in code"), body % {"code": code})
-
-
-def verify_sign_in_code(email: str, code: str) -> User:
-    """Consume code and return the user of email, who is created at the first sign-in."""
+    # If the mail cannot be enqueued, the rollback keeps the previous code valid.
     with open_write_transaction():
-        is_accepted = _record_attempt(email, code)
+        SignInChallenge.objects.update_or_create(
+            email=email,
+            defaults={
+                "code_hash": _hash_code(email, code),
+                "expires_at": timezone.now() + CODE_LIFETIME,
+            },
+        )
+        enqueue_mail(email, _("Your Panebook sign-in code"), body % {"code": code})
+
+
+@contextmanager
+def consume_sign_in_code(email: str, code: str) -> Iterator[User]:
+    """Yield the user of email, who is created at the first sign-in. Raises WrongCodeError.
+
+    If the block raises, code stays valid for a retry.
+    """
+    with open_write_transaction():
+        if _record_attempt(email, code):
+            yield User.objects.get_or_create(email=email)[0]
+            return
     # Raised after the commit, because a rollback would undo the failure count.
-    if not is_accepted:
-        raise WrongCodeError
-    return User.objects.get_or_create(email=email)[0]
+    raise WrongCodeError
 
 
 def revoke_tokens(user: User) -> None:
     User.objects.filter(id=user.id).update(token_version=F("token_version") + 1)
+
+
+def _delete_expired_challenges() -> None:
+    now = timezone.now()
+    expired_challenges = SignInChallenge.objects.filter(expires_at__lt=now - CHALLENGE_RETENTION)
+    expired_challenges.exclude(locked_until__gt=now).delete()
 
 
 def _record_attempt(email: str, code: str) -> bool:
@@ -55,7 +72,7 @@ def _record_attempt(email: str, code: str) -> bool:
         remaining_minutes = math.ceil((challenge.locked_until - now) / timedelta(minutes=1))
         raise EmailLockedError(remaining_minutes=remaining_minutes)
 
-    is_current = challenge.expires_at is not None and now < challenge.expires_at
+    is_current = now < challenge.expires_at
     if is_current and constant_time_compare(challenge.code_hash, _hash_code(email, code)):
         challenge.delete()
         return True

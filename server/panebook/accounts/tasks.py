@@ -1,5 +1,12 @@
+import logging
+
 from celery import shared_task
 from django.core.mail import send_mail
+from kombu.exceptions import OperationalError
+
+from panebook.accounts.errors import MailUnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 # smtplib.SMTPException is a subclass of OSError.
@@ -9,5 +16,10 @@ def deliver_mail(recipient: str, subject: str, body: str) -> None:
 
 
 def enqueue_mail(recipient: str, subject: str, body: str) -> None:
-    # argsrepr keeps the body, which can hold a sign-in code, out of the worker's log.
-    deliver_mail.apply_async((recipient, subject, body), argsrepr="(redacted)")  # type: ignore[call-arg]
+    """Raises MailUnavailableError if the broker is unreachable."""
+    try:
+        # argsrepr keeps the body, which can hold a sign-in code, out of the worker's log.
+        deliver_mail.apply_async((recipient, subject, body), argsrepr="(redacted)")  # type: ignore[call-arg]
+    except OperationalError as error:
+        logger.warning("Enqueueing mail failed: %r", error)
+        raise MailUnavailableError from error

@@ -4,12 +4,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from panebook.accounts.services import revoke_tokens, send_sign_in_code, verify_sign_in_code
+from panebook.accounts.services import consume_sign_in_code, revoke_tokens, send_sign_in_code
 from panebook.accounts.tokens import issue_token
 from panebook.api.core.fields import EmailField
+from panebook.api.core.rate_limits import check_email_rate, check_ip_rate
 from panebook.api.core.serializers import CamelCaseSerializer, ErrorSerializer, validate_input
 from panebook.api.core.views import get_request_user
 from panebook.api.members import MembershipSerializer
+from panebook.companies.events import publish_access_revoked
 from panebook.companies.selectors import get_active_memberships
 from panebook.companies.services.members import accept_invitations
 
@@ -37,7 +39,10 @@ class CodeRequestView(APIView):
     @extend_schema(request=CodeRequestSerializer, responses={200: dict, "default": ErrorSerializer})
     def post(self, request: Request) -> Response:
         """Mails a sign-in code. The answer is the same for known and unknown emails."""
-        send_sign_in_code(**validate_input(CodeRequestSerializer, request.data))
+        check_ip_rate(request)
+        email = validate_input(CodeRequestSerializer, request.data)["email"]
+        check_email_rate(request, email)
+        send_sign_in_code(email)
         return Response({})
 
 
@@ -51,8 +56,10 @@ class CodeVerificationView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Exchanges a sign-in code for a token, and accepts the email's invitations."""
-        user = verify_sign_in_code(**validate_input(CodeVerificationSerializer, request.data))
-        accept_invitations(user)
+        check_ip_rate(request)
+        values = validate_input(CodeVerificationSerializer, request.data)
+        with consume_sign_in_code(**values) as user:
+            accept_invitations(user)
         session = {"token": issue_token(user), "members": get_active_memberships(user)}
         return Response(SessionSerializer(session).data)
 
@@ -72,5 +79,7 @@ class TokenRevocationView(APIView):
     @extend_schema(request=None, responses={200: dict, "default": ErrorSerializer})
     def post(self, request: Request) -> Response:
         """Signs the user out on every device."""
-        revoke_tokens(get_request_user(request))
+        user = get_request_user(request)
+        revoke_tokens(user)
+        publish_access_revoked(user.id)
         return Response({})

@@ -1,7 +1,7 @@
 import datetime
 from decimal import Decimal
 
-from panebook.common.errors import AmountLimitError, QtyLimitError
+from panebook.common.errors import AmountLimitError, BodyTooLargeError, QtyLimitError
 
 # Exclusive upper bounds.
 QTY_LIMIT = 10**9
@@ -10,6 +10,7 @@ AMOUNT_LIMIT = 10**12
 THICKNESS_LIMIT_MM = 1000
 
 MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_ORDER_LINE_COUNT = 500
 MAX_COUNT_LINE_COUNT = 10_000
 MAX_NAME_LENGTH = 200
@@ -29,3 +30,8 @@ def check_qty_limit(qty: Decimal) -> None:
 def check_amount_limit(amount: Decimal) -> None:
     if abs(amount) >= AMOUNT_LIMIT:
         raise AmountLimitError(limit=AMOUNT_LIMIT)
+
+
+def check_byte_count(byte_count: int, max_byte_count: int) -> None:
+    if byte_count > max_byte_count:
+        raise BodyTooLargeError(limit_mb=max_byte_count // 1024**2)

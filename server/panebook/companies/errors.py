@@ -20,6 +20,12 @@ class AmbiguousCompanyError(InvalidInputError):
     message_template = _("You belong to several companies. Send the X-Company-Id header.")
 
 
+class CurrencyFixedError(PanebookError):
+    code = "currency_fixed"
+    field_name = "currency"
+    message_template = _("The currency cannot change, because amounts are already recorded in it.")
+
+
 class DuplicateMemberError(PanebookError):
     code = "duplicate_member"
     field_name = "email"

@@ -4,11 +4,9 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
-from functools import partial
 from itertools import count
 from uuid import UUID, uuid4
 
-from django.db import transaction
 from django.utils import timezone
 
 from panebook.accounts.models import User
@@ -67,7 +65,7 @@ def advance_sync_timestamp(company: Company) -> datetime:
     """Issue the next timestamp of company, whose row the caller has locked."""
     company.sync_timestamp = max(timezone.now(), company.sync_timestamp + MICROSECOND)
     company.save(update_fields=["sync_timestamp"])
-    transaction.on_commit(partial(publish_record_changed, company.id, company.sync_timestamp))
+    publish_record_changed(company.id, company.sync_timestamp)
     return company.sync_timestamp
 
 

@@ -20,9 +20,7 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if not Company.objects.filter(id=COMPANY_ID).exists():
             create_demo_company()
-        self.stdout.write(
-            "Sign in to Harbour Glass as one of these. The code appears here."
-        )
+        self.stdout.write("Sign in to Harbour Glass as one of these. The code appears here.")
         for role, name in MEMBER_NAMES.items():
             self.stdout.write(f"  {get_login_email(role):<24}{name}")
 

@@ -1,5 +1,6 @@
 import uuid
 
+import django.utils.timezone
 from django.db import migrations, models
 
 
@@ -30,7 +31,10 @@ class Migration(migrations.Migration):
             fields=[
                 ("email", models.EmailField(max_length=254, primary_key=True, serialize=False)),
                 ("code_hash", models.CharField(default="", max_length=64)),
-                ("expires_at", models.DateTimeField(null=True)),
+                (
+                    "expires_at",
+                    models.DateTimeField(db_index=True, default=django.utils.timezone.now),
+                ),
                 ("failure_count", models.PositiveSmallIntegerField(default=0)),
                 ("locked_until", models.DateTimeField(null=True)),
             ],

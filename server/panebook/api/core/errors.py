@@ -28,36 +28,36 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> HttpResponse 
     """DRF's exception handler. None lets Django log error and call handle_server_error."""
     match error:
         case PanebookError():
-            return _build_refusal_response(error)
+            return build_refusal_response(error)
         case ValidationError():
             return _build_validation_response(error)
         case APIException():
             return _build_response(error.status_code, error.default_code, str(error.detail))
         case DjangoValidationError():
-            return _build_refusal_response(InvalidInputError())
+            return build_refusal_response(InvalidInputError())
         case IntegrityError(__cause__=psycopg.errors.UniqueViolation()):
             # Services check every other unique value under the company lock.
-            return _build_refusal_response(DuplicateIdError())
+            return build_refusal_response(DuplicateIdError())
         case OperationalError():
             # A lock timeout, a pool timeout or a lost connection: the client can retry.
             logger.warning("Database operation failed: %s", error)
-            return _build_refusal_response(ServerBusyError())
+            return build_refusal_response(ServerBusyError())
     return None
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
-    return _build_refusal_response(InvalidInputError())
+    return build_refusal_response(InvalidInputError())
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
-    return _build_refusal_response(RecordNotFoundError())
+    return build_refusal_response(RecordNotFoundError())
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
     return _build_response(500, "server_error", _("Something went wrong on the server. Try again."))
 
 
-def _build_refusal_response(error: PanebookError) -> HttpResponse:
+def build_refusal_response(error: PanebookError) -> HttpResponse:
     extra_fields: dict[str, Any] = {}
     if error.field_name:
         extra_fields["fieldErrors"] = {camelize_name(error.field_name): [error.message]}

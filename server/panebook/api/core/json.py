@@ -12,8 +12,7 @@ from rest_framework.exceptions import ParseError
 from rest_framework.parsers import BaseParser
 from rest_framework.renderers import BaseRenderer
 
-from panebook.common.errors import BodyTooLargeError
-from panebook.common.limits import MAX_JSON_BODY_BYTES
+from panebook.common.limits import MAX_JSON_BODY_BYTES, check_byte_count
 
 JsonObject = dict[str, Any]
 
@@ -65,8 +64,7 @@ class JsonParser(BaseParser):
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
         body = stream.read(MAX_JSON_BODY_BYTES + 1)
-        if len(body) > MAX_JSON_BODY_BYTES:
-            raise BodyTooLargeError(limit_mb=MAX_JSON_BODY_BYTES // 1024**2)
+        check_byte_count(len(body), MAX_JSON_BODY_BYTES)
         try:
             return orjson.loads(body)
         except orjson.JSONDecodeError as error:

@@ -6,8 +6,9 @@ from django.db.models import Model, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.exceptions import NotFound
 from rest_framework.generics import ListAPIView
-from rest_framework.pagination import CursorPagination
+from rest_framework.pagination import Cursor, CursorPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -15,6 +16,7 @@ from panebook.api.core.json import JsonObject
 from panebook.api.core.records import RecordSerializer, serialize_records
 from panebook.api.core.serializers import CamelCaseSerializer, validate_input
 from panebook.api.core.views import COMPANY_ID_HEADER, get_request_member
+from panebook.common.errors import InvalidInputError
 from panebook.common.limits import MAX_PAGE_SIZE
 from panebook.common.transactions import open_read_transaction
 from panebook.companies.roles import Permission
@@ -33,6 +35,12 @@ class RecordPagination(CursorPagination):
 
     def get_page_size(self, request: Request) -> int:
         return validate_input(PageQuerySerializer, request.query_params)["page_size"]
+
+    def decode_cursor(self, request: Request) -> Cursor | None:
+        try:
+            return super().decode_cursor(request)
+        except NotFound as error:
+            raise InvalidInputError(field_name="cursor") from error
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.get_next_link()})

@@ -5,6 +5,7 @@ from django.utils.translation import gettext as _
 from panebook.accounts.models import User
 from panebook.accounts.tasks import enqueue_mail
 from panebook.companies.errors import DuplicateMemberError, LastOwnerError
+from panebook.companies.events import publish_access_revoked
 from panebook.companies.models import Member
 from panebook.companies.records import assign_fields, save_record
 from panebook.companies.roles import Permission, Role
@@ -57,4 +58,6 @@ def update_member(write_context: WriteContext, member: Member, **changes: Any) -
     owners = get_company_records(Member, member).filter(role=Role.OWNER, active=True)
     if not owners.exclude(user=None).exists():
         raise LastOwnerError
+    if member.user_id and not member.active:
+        publish_access_revoked(member.user_id)
     return member
