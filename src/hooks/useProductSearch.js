@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import {
-  getSearchTexts,
+  getSearchEntry,
   searchProducts,
   searchProductsWithTypos,
 } from '../utils/productSearch';
@@ -9,12 +9,12 @@ const TYPO_SEARCH_DELAY_MS = 350;
 const PRELOAD_BATCH_SIZE = 200;
 
 /** Caches search texts between frames, so that the first keystroke is fast too. */
-function usePreloadedSearchTexts(products) {
+function usePreloadedSearchEntries(products) {
   useEffect(() => {
     let timeoutId;
     function preloadBatch(startIndex) {
       const endIndex = startIndex + PRELOAD_BATCH_SIZE;
-      products.slice(startIndex, endIndex).forEach(getSearchTexts);
+      products.slice(startIndex, endIndex).forEach(getSearchEntry);
       if (endIndex < products.length) {
         timeoutId = setTimeout(() => preloadBatch(endIndex), 0);
       }
@@ -30,7 +30,7 @@ function usePreloadedSearchTexts(products) {
  */
 export function useProductSearch(products, query) {
   const [settledQuery, setSettledQuery] = useState(null);
-  usePreloadedSearchTexts(products);
+  usePreloadedSearchEntries(products);
 
   const matches = useMemo(
     () => searchProducts(products, query),

@@ -1,7 +1,11 @@
-// Above this many additions, one sort is faster than binary insertions.
-const MAX_BINARY_INSERTIONS = 64;
+import { lruMemoize } from '@reduxjs/toolkit';
+
+// A binary insertion computes up to this many sort keys; a sort, one per record.
+const SORT_KEYS_PER_INSERTION = 16;
 const EMPTY_CHUNK = {};
 const EMPTY_LIST = Object.freeze([]);
+
+export const EMPTY_TABLE = {};
 
 /** Lists the records of `table` that are absent or different in `otherTable`. */
 function listDifferentRecords(table, otherTable) {
@@ -19,13 +23,17 @@ function listDifferentRecords(table, otherTable) {
   return records;
 }
 
-/** A changed record is in both lists: its old version and its new version. */
-export function diffTables(previousTable, table) {
-  return {
+/**
+ * A changed record is in both lists: its old version and its new version.
+ * Memoized, because every index of a table requests the same diff.
+ */
+export const diffTables = lruMemoize(
+  (previousTable, table) => ({
     removedRecords: listDifferentRecords(previousTable, table),
     addedRecords: listDifferentRecords(table, previousTable),
-  };
-}
+  }),
+  { maxSize: 8 },
+);
 
 /**
  * Returns a memoized function of a table. When the table changes,
@@ -33,7 +41,7 @@ export function diffTables(previousTable, table) {
  * records alone.
  */
 export function createTableAggregate(initialValue, applyDiff) {
-  let previousTable = {};
+  let previousTable = EMPTY_TABLE;
   let value = initialValue;
   return table => {
     if (table !== previousTable) {
@@ -80,7 +88,7 @@ function mergeRecords(sortedRecords, addedRecords, sortOrder) {
   if (!sortOrder) {
     return sortedRecords.concat(addedRecords);
   }
-  if (addedRecords.length > MAX_BINARY_INSERTIONS) {
+  if (addedRecords.length * SORT_KEYS_PER_INSERTION > sortedRecords.length) {
     return sortRecords(sortedRecords.concat(addedRecords), sortOrder);
   }
   const records = sortedRecords.slice();

@@ -43,17 +43,22 @@ export function convertAreaToSheets(areaM2, size) {
   );
 }
 
+export function isWholeSheets(qty, product) {
+  return canEnterInSheets(product) && getWholeSheetCount(qty, product) > 0;
+}
+
 /**
  * Returns `remainingQty` when `qty` is a whole number of sheets within 2% of
  * one sheet of it, and `qty` otherwise. Sheet areas are rounded per movement,
  * so the last sheets of an m² product rarely equal the remainder exactly.
  */
-export function snapToRemainder(qty, remainingQty, product) {
-  if (
-    !canEnterInSheets(product) ||
-    !isPositive(remainingQty) ||
-    !getWholeSheetCount(qty, product)
-  ) {
+export function snapToRemainder(
+  qty,
+  remainingQty,
+  product,
+  canSnap = isWholeSheets(qty, product),
+) {
+  if (!canSnap || !isPositive(remainingQty)) {
     return roundQty(qty);
   }
   const tolerance = getSheetArea(product).times(REMAINDER_TOLERANCE_SHEETS);
@@ -61,8 +66,8 @@ export function snapToRemainder(qty, remainingQty, product) {
   return roundQty(difference.lte(tolerance) ? remainingQty : qty);
 }
 
-export function exceedsRemainder(qty, remainingQty, product) {
-  return toDecimal(snapToRemainder(qty, remainingQty, product)).gt(
+export function exceedsRemainder(qty, remainingQty, product, canSnap) {
+  return toDecimal(snapToRemainder(qty, remainingQty, product, canSnap)).gt(
     remainingQty,
   );
 }

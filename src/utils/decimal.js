@@ -64,6 +64,10 @@ export function getMinMoney(firstAmount, secondAmount) {
   );
 }
 
+export function clampMoneyToZero(amount) {
+  return isPositive(amount) ? roundMoney(amount) : ZERO_MONEY;
+}
+
 // Conversion to a number preserves the sign exactly, and is fast enough to
 // filter thousands of records.
 export function isPositive(value) {

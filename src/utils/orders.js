@@ -1,4 +1,3 @@
-import { convertSheetsToArea } from './area';
 import {
   isPositive,
   subtractQty,
@@ -43,17 +42,6 @@ export function getReturnablePieceCount(line) {
   return isCutLine(line)
     ? line.fulfilledPieceCount - line.returnedPieceCount
     : null;
-}
-
-/**
- * Returns the area of `pieceCount` pieces of a cut line that follow
- * `previousPieceCount`. Rounding cumulative areas makes the parts sum to line.qty.
- */
-export function convertPiecesToQty(line, previousPieceCount, pieceCount) {
-  return subtractQty(
-    convertSheetsToArea(sumDecimals([previousPieceCount, pieceCount]), line),
-    convertSheetsToArea(previousPieceCount, line),
-  );
 }
 
 export function hasRemainingQty(line) {

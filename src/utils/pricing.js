@@ -4,7 +4,6 @@ import {
   isPositive,
   roundMoney,
   roundQty,
-  subtractMoney,
   sumMoney,
   toDecimal,
   ZERO_QTY,
@@ -66,19 +65,6 @@ export function calculateLinePricing(line, product) {
     extraAmount,
     amount: sumMoney([glassAmount, edgingAmount, extraAmount]),
   };
-}
-
-/**
- * Returns the value of `qty` of a line, after `previousQty` has been valued.
- * Rounding cumulative values makes the parts sum to line.amount.
- */
-export function calculatePartialAmount(line, previousQty, qty) {
-  const getCumulativeAmount = cumulativeQty =>
-    roundMoney(toDecimal(line.amount).times(cumulativeQty).dividedBy(line.qty));
-  return subtractMoney(
-    getCumulativeAmount(toDecimal(previousQty).plus(qty)),
-    getCumulativeAmount(previousQty),
-  );
 }
 
 /** Returns the price that a new line of an order of `kind` starts with. */

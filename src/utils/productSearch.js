@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import Fuse from 'fuse.js';
 import englishGlass from '../i18n/en/glass.json';
 import chineseGlass from '../i18n/zh/glass.json';
@@ -28,7 +29,7 @@ function getGlassTypeNames(glassType) {
 }
 
 /** Returns the cached texts that queries for `product` are matched against. */
-export const getSearchTexts = memoizeByObject(product => {
+export const getSearchEntry = memoizeByObject(product => {
   const { name, sku, category, glassType, widthMm, heightMm } = product;
   const label = foldText(`${name}\n${sku}`);
   const text = [
@@ -39,31 +40,48 @@ export const getSearchTexts = memoizeByObject(product => {
     hasSize(product) ? `${widthMm}x${heightMm} ${heightMm}x${widthMm}` : '',
   ].join(' ');
   const barcode = normalizeBarcode(product.barcode ?? '').toLowerCase();
-  return { text, textWithBarcode: [text, barcode].join(' ') };
+  return { product, text, textWithBarcode: [text, barcode].join(' ') };
 });
 
 function parseQuery(query) {
   return splitTokens(normalizeDimensions(foldText(query)));
 }
 
-function filterByToken(products, token) {
-  const field =
-    token.length >= MIN_BARCODE_TOKEN_LENGTH ? 'textWithBarcode' : 'text';
-  return products.filter(product =>
-    getSearchTexts(product)[field].includes(token),
-  );
+const getSearchEntries = memoizeByObject(products =>
+  products.map(getSearchEntry),
+);
+
+// A keystroke changes only the last token; the earlier ones hit this cache.
+const filterByToken = lruMemoize(
+  (entries, token) =>
+    token.length >= MIN_BARCODE_TOKEN_LENGTH
+      ? entries.filter(entry => entry.textWithBarcode.includes(token))
+      : entries.filter(entry => entry.text.includes(token)),
+  { maxSize: 16 },
+);
+
+function findMatches(products, tokens) {
+  if (tokens.length === 0) {
+    return products;
+  }
+  return tokens
+    .reduce(
+      (entries, token) => filterByToken(entries, token),
+      getSearchEntries(products),
+    )
+    .map(entry => entry.product);
 }
 
-/** Returns the products that contain every token of `query`, in their given order. */
+/** Returns the products that contain every token of `query`, in order. */
 export function searchProducts(products, query) {
-  return parseQuery(query).reduce(filterByToken, products);
+  return findMatches(products, parseQuery(query));
 }
 
 // Fuse runs over the distinct words, which are far fewer than the products.
 const getWordIndex = memoizeByObject(products => {
   const words = new Set(
-    products.flatMap(
-      product => getSearchTexts(product).text.match(WORD_PATTERN) ?? [],
+    getSearchEntries(products).flatMap(
+      entry => entry.text.match(WORD_PATTERN) ?? [],
     ),
   );
   return new Fuse([...words], FUSE_OPTIONS);
@@ -71,7 +89,7 @@ const getWordIndex = memoizeByObject(products => {
 
 function correctToken(products, token) {
   // A similar number is a different thickness or size, not a typo.
-  if (/\d/.test(token) || filterByToken(products, token).length > 0) {
+  if (/\d/.test(token) || findMatches(products, [token]).length > 0) {
     return token;
   }
   return getWordIndex(products).search(token, { limit: 1 })[0]?.item ?? token;
@@ -79,7 +97,8 @@ function correctToken(products, token) {
 
 /** Searches with misspelled words corrected. Too slow to run per keystroke. */
 export function searchProductsWithTypos(products, query) {
-  return parseQuery(query)
-    .map(token => correctToken(products, token))
-    .reduce(filterByToken, products);
+  return findMatches(
+    products,
+    parseQuery(query).map(token => correctToken(products, token)),
+  );
 }

@@ -1,7 +1,7 @@
 import { isLowStock } from '../../utils/stock';
 import { findProductLevels } from '../recordIndexes';
 import { getRecord, removeRecords, upsertRecords } from '../table';
-import { diffTables } from '../tableIndex';
+import { diffTables, EMPTY_TABLE } from '../tableIndex';
 import { selectRecords } from './records';
 
 function listChangedValues(previousTable, table, field) {
@@ -31,7 +31,11 @@ function updateLowStockTable(previous, products, stockLevels) {
 }
 
 function createLowStockTableSelector() {
-  let previous = { products: {}, stockLevels: {}, table: {} };
+  let previous = {
+    products: EMPTY_TABLE,
+    stockLevels: EMPTY_TABLE,
+    table: EMPTY_TABLE,
+  };
   return state => {
     const { products, stockLevels } = selectRecords(state);
     if (

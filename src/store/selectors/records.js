@@ -1,5 +1,6 @@
 import { getRecord } from '../table';
 import { applyWrite } from '../writes/applyWrite';
+import { createRecordBuffer } from '../writes/recordBuffer';
 
 function hasSameEffect(firstWrite, secondWrite) {
   return (
@@ -16,19 +17,30 @@ function startsWithWrites(writes, prefixWrites) {
   );
 }
 
+function overlayWrites(cache, writes, previous) {
+  // The queue can outlive the cache, until the next snapshot arrives.
+  if (writes.length === 0 || !cache.company) {
+    return cache;
+  }
+  // A day offline queues hundreds of writes; only the new ones are applied.
+  const canResume =
+    cache === previous.cache && startsWithWrites(writes, previous.writes);
+  const buffer = createRecordBuffer(canResume ? previous.records : cache);
+  writes
+    .slice(canResume ? previous.writes.length : 0)
+    .forEach(write => applyWrite(buffer, write));
+  return buffer.commit(previous.records ?? cache);
+}
+
 function createRecordsSelector() {
   let previous = { cache: null, writes: [], records: null };
   return ({ cache, queue: { writes } }) => {
     if (cache !== previous.cache || writes !== previous.writes) {
-      // A day offline queues hundreds of writes; only the new ones are applied.
-      const canResume =
-        cache === previous.cache && startsWithWrites(writes, previous.writes);
-      const records = canResume
-        ? writes
-            .slice(previous.writes.length)
-            .reduce(applyWrite, previous.records)
-        : writes.reduce(applyWrite, cache);
-      previous = { cache, writes, records };
+      previous = {
+        cache,
+        writes,
+        records: overlayWrites(cache, writes, previous),
+      };
     }
     return previous.records;
   };

@@ -1,29 +1,14 @@
+import { TABLE_NAMES } from '../cacheSlice';
 import { createOverlay } from './overlay';
 import { getWriteType } from './writeTypes';
 
-const MARKED_TABLE_NAMES = [
-  'products',
-  'contacts',
-  'warehouses',
-  'orders',
-  'movements',
-  'financeEntries',
-];
-
-/** Returns `records` as they will be once the server has accepted `write`. */
-export function applyWrite(records, write) {
-  // The queue can outlive the cache, until the next snapshot arrives.
-  if (!records.company || !records.member) {
-    return records;
-  }
+/** Changes the records in `buffer` as the server will when it accepts `write`. */
+export function applyWrite(buffer, write) {
   const writeType = getWriteType(write.type);
-  const overlay = createOverlay(records, write);
+  const overlay = createOverlay(buffer, write);
   writeType.applyPendingWrite(overlay, write);
+  // Ids are UUIDs, so each one matches a record of one table at most.
   for (const id of writeType.getReferencedIds(write).changedIds) {
-    const tableName = MARKED_TABLE_NAMES.find(name => overlay.get(name, id));
-    if (tableName) {
-      overlay.mark(tableName, id);
-    }
+    TABLE_NAMES.forEach(tableName => overlay.mark(tableName, id));
   }
-  return overlay.records;
 }

@@ -1,5 +1,5 @@
-import { subtractMoney, ZERO_MONEY } from '../../utils/decimal';
-import { addContactAmounts } from './effects/balances';
+import { roundMoney, subtractMoney, ZERO_MONEY } from '../../utils/decimal';
+import { creditContact } from './effects/balances';
 import {
   defineCreateWrite,
   defineUpdateWrite,
@@ -26,28 +26,26 @@ function applyContactChanges(overlay, { payload }) {
   const { openingBalance, ...changes } = payload;
   overlay.update('contacts', payload.id, changes);
   if (openingBalance !== undefined) {
-    const difference = subtractMoney(
-      openingBalance,
-      overlay.get('contacts', payload.id)?.openingBalance,
-    );
-    addContactAmounts(overlay, payload.id, {
-      openingBalance: difference,
-      openingOutstandingAmount: difference,
-      balance: difference,
+    const previousBalance = overlay.get('contacts', payload.id)?.openingBalance;
+    overlay.update('contacts', payload.id, {
+      openingBalance: roundMoney(openingBalance),
     });
+    creditContact(
+      overlay,
+      payload.id,
+      subtractMoney(previousBalance, openingBalance),
+    );
   }
 }
 
 export const createContact = {
   ...defineCreateWrite('contacts'),
   applyPendingWrite(overlay, write) {
-    overlay.insert('contacts', [
-      {
-        ...CONTACT_DEFAULTS,
-        ...write.payload,
-        ...(overlay.permissions.canViewPrices && ZERO_BALANCES),
-      },
-    ]);
+    overlay.insert('contacts', {
+      ...CONTACT_DEFAULTS,
+      ...write.payload,
+      ...(overlay.permissions.canViewPrices && ZERO_BALANCES),
+    });
     applyContactChanges(overlay, write);
   },
   describeWrite: ({ payload }, { t }) => ({

@@ -1,9 +1,19 @@
-import { negateMoney, roundMoney } from '../../utils/decimal';
-import { isOrderPosted, isOrderUnpaid } from '../../utils/orders';
+import {
+  getMinMoney,
+  isNegative,
+  roundMoney,
+  sumMoney,
+  toDecimal,
+} from '../../utils/decimal';
+import {
+  getAdjustedTotal,
+  isOrderPosted,
+  isOrderUnpaid,
+} from '../../utils/orders';
 import { describeOrder, joinParts } from './descriptions';
-import { addContactAmounts } from './effects/balances';
 import { addOrderEvent, adjustOrder } from './effects/orderEvents';
-import { applyFinanceEntry, applyVoid } from './effects/payments';
+import { applyFinanceEntry } from './effects/payments';
+import { applyVoid } from './effects/voids';
 import { defineOrderAction } from './orderActions';
 import {
   createPayloadCompleter,
@@ -69,7 +79,9 @@ export const voidFinanceEntry = {
 
 export const adjustOrderPrice = defineOrderAction({
   path: 'price-adjustments',
-  isAllowed: isOrderPosted,
+  isAllowed: (order, { amount }) =>
+    isOrderPosted(order) &&
+    !isNegative(sumMoney([getAdjustedTotal(order), amount])),
   applyToOrder: (overlay, write, order) =>
     adjustOrder(overlay, write, order, {
       type: 'price_adjustment',
@@ -90,10 +102,17 @@ export const allocateCredit = defineOrderAction({
   isAllowed: isOrderUnpaid,
   applyToOrder(overlay, write, order) {
     const paidAmount = roundMoney(write.payload.amount);
-    addOrderEvent(overlay, write, order.id, { type: 'allocation', paidAmount });
-    addContactAmounts(overlay, order.contactId, {
-      availableCredit: negateMoney(paidAmount),
-    });
+    const contact = overlay.get('contacts', order.contactId);
+    const maxAmount = getMinMoney(
+      contact?.availableCredit,
+      order.outstandingAmount,
+    );
+    if (toDecimal(paidAmount).lte(maxAmount)) {
+      addOrderEvent(overlay, write, order.id, {
+        type: 'allocation',
+        paidAmount,
+      });
+    }
   },
   describeAction: (payload, { t, format }) => ({
     icon: 'cash-check',

@@ -1,4 +1,4 @@
-import { isOrderPosted } from '../../utils/orders';
+import { hasFulfilledQty, isOrderPosted } from '../../utils/orders';
 import { describeOrder, describeProductCount, joinParts } from './descriptions';
 import {
   applyClosing,
@@ -51,7 +51,7 @@ export const returnOrder = defineOrderAction({
 
 export const closeOrder = defineOrderAction({
   path: 'close',
-  isAllowed: isOrderConfirmed,
+  isAllowed: order => isOrderConfirmed(order) && hasFulfilledQty(order),
   applyToOrder: applyClosing,
   describeAction: (payload, { t }) => ({
     icon: 'flag-checkered',

@@ -4,8 +4,8 @@ import { createReferences, createRequestBuilder } from './requests';
 
 /**
  * Defines the write type of POST /orders/:orderId/<path>.
- * `applyToOrder(overlay, write, order)` runs only if `isAllowed(order)`: the
- * server refuses the write otherwise, so no figure may change.
+ * `applyToOrder(overlay, write, order)` runs only if `isAllowed(order, payload)`:
+ * the server refuses the write otherwise, so no figure may change.
  */
 export function defineOrderAction({
   path,
@@ -21,7 +21,7 @@ export function defineOrderAction({
       createReferences([payload.orderId, payload.id], [payload.warehouseId]),
     applyPendingWrite(overlay, write) {
       const order = overlay.get('orders', write.payload.orderId);
-      if (order && isAllowed(order)) {
+      if (order && isAllowed(order, write.payload)) {
         applyToOrder(overlay, write, order);
       }
     },

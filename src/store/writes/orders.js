@@ -1,14 +1,9 @@
-import { subtractMoney, sumMoney } from '../../utils/decimal';
+import { isPositive, subtractMoney } from '../../utils/decimal';
 import { canCancelOrder } from '../../utils/orders';
-import { calculateLinePricing } from '../../utils/pricing';
 import { describeOrder, joinParts } from './descriptions';
+import { insertDraft, priceDraft, updateDraft } from './effects/drafts';
 import { applyFulfillment } from './effects/fulfillments';
-import {
-  applyCancellation,
-  applyConfirmation,
-  buildDraftFields,
-  insertDraft,
-} from './effects/orderStatus';
+import { applyCancellation, applyConfirmation } from './effects/orderStatus';
 import { applyFinanceEntry } from './effects/payments';
 import { defineOrderAction } from './orderActions';
 import {
@@ -33,13 +28,9 @@ function getOrderReferences({ payload }) {
 }
 
 function describeNewOrder(label, payload, { format, findRecord }) {
-  const amounts = payload.lines.map(
-    line =>
-      calculateLinePricing(line, findRecord('products', line.productId) ?? {})
-        .amount,
-  );
+  const { total } = priceDraft(payload, findRecord);
   return {
-    title: joinParts(label, format.formatMoney(sumMoney(amounts))),
+    title: joinParts(label, format.formatMoney(total)),
     subtitle: findRecord('contacts', payload.contactId)?.name,
   };
 }
@@ -78,9 +69,9 @@ export const updateOrder = {
   buildRequest: createRequestBuilder('patch', '/orders/:id'),
   getReferencedIds: getOrderReferences,
   applyPendingWrite(overlay, write) {
-    const { id } = write.payload;
-    if (overlay.get('orders', id)?.status === 'draft') {
-      overlay.update('orders', id, buildDraftFields(overlay, write.payload));
+    const order = overlay.get('orders', write.payload.id);
+    if (order?.status === 'draft') {
+      updateDraft(overlay, order, write.payload);
       confirmIfRequested(overlay, write);
     }
   },
@@ -157,20 +148,22 @@ export const createCounterSale = {
         pieceCount,
       })),
     });
-    applyFinanceEntry(overlay, write, {
-      ...receipt,
-      type: 'receipt',
-      orderId: order.id,
-      amount: subtractMoney(order.total, receipt.discountAmount),
-      date: order.date,
-    });
+    if (isPositive(order.total)) {
+      applyFinanceEntry(overlay, write, {
+        ...receipt,
+        type: 'receipt',
+        orderId: order.id,
+        amount: subtractMoney(order.total, receipt.discountAmount),
+        date: order.date,
+      });
+    }
   },
   describeWrite: ({ payload }, context) => ({
     icon: 'cash-register',
     tone: 'info',
     ...describeNewOrder(
       context.t('writes.order.counterSale'),
-      payload,
+      { ...payload, kind: 'sale' },
       context,
     ),
   }),

@@ -1,63 +1,56 @@
-import { sumMoney } from '../../utils/decimal';
 import { getPermissionFlags } from '../../utils/permissions';
-import { getRecord, removeRecords, upsertRecords } from '../table';
 
 /**
- * Returns the object through which `write` changes `baseRecords`, which has the
- * shape of state.cache and is not mutated. For a failed write, only insert and
- * mark take effect, so its records are listed and no figure changes.
+ * Returns the object through which `write` reads and changes `buffer`. For a
+ * failed write, only insert and mark take effect, so its records are listed
+ * and no figure changes.
  */
-export function createOverlay(baseRecords, write) {
+export function createOverlay(buffer, write) {
+  const { company, member, stockLevels } = buffer.baseRecords;
   const isFailed = write.status === 'failed';
-  const records = { ...baseRecords };
-  const get = (tableName, id) => getRecord(records[tableName], id);
-
-  function saveWithStatus(tableName, changedRecords) {
-    const markedRecords = changedRecords.map(record => ({
-      ...record,
-      syncStatus: isFailed ? 'failed' : record.syncStatus ?? 'pending',
-    }));
-    records[tableName] = upsertRecords(records[tableName], markedRecords);
-  }
-
   const skipWhenFailed = effect => (isFailed ? () => {} : effect);
 
+  let insertCount = 0;
+
+  function saveRecord(tableName, record) {
+    const syncStatus = isFailed ? 'failed' : record.syncStatus ?? 'pending';
+    buffer.set(tableName, record.id, { ...record, syncStatus });
+  }
+
+  function insertRecord(tableName, record) {
+    insertCount += 1;
+    saveRecord(tableName, {
+      ...record,
+      id: record.id ?? `${write.clientId}:${insertCount}`,
+      companyId: company.id,
+      createdAt: write.createdAt,
+      isLocal: true,
+    });
+  }
+
+  function updateRecord(tableName, id, changes) {
+    const record = buffer.get(tableName, id);
+    if (record) {
+      saveRecord(tableName, { ...record, ...changes });
+    }
+  }
+
   return {
-    records,
-    permissions: getPermissionFlags(records.member.permissions),
-    get,
-    insert: (tableName, newRecords) =>
-      saveWithStatus(
-        tableName,
-        newRecords.map(record => ({
-          companyId: records.company.id,
-          createdAt: write.createdAt,
-          isLocal: true,
-          ...record,
-        })),
-      ),
-    mark: (tableName, id) => saveWithStatus(tableName, [get(tableName, id)]),
-    upsert: skipWhenFailed(saveWithStatus),
-    update: skipWhenFailed((tableName, id, changes) => {
-      const record = get(tableName, id);
-      if (record) {
-        saveWithStatus(tableName, [{ ...record, ...changes }]);
-      }
-    }),
-    remove: skipWhenFailed((tableName, id) => {
-      records[tableName] = removeRecords(records[tableName], [id]);
-    }),
+    memberId: member.id,
+    permissions: getPermissionFlags(member.permissions),
+    baseStockLevels: stockLevels,
+    get: buffer.get,
+    listContactOrders: buffer.listContactOrders,
+    getDailyTotals: () => buffer.dailyTotals,
+    insert: insertRecord,
+    mark: (tableName, id) => updateRecord(tableName, id, {}),
+    upsert: skipWhenFailed(saveRecord),
+    update: skipWhenFailed(updateRecord),
+    remove: skipWhenFailed((tableName, id) =>
+      buffer.set(tableName, id, undefined),
+    ),
     setDailyTotals: skipWhenFailed(dailyTotals => {
-      records.dailyTotals = dailyTotals;
+      buffer.dailyTotals = dailyTotals;
     }),
   };
-}
-
-/** Returns the fields of `amounts` added to those of `record`, omitting fields hidden from the role. */
-export function addVisibleAmounts(record, amounts) {
-  return Object.fromEntries(
-    Object.entries(amounts)
-      .filter(([field]) => record?.[field] !== undefined)
-      .map(([field, amount]) => [field, sumMoney([record[field], amount])]),
-  );
 }

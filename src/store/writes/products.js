@@ -29,7 +29,7 @@ function buildProduct(payload, { canViewCosts, canViewPrices }) {
 export const createProduct = {
   ...defineCreateWrite('products'),
   applyPendingWrite: (overlay, { payload }) =>
-    overlay.insert('products', [buildProduct(payload, overlay.permissions)]),
+    overlay.insert('products', buildProduct(payload, overlay.permissions)),
   describeWrite: ({ payload }, { t }) => ({
     icon: 'layers-plus',
     tone: 'brand',
@@ -40,6 +40,14 @@ export const createProduct = {
 
 export const updateProduct = {
   ...defineUpdateWrite('products'),
+  applyPendingWrite(overlay, { payload }) {
+    const { id, unit } = payload;
+    const isUnitChanged = unit && unit !== overlay.get('products', id)?.unit;
+    overlay.update('products', id, {
+      ...(isUnitChanged && { purchasePriceUnit: unit, salePriceUnit: unit }),
+      ...payload,
+    });
+  },
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'layers-edit',
     tone: 'brand',

@@ -1,12 +1,12 @@
 import { LONG_REQUEST_TIMEOUT_MS } from '../../config/timeouts';
 import { convertSheetsToArea } from '../../utils/area';
-import { isZero, negateQty, roundQty, subtractQty } from '../../utils/decimal';
+import { isZero, roundQty, subtractQty } from '../../utils/decimal';
 import {
   describeProductCount,
   describeProductQty,
   joinParts,
 } from './descriptions';
-import { getStockLevel, getStockOutQty, postMovements } from './effects/stock';
+import { getStockLevel, postMovement, postStockOut } from './effects/stock';
 import {
   createPayloadCompleter,
   getIdDefault,
@@ -25,13 +25,15 @@ export const createMovement = {
     createReferences([payload.id], [payload.productId, payload.warehouseId]),
   applyPendingWrite(overlay, write) {
     const { id, productId, warehouseId, type } = write.payload;
-    const qty =
-      type === 'in'
-        ? roundQty(write.payload.qty)
-        : getStockOutQty(overlay, write.payload);
-    postMovements(overlay, write, [
-      { id, productId, warehouseId, type, qty, sourceType: 'scan' },
-    ]);
+    const postScan = type === 'in' ? postMovement : postStockOut;
+    postScan(overlay, write, {
+      id,
+      productId,
+      warehouseId,
+      type,
+      qty: roundQty(write.payload.qty),
+      sourceType: 'scan',
+    });
   },
   describeWrite: ({ payload }, context) => ({
     icon: payload.type === 'in' ? 'tray-arrow-down' : 'tray-arrow-up',
@@ -44,32 +46,23 @@ export const createMovement = {
   }),
 };
 
-function buildTransferMovements(
-  overlay,
-  { fromWarehouseId, toWarehouseId },
-  line,
-) {
-  const outQty = getStockOutQty(overlay, {
-    ...line,
-    warehouseId: fromWarehouseId,
-  });
+function postTransferLine(overlay, write, line) {
+  const { fromWarehouseId, toWarehouseId } = write.payload;
   const sharedFields = { productId: line.productId, sourceType: 'transfer' };
-  return [
-    {
-      ...sharedFields,
-      type: 'transfer_out',
-      qty: outQty,
-      warehouseId: fromWarehouseId,
-      counterpartWarehouseId: toWarehouseId,
-    },
-    {
-      ...sharedFields,
-      type: 'transfer_in',
-      qty: negateQty(outQty),
-      warehouseId: toWarehouseId,
-      counterpartWarehouseId: fromWarehouseId,
-    },
-  ];
+  const qty = postStockOut(overlay, write, {
+    ...sharedFields,
+    type: 'transfer_out',
+    qty: line.qty,
+    warehouseId: fromWarehouseId,
+    counterpartWarehouseId: toWarehouseId,
+  });
+  postMovement(overlay, write, {
+    ...sharedFields,
+    type: 'transfer_in',
+    qty,
+    warehouseId: toWarehouseId,
+    counterpartWarehouseId: fromWarehouseId,
+  });
 }
 
 export const createTransfer = {
@@ -85,10 +78,7 @@ export const createTransfer = {
       ],
     ),
   applyPendingWrite(overlay, write) {
-    const movements = write.payload.lines.flatMap(line =>
-      buildTransferMovements(overlay, write.payload, line),
-    );
-    postMovements(overlay, write, movements);
+    write.payload.lines.forEach(line => postTransferLine(overlay, write, line));
   },
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'swap-horizontal',
@@ -104,6 +94,24 @@ export const createTransfer = {
   }),
 };
 
+function postCountLine(overlay, write, { productId, countedQty, expectedQty }) {
+  const { warehouseId } = write.payload;
+  const qty = subtractQty(countedQty, expectedQty);
+  if (!isZero(qty)) {
+    postMovement(overlay, write, {
+      productId,
+      warehouseId,
+      qty,
+      type: 'adjust',
+      sourceType: 'count',
+    });
+  }
+  const level = getStockLevel(overlay, { productId, warehouseId });
+  if (level.needsRecount) {
+    overlay.update('stockLevels', level.id, { needsRecount: false });
+  }
+}
+
 export const createStockCount = {
   completePayload: createPayloadCompleter(getStockDefaults),
   buildRequest: createRequestBuilder('post', '/stock-counts', {
@@ -112,24 +120,7 @@ export const createStockCount = {
   getReferencedIds: ({ payload }) =>
     createReferences([], [payload.warehouseId, ...listProductIds(payload)]),
   applyPendingWrite(overlay, write) {
-    const { warehouseId, lines } = write.payload;
-    const movements = lines.map(line => ({
-      productId: line.productId,
-      warehouseId,
-      type: 'adjust',
-      sourceType: 'count',
-      qty: subtractQty(line.countedQty, line.expectedQty),
-    }));
-    postMovements(
-      overlay,
-      write,
-      movements.filter(movement => !isZero(movement.qty)),
-    );
-    const recountedLevels = movements
-      .map(movement => getStockLevel(overlay, movement))
-      .filter(level => level.needsRecount)
-      .map(level => ({ ...level, needsRecount: false }));
-    overlay.upsert('stockLevels', recountedLevels);
+    write.payload.lines.forEach(line => postCountLine(overlay, write, line));
   },
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'clipboard-check-outline',
@@ -157,20 +148,18 @@ export const createConversion = {
       return;
     }
     const sharedFields = { warehouseId, sourceType: 'conversion' };
-    postMovements(overlay, write, [
-      {
-        ...sharedFields,
-        productId: fromProductId,
-        type: 'out',
-        qty: negateQty(qty),
-      },
-      {
-        ...sharedFields,
-        productId: toProductId,
-        type: 'in',
-        qty: convertSheetsToArea(qty, sheetProduct),
-      },
-    ]);
+    postStockOut(overlay, write, {
+      ...sharedFields,
+      productId: fromProductId,
+      type: 'out',
+      qty,
+    });
+    postMovement(overlay, write, {
+      ...sharedFields,
+      productId: toProductId,
+      type: 'in',
+      qty: convertSheetsToArea(qty, sheetProduct),
+    });
   },
   describeWrite: ({ payload }, context) => ({
     icon: 'content-cut',

@@ -1,6 +1,6 @@
 import { negateQty, roundMoney, ZERO_QTY } from '../../utils/decimal';
 import { describeProductQty, joinParts } from './descriptions';
-import { getStockLevel, getStockOutQty, postMovements } from './effects/stock';
+import { getStockLevel, postMovement, postStockOut } from './effects/stock';
 import {
   createPayloadCompleter,
   getIdDefault,
@@ -24,19 +24,16 @@ export const createBreakage = {
   buildRequest: createRequestBuilder('post', '/breakages'),
   getReferencedIds: getLevelReferences,
   applyPendingWrite(overlay, write) {
-    const { id, productId, warehouseId, reason } = write.payload;
-    const qty = getStockOutQty(overlay, write.payload);
-    postMovements(overlay, write, [
-      {
-        id,
-        productId,
-        warehouseId,
-        qty,
-        reason,
-        type: 'adjust',
-        sourceType: 'breakage',
-      },
-    ]);
+    const { id, productId, warehouseId, qty, reason } = write.payload;
+    postStockOut(overlay, write, {
+      id,
+      productId,
+      warehouseId,
+      qty,
+      reason,
+      type: 'adjust',
+      sourceType: 'breakage',
+    });
   },
   describeWrite: ({ payload }, context) => ({
     icon: 'glass-fragile',
@@ -51,16 +48,14 @@ export const createRevaluation = {
   getReferencedIds: getLevelReferences,
   applyPendingWrite(overlay, write) {
     const { id, productId, warehouseId, avgCost } = write.payload;
-    postMovements(overlay, write, [
-      {
-        id,
-        productId,
-        warehouseId,
-        qty: ZERO_QTY,
-        type: 'adjust',
-        sourceType: 'revaluation',
-      },
-    ]);
+    postMovement(overlay, write, {
+      id,
+      productId,
+      warehouseId,
+      qty: ZERO_QTY,
+      type: 'adjust',
+      sourceType: 'revaluation',
+    });
     overlay.update('stockLevels', getStockLevel(overlay, write.payload).id, {
       avgCost: roundMoney(avgCost),
     });
@@ -86,18 +81,16 @@ export const reverseMovement = {
       return;
     }
     overlay.update('movements', movement.id, { isReversed: true });
-    postMovements(overlay, write, [
-      {
-        id: write.payload.id,
-        productId: movement.productId,
-        warehouseId: movement.warehouseId,
-        type: OPPOSITE_MOVEMENT_TYPES[movement.type],
-        qty: negateQty(movement.qty),
-        sourceType: movement.sourceType,
-        reason: movement.reason,
-        reversesId: movement.id,
-      },
-    ]);
+    postMovement(overlay, write, {
+      id: write.payload.id,
+      productId: movement.productId,
+      warehouseId: movement.warehouseId,
+      type: OPPOSITE_MOVEMENT_TYPES[movement.type],
+      qty: negateQty(movement.qty),
+      sourceType: movement.sourceType,
+      reason: movement.reason,
+      reversesId: movement.id,
+    });
   },
   describeWrite({ payload }, { t, findRecord }) {
     const movement = findRecord('movements', payload.movementId);

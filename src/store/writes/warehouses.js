@@ -7,7 +7,7 @@ import {
 export const createWarehouse = {
   ...defineCreateWrite('warehouses'),
   applyPendingWrite: (overlay, { payload }) =>
-    overlay.insert('warehouses', [{ archived: false, ...payload }]),
+    overlay.insert('warehouses', { archived: false, ...payload }),
   describeWrite: ({ payload }, { t }) => ({
     icon: 'warehouse',
     tone: 'brand',

@@ -1,33 +1,62 @@
 import { createEmptyDailyTotals } from '../../../utils/dailyTotals';
-import { addVisibleAmounts } from '../overlay';
+import {
+  clampMoneyToZero,
+  negateMoney,
+  subtractMoney,
+  sumMoney,
+} from '../../../utils/decimal';
 
 const TOTAL_FIELD_BY_ORDER_KIND = {
   sale: 'salesAmount',
   purchase: 'purchasesAmount',
 };
 
-export function addContactAmounts(overlay, contactId, amounts) {
+/**
+ * Adds signed amounts to a contact. `unallocatedAmount` is money that pays no
+ * order: it settles the opening balance, and the rest is credit.
+ */
+export function addContactAmounts(
+  overlay,
+  contactId,
+  { balanceAmount, unallocatedAmount },
+) {
   const contact = overlay.get('contacts', contactId);
-  overlay.update('contacts', contactId, addVisibleAmounts(contact, amounts));
+  if (contact?.balance === undefined) {
+    return;
+  }
+  const netCredit = subtractMoney(
+    sumMoney([contact.availableCredit, unallocatedAmount]),
+    contact.openingOutstandingAmount,
+  );
+  overlay.update('contacts', contactId, {
+    balance: sumMoney([contact.balance, balanceAmount]),
+    availableCredit: clampMoneyToZero(netCredit),
+    openingOutstandingAmount: clampMoneyToZero(negateMoney(netCredit)),
+  });
 }
 
-function addToDailyTotal(overlay, kind, amount, date) {
-  const { dailyTotals } = overlay.records;
+/** Lowers the contact's balance by a signed `amount` that pays no order. */
+export function creditContact(overlay, contactId, amount) {
+  addContactAmounts(overlay, contactId, {
+    balanceAmount: negateMoney(amount),
+    unallocatedAmount: amount,
+  });
+}
+
+export function addToDailyTotal(overlay, kind, amount, date) {
+  const field = TOTAL_FIELD_BY_ORDER_KIND[kind];
+  const dailyTotals = overlay.getDailyTotals();
   const day =
     dailyTotals.find(totals => totals.date === date) ??
     createEmptyDailyTotals(date, overlay.permissions);
-  overlay.setDailyTotals([
-    ...dailyTotals.filter(totals => totals !== day),
-    {
-      ...day,
-      ...addVisibleAmounts(day, { [TOTAL_FIELD_BY_ORDER_KIND[kind]]: amount }),
-      syncStatus: 'pending',
-    },
-  ]);
-}
-
-/** Adds a signed `amount` to the contact's balance and to the total of `date`. */
-export function chargeOrderAmount(overlay, order, amount, date) {
-  addContactAmounts(overlay, order.contactId, { balance: amount });
-  addToDailyTotal(overlay, order.kind, amount, date);
+  if (day[field] !== undefined) {
+    overlay.setDailyTotals([
+      ...dailyTotals.filter(totals => totals !== day),
+      {
+        ...day,
+        [field]: sumMoney([day[field], amount]),
+        syncStatus: 'pending',
+      },
+    ]);
+  }
 }

@@ -1,159 +1,128 @@
-import { snapToRemainder } from '../../../utils/area';
 import {
   negateMoney,
-  negateQty,
-  subtractMoney,
+  roundMoney,
   sumMoney,
-  sumQty,
+  toDecimal,
 } from '../../../utils/decimal';
+import { hasRemainingQty } from '../../../utils/orders';
 import {
-  convertPiecesToQty,
-  getRemainingPieceCount,
-  getRemainingQty,
-  getReturnableQty,
-  hasRemainingQty,
-} from '../../../utils/orders';
-import { calculatePartialAmount, isCutLine } from '../../../utils/pricing';
-import { addVisibleAmounts } from '../overlay';
-import { addOrderEvent, adjustOrder, markEventReversed } from './orderEvents';
-import { saveOrderLines } from './orderStatus';
-import { getStockOutQty, postMovements } from './stock';
+  addPortion,
+  calculateNextPortion,
+  getRemainingPortion,
+  isWholeSheetRequest,
+  negatePortion,
+} from '../../../utils/portions';
+import { addOrderEvent, adjustOrder } from './orderEvents';
+import { postMovement, postStockOut } from './stock';
 
-// A part is {line, qty, pieceCount, amount, isDamaged}: the share of an order
-// line that one event covers. A counter names the line fields that it adds to.
-const FULFILLED_COUNTER = {
-  qty: 'fulfilledQty',
-  pieceCount: 'fulfilledPieceCount',
-  amount: 'fulfilledAmount',
-  getMaxQty: getRemainingQty,
-};
-const RETURNED_COUNTER = {
-  qty: 'returnedQty',
-  pieceCount: 'returnedPieceCount',
-  amount: 'returnedAmount',
-  getMaxQty: getReturnableQty,
-};
-const CANCELLED_COUNTER = {
-  qty: 'cancelledQty',
-  pieceCount: 'cancelledPieceCount',
-  amount: 'cancelledAmount',
-};
+// An item is {line, portion, isDamaged?, isWholeSheets?}: one line of an event.
 
-function attachOrderLines(order, requestedLines) {
+/** Returns null if the server would refuse any of `requests`. */
+function buildItems(overlay, order, requests, stage) {
   const linesById = new Map(order.lines.map(line => [line.id, line]));
-  return requestedLines
-    .filter(({ lineId }) => linesById.has(lineId))
-    .map(({ lineId, ...fields }) => ({
-      ...fields,
-      line: linesById.get(lineId),
-    }));
-}
-
-function buildPart(fields, qty, counter) {
-  const { line } = fields;
-  return {
-    ...fields,
-    qty,
-    amount: calculatePartialAmount(line, line[counter.qty], qty),
-  };
-}
-
-function buildRequestedParts(overlay, order, requestedLines, counter) {
-  return attachOrderLines(order, requestedLines).map(fields => {
-    const { line } = fields;
+  if (!requests.every(request => linesById.has(request.lineId))) {
+    return null;
+  }
+  const items = requests.map(request => {
+    const line = linesById.get(request.lineId);
     const product = overlay.get('products', line.productId) ?? {};
-    const qty = isCutLine(line)
-      ? convertPiecesToQty(line, line[counter.pieceCount], fields.pieceCount)
-      : snapToRemainder(fields.qty, counter.getMaxQty(line), product);
-    return buildPart(fields, qty, counter);
+    return {
+      line,
+      portion: calculateNextPortion(line, stage, request, product),
+      isDamaged: request.isDamaged,
+      isWholeSheets: isWholeSheetRequest(line, request, product),
+    };
   });
+  return items.every(item => item.portion) ? items : null;
 }
 
-function addPartsToLines(overlay, order, parts, counter) {
-  const changedLines = parts.map(({ line, qty, pieceCount, amount }) => ({
-    ...line,
-    [counter.qty]: sumQty([line[counter.qty], qty]),
-    ...(isCutLine(line) && {
-      [counter.pieceCount]: line[counter.pieceCount] + pieceCount,
-    }),
-    ...addVisibleAmounts(line, { [counter.amount]: amount }),
-  }));
-  saveOrderLines(overlay, order, changedLines);
+function saveProgress(overlay, order, items, stage) {
+  const portionsByLine = new Map(items.map(item => [item.line, item.portion]));
+  const lines = order.lines.map(line =>
+    portionsByLine.has(line)
+      ? addPortion(line, stage, portionsByLine.get(line))
+      : line,
+  );
+  const status = lines.some(hasRemainingQty) ? 'confirmed' : 'completed';
+  overlay.update('orders', order.id, { lines, status });
 }
 
-function buildEventLines(parts) {
-  return parts.map(({ line, qty, pieceCount = null, isDamaged = false }) => ({
+function buildEventLines(items) {
+  return items.map(({ line, portion, isDamaged = false }) => ({
     lineId: line.id,
-    qty,
-    pieceCount,
+    qty: portion.qty,
+    pieceCount: portion.pieceCount || null,
     isDamaged,
   }));
 }
 
-function getCreditAmount(parts) {
-  return negateMoney(sumMoney(parts.map(part => part.amount)));
+function getCreditAmount(items) {
+  return negateMoney(sumMoney(items.map(item => item.portion.amount)));
 }
 
-function buildMovement(overlay, order, { line, qty }, fields) {
+function postItem(overlay, write, order, item, fields) {
   const movement = {
-    productId: line.productId,
-    qty,
+    productId: item.line.productId,
+    qty: item.portion.qty,
     sourceType: order.kind,
     sourceId: order.id,
     sourceNumber: order.number,
     ...fields,
   };
-  return fields.type === 'out'
-    ? { ...movement, qty: getStockOutQty(overlay, movement) }
-    : movement;
+  if (fields.type === 'in') {
+    postMovement(overlay, write, movement);
+  } else {
+    postStockOut(overlay, write, movement, Boolean(item.isWholeSheets));
+  }
 }
 
-/** `fulfillment` is {id, lines, warehouseId?}. */
+/** `fulfillment` is {id, lines, warehouseId?, note?}. */
 export function applyFulfillment(overlay, write, order, fulfillment) {
-  const warehouseId = fulfillment.warehouseId ?? order.warehouseId;
+  const items = buildItems(overlay, order, fulfillment.lines, 'fulfilled');
+  if (!items) {
+    return;
+  }
+  const { id, note, warehouseId = order.warehouseId } = fulfillment;
   const type = order.kind === 'sale' ? 'out' : 'in';
-  const parts = buildRequestedParts(
-    overlay,
-    order,
-    fulfillment.lines,
-    FULFILLED_COUNTER,
+  items.forEach(item =>
+    postItem(overlay, write, order, item, { warehouseId, type }),
   );
-  postMovements(
-    overlay,
-    write,
-    parts.map(part =>
-      buildMovement(overlay, order, part, { warehouseId, type }),
-    ),
-  );
-  addPartsToLines(overlay, order, parts, FULFILLED_COUNTER);
+  saveProgress(overlay, order, items, 'fulfilled');
   addOrderEvent(overlay, write, order.id, {
-    id: fulfillment.id,
+    id,
     type: 'fulfillment',
     warehouseId,
-    lines: buildEventLines(parts),
+    note,
+    lines: buildEventLines(items),
   });
+}
+
+// An event line has no amount, so the fulfilled amount is prorated.
+function buildReversedItem(order, { lineId, qty, pieceCount }) {
+  const line = order.lines.find(({ id }) => id === lineId);
+  const amount = roundMoney(
+    toDecimal(line.fulfilledAmount).times(qty).dividedBy(line.fulfilledQty),
+  );
+  return { line, portion: { qty, pieceCount: pieceCount ?? 0, amount } };
 }
 
 export function applyReversal(overlay, write, order, fulfillment) {
   const { warehouseId } = fulfillment;
   const type = order.kind === 'sale' ? 'in' : 'out';
-  const parts = attachOrderLines(order, fulfillment.lines);
-  const negatedParts = parts.map(part =>
-    buildPart(
-      { ...part, pieceCount: -part.pieceCount },
-      negateQty(part.qty),
-      FULFILLED_COUNTER,
-    ),
+  const items = fulfillment.lines.map(line => buildReversedItem(order, line));
+  items.forEach(item =>
+    postItem(overlay, write, order, item, { warehouseId, type }),
   );
-  postMovements(
-    overlay,
-    write,
-    parts.map(part =>
-      buildMovement(overlay, order, part, { warehouseId, type }),
+  const negatedItems = items.map(item => ({
+    ...item,
+    portion: negatePortion(item.portion),
+  }));
+  saveProgress(overlay, order, negatedItems, 'fulfilled');
+  overlay.update('orders', order.id, {
+    events: order.events.map(event =>
+      event === fulfillment ? { ...event, isReversed: true } : event,
     ),
-  );
-  addPartsToLines(overlay, order, negatedParts, FULFILLED_COUNTER);
-  markEventReversed(overlay, order.id, fulfillment.id);
+  });
   addOrderEvent(overlay, write, order.id, {
     type: 'reversal',
     reversesId: fulfillment.id,
@@ -163,61 +132,50 @@ export function applyReversal(overlay, write, order, fulfillment) {
   });
 }
 
-function buildReturnMovements(overlay, order, part, warehouseId) {
+function postReturnedItem(overlay, write, order, item, warehouseId) {
   const isSale = order.kind === 'sale';
-  const movement = buildMovement(overlay, order, part, {
+  postItem(overlay, write, order, item, {
     warehouseId,
     type: isSale ? 'in' : 'out',
     sourceType: `${order.kind}_return`,
   });
-  const writeOff = {
-    ...movement,
-    type: 'adjust',
-    qty: negateQty(movement.qty),
-    sourceType: 'breakage',
-    reason: 'damaged_return',
-  };
-  return isSale && part.isDamaged ? [movement, writeOff] : [movement];
+  if (isSale && item.isDamaged) {
+    const damagedItem = { ...item, isWholeSheets: false };
+    postItem(overlay, write, order, damagedItem, {
+      warehouseId,
+      type: 'adjust',
+      sourceType: 'breakage',
+      reason: 'damaged_return',
+    });
+  }
 }
 
 export function applyReturn(overlay, write, order) {
-  const warehouseId = write.payload.warehouseId ?? order.warehouseId;
-  const parts = buildRequestedParts(
-    overlay,
-    order,
-    write.payload.lines,
-    RETURNED_COUNTER,
+  const { lines, warehouseId = order.warehouseId } = write.payload;
+  const items = buildItems(overlay, order, lines, 'returned');
+  if (!items) {
+    return;
+  }
+  items.forEach(item =>
+    postReturnedItem(overlay, write, order, item, warehouseId),
   );
-  postMovements(
-    overlay,
-    write,
-    parts.flatMap(part =>
-      buildReturnMovements(overlay, order, part, warehouseId),
-    ),
-  );
-  addPartsToLines(overlay, order, parts, RETURNED_COUNTER);
+  saveProgress(overlay, order, items, 'returned');
   adjustOrder(overlay, write, order, {
     type: 'return',
     warehouseId,
-    lines: buildEventLines(parts),
-    adjustmentAmount: getCreditAmount(parts),
+    lines: buildEventLines(items),
+    adjustmentAmount: getCreditAmount(items),
   });
 }
 
 export function applyClosing(overlay, write, order) {
-  const parts = order.lines.filter(hasRemainingQty).map(line => ({
-    line,
-    qty: getRemainingQty(line),
-    pieceCount: getRemainingPieceCount(line),
-    amount: subtractMoney(
-      line.amount,
-      sumMoney([line.fulfilledAmount, line.cancelledAmount]),
-    ),
-  }));
-  addPartsToLines(overlay, order, parts, CANCELLED_COUNTER);
+  const items = order.lines
+    .filter(hasRemainingQty)
+    .map(line => ({ line, portion: getRemainingPortion(line) }));
+  saveProgress(overlay, order, items, 'cancelled');
   adjustOrder(overlay, write, order, {
     type: 'closing',
-    lines: buildEventLines(parts),
-    adjustmentAmount: getCreditAmount(parts),
+    lines: buildEventLines(items),
+    adjustmentAmount: getCreditAmount(items),
   });
 }

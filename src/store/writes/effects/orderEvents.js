@@ -1,5 +1,6 @@
 import {
   getMinMoney,
+  isNegative,
   isPositive,
   negateMoney,
   subtractMoney,
@@ -7,40 +8,49 @@ import {
   ZERO_MONEY,
 } from '../../../utils/decimal';
 import { getAdjustedTotal } from '../../../utils/orders';
-import { addVisibleAmounts } from '../overlay';
-import { addContactAmounts, chargeOrderAmount } from './balances';
+import { addContactAmounts, addToDailyTotal } from './balances';
 
-/** Returns the signed amount still owed; it is negative when overpaid. */
-function getUnsettledAmount(order) {
-  const owedAmount =
-    order.status === 'cancelled' ? ZERO_MONEY : getAdjustedTotal(order);
-  return subtractMoney(
-    owedAmount,
-    sumMoney([order.paid, order.discountAmount]),
-  );
-}
+const EVENT_DEFAULTS = {
+  warehouseId: null,
+  reversesId: null,
+  isReversed: false,
+  lines: [],
+  syncStatus: 'pending',
+};
 
-function addEventAmounts(order, event) {
-  const amounts = addVisibleAmounts(order, {
-    adjustmentAmount: event.adjustmentAmount,
-    paid: event.paidAmount,
-    discountAmount: event.discountAmount,
+function addEventAmounts(overlay, order, event) {
+  const adjustmentAmount = sumMoney([
+    order.adjustmentAmount,
+    event.adjustmentAmount,
+  ]);
+  const paid = sumMoney([order.paid, event.paidAmount]);
+  const discountAmount = sumMoney([order.discountAmount, event.discountAmount]);
+  const netAmount =
+    order.status === 'cancelled'
+      ? ZERO_MONEY
+      : sumMoney([order.total, adjustmentAmount]);
+  overlay.update('orders', order.id, {
+    adjustmentAmount,
+    paid,
+    discountAmount,
+    outstandingAmount: subtractMoney(
+      netAmount,
+      sumMoney([paid, discountAmount]),
+    ),
   });
-  const unsettledAmount = getUnsettledAmount({ ...order, ...amounts });
-  return {
-    ...amounts,
-    outstandingAmount: isPositive(unsettledAmount)
-      ? unsettledAmount
-      : ZERO_MONEY,
-  };
+  addContactAmounts(overlay, order.contactId, {
+    balanceAmount: subtractMoney(event.adjustmentAmount, event.discountAmount),
+    unallocatedAmount: negateMoney(event.paidAmount),
+  });
 }
 
-/** Appends an event to an order's history and adds its signed amounts to the order. */
+/** Appends an event to an order's history and applies its signed amounts. */
 export function addOrderEvent(overlay, write, orderId, fields) {
   const order = overlay.get('orders', orderId);
   const hasAmounts = order.total !== undefined;
   const {
-    id = `${write.clientId}:${order.events.length}`,
+    id = `${write.clientId}:event:${order.events.length}`,
+    note = null,
     adjustmentAmount = ZERO_MONEY,
     paidAmount = ZERO_MONEY,
     discountAmount = ZERO_MONEY,
@@ -48,14 +58,12 @@ export function addOrderEvent(overlay, write, orderId, fields) {
     ...otherFields
   } = fields;
   const event = {
+    ...EVENT_DEFAULTS,
     id,
+    note,
     date: write.payload.date,
     createdAt: write.createdAt,
-    memberId: overlay.records.member.id,
-    warehouseId: null,
-    reversesId: null,
-    isReversed: false,
-    lines: [],
+    memberId: overlay.memberId,
     ...otherFields,
     ...(hasAmounts && {
       adjustmentAmount,
@@ -63,46 +71,47 @@ export function addOrderEvent(overlay, write, orderId, fields) {
       discountAmount,
       financeEntryId,
     }),
-    note: fields.note ?? null,
-    syncStatus: 'pending',
   };
-  overlay.update('orders', orderId, {
-    events: [...order.events, event],
-    ...(hasAmounts && addEventAmounts(order, event)),
-  });
-}
-
-export function markEventReversed(overlay, orderId, eventId) {
-  const events = overlay
-    .get('orders', orderId)
-    .events.map(event =>
-      event.id === eventId ? { ...event, isReversed: true } : event,
-    );
-  overlay.update('orders', orderId, { events });
-}
-
-/** Moves money paid beyond what the order now costs to the contact's credit. */
-export function releaseOverpayment(overlay, write, orderId) {
-  const order = overlay.get('orders', orderId);
-  const amount = getMinMoney(
-    negateMoney(getUnsettledAmount(order)),
-    order.paid,
-  );
-  if (isPositive(amount)) {
-    addOrderEvent(overlay, write, orderId, {
-      type: 'release',
-      paidAmount: negateMoney(amount),
-    });
-    addContactAmounts(overlay, order.contactId, { availableCredit: amount });
+  overlay.update('orders', orderId, { events: [...order.events, event] });
+  if (hasAmounts) {
+    addEventAmounts(overlay, order, event);
   }
 }
 
-/** Records an event that changes what an order costs by event.adjustmentAmount. */
+/** Raises a negative outstanding amount to zero: cash becomes credit, a round-off lapses. */
+export function releaseOverpayment(overlay, write, orderId) {
+  const order = overlay.get('orders', orderId);
+  const overpaidAmount = negateMoney(order.outstandingAmount);
+  if (isPositive(overpaidAmount)) {
+    const cashAmount = getMinMoney(overpaidAmount, order.paid);
+    addOrderEvent(overlay, write, orderId, {
+      type: 'release',
+      paidAmount: negateMoney(cashAmount),
+      discountAmount: subtractMoney(cashAmount, overpaidAmount),
+    });
+  }
+}
+
+function addAdjustment(overlay, write, order, event) {
+  addOrderEvent(overlay, write, order.id, event);
+  addToDailyTotal(
+    overlay,
+    order.kind,
+    event.adjustmentAmount,
+    write.payload.date,
+  );
+}
+
+/** Records an event that changes what an order bills by its adjustmentAmount. */
 export function adjustOrder(overlay, write, order, event) {
-  addOrderEvent(overlay, write, order.id, {
-    ...event,
-    note: write.payload.note,
-  });
-  chargeOrderAmount(overlay, order, event.adjustmentAmount, write.payload.date);
+  addAdjustment(overlay, write, order, { ...event, note: write.payload.note });
+  // Goods are credited at the line's price, which a correction may have lowered.
+  const netAmount = getAdjustedTotal(overlay.get('orders', order.id));
+  if (isNegative(netAmount)) {
+    addAdjustment(overlay, write, order, {
+      type: 'price_adjustment',
+      adjustmentAmount: negateMoney(netAmount),
+    });
+  }
   releaseOverpayment(overlay, write, order.id);
 }

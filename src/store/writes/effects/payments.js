@@ -4,12 +4,13 @@ import {
   negateMoney,
   roundMoney,
   subtractMoney,
+  sumDecimals,
   sumMoney,
+  toDecimal,
 } from '../../../utils/decimal';
 import { isOrderUnpaid } from '../../../utils/orders';
-import { findContactOrders } from '../../recordIndexes';
-import { addContactAmounts } from './balances';
-import { addOrderEvent, markEventReversed } from './orderEvents';
+import { creditContact } from './balances';
+import { addOrderEvent } from './orderEvents';
 
 function getDirection(type, contact) {
   if (type === 'refund') {
@@ -28,14 +29,14 @@ function buildEntry(overlay, payload) {
     type: payload.type,
     direction: getDirection(payload.type, overlay.get('contacts', contactId)),
     contactId,
-    orderId: payload.orderId ?? null,
+    orderId: payload.isPrepayment ? null : payload.orderId ?? null,
     amount: roundMoney(payload.amount),
     discountAmount: roundMoney(payload.discountAmount),
     method: payload.method,
     date: payload.date,
     isPrepayment: payload.isPrepayment ?? false,
     note: payload.note ?? null,
-    memberId: overlay.records.member.id,
+    memberId: overlay.memberId,
     isVoid: false,
     voidedAt: null,
     voidedById: null,
@@ -43,92 +44,89 @@ function buildEntry(overlay, payload) {
   };
 }
 
-function getBalanceChange(entry) {
-  return entry.type === 'refund'
-    ? entry.amount
-    : negateMoney(sumMoney([entry.amount, entry.discountAmount]));
-}
-
-export function applyFinanceEntry(overlay, write, payload) {
-  const entry = buildEntry(overlay, payload);
-  overlay.insert('financeEntries', [entry]);
-  const contact = overlay.get('contacts', entry.contactId);
-  if (!contact) {
-    return;
-  }
-  addContactAmounts(overlay, contact.id, { balance: getBalanceChange(entry) });
-  if (entry.type === 'refund') {
-    addContactAmounts(overlay, contact.id, {
-      availableCredit: negateMoney(entry.amount),
-    });
-    return;
-  }
-  let { amount, discountAmount } = entry;
-  const takeAmounts = owedAmount => {
-    const paidAmount = getMinMoney(amount, owedAmount);
-    const waivedAmount = getMinMoney(
-      discountAmount,
-      subtractMoney(owedAmount, paidAmount),
-    );
-    amount = subtractMoney(amount, paidAmount);
-    discountAmount = subtractMoney(discountAmount, waivedAmount);
-    return { paidAmount, discountAmount: waivedAmount };
-  };
-  const orderIds = entry.orderId ? [entry.orderId] : payload.orderIds;
-  if (!orderIds) {
-    const settledAmount = sumMoney(
-      Object.values(takeAmounts(contact.openingOutstandingAmount)),
-    );
-    addContactAmounts(overlay, contact.id, {
-      openingOutstandingAmount: negateMoney(settledAmount),
-    });
-  }
-  if (entry.isPrepayment) {
-    addContactAmounts(overlay, contact.id, { availableCredit: amount });
-    return;
-  }
-  const orders = findContactOrders(overlay.records.orders, contact.id)
+/** Lists {orderId?, amount} in payment order: the opening balance, then orders. */
+function listDebts(overlay, contact, orderIds) {
+  const paysAllDebts = orderIds.length === 0;
+  const orderDebts = overlay
+    .listContactOrders(contact.id)
     .filter(
       order =>
-        isOrderUnpaid(order) && (!orderIds || orderIds.includes(order.id)),
+        isOrderUnpaid(order) && (paysAllDebts || orderIds.includes(order.id)),
     )
-    .reverse();
-  for (const order of orders) {
-    if (isPositive(amount) || isPositive(discountAmount)) {
-      addOrderEvent(overlay, write, order.id, {
-        type: 'payment',
-        financeEntryId: entry.id,
-        ...takeAmounts(order.outstandingAmount),
-      });
-    }
-  }
+    .map(order => ({ orderId: order.id, amount: order.outstandingAmount }));
+  return paysAllDebts
+    ? [{ amount: contact.openingOutstandingAmount }, ...orderDebts]
+    : orderDebts;
 }
 
-export function applyVoid(overlay, write, entry) {
-  overlay.update('financeEntries', entry.id, {
-    isVoid: true,
-    voidedAt: write.createdAt,
-    voidedById: overlay.records.member.id,
-    voidNote: write.payload.note ?? null,
-  });
-  addContactAmounts(overlay, entry.contactId, {
-    balance: negateMoney(getBalanceChange(entry)),
-  });
-  for (const order of findContactOrders(
-    overlay.records.orders,
-    entry.contactId,
-  )) {
-    const event = order.events.find(
-      ({ financeEntryId }) => financeEntryId === entry.id,
-    );
-    if (event) {
-      markEventReversed(overlay, order.id, event.id);
-      addOrderEvent(overlay, write, order.id, {
-        type: 'void',
-        financeEntryId: entry.id,
-        paidAmount: negateMoney(event.paidAmount),
-        discountAmount: negateMoney(event.discountAmount),
-      });
+/** Spreads the cash of `entry`, then its round-off, over `debts`. */
+function spreadEntry(entry, debts) {
+  let remainingCash = entry.amount;
+  let remainingDiscount = entry.discountAmount;
+  const payments = [];
+  for (const { orderId, amount } of debts) {
+    if (!isPositive(remainingCash) && !isPositive(remainingDiscount)) {
+      break;
     }
+    const paidAmount = getMinMoney(remainingCash, amount);
+    const discountAmount = getMinMoney(
+      remainingDiscount,
+      subtractMoney(amount, paidAmount),
+    );
+    remainingCash = subtractMoney(remainingCash, paidAmount);
+    remainingDiscount = subtractMoney(remainingDiscount, discountAmount);
+    payments.push({ orderId, paidAmount, discountAmount });
+  }
+  return payments.filter(payment => payment.orderId);
+}
+
+/** Returns the order payments of `entry`, or null if it exceeds the debt or credit. */
+function buildPayments(overlay, entry, contact, orderIds = []) {
+  if (entry.type === 'refund') {
+    return toDecimal(contact.availableCredit).gte(entry.amount) ? [] : null;
+  }
+  if (entry.isPrepayment) {
+    return [];
+  }
+  const debts = listDebts(
+    overlay,
+    contact,
+    entry.orderId ? [entry.orderId] : orderIds,
+  );
+  const owedAmount = sumDecimals(debts.map(debt => debt.amount));
+  return owedAmount.gte(sumMoney([entry.amount, entry.discountAmount]))
+    ? spreadEntry(entry, debts)
+    : null;
+}
+
+/** Returns the signed cash of `entry`, plus the round-off that no order took. */
+export function getCreditedAmount(entry, payments) {
+  const openingDiscount = subtractMoney(
+    entry.discountAmount,
+    sumMoney(payments.map(payment => payment.discountAmount)),
+  );
+  return entry.type === 'refund'
+    ? negateMoney(entry.amount)
+    : sumMoney([entry.amount, openingDiscount]);
+}
+
+/** An entry that the server would refuse is listed with isUnapplied, and changes no balance. */
+export function applyFinanceEntry(overlay, write, payload) {
+  const entry = buildEntry(overlay, payload);
+  const contact = overlay.get('contacts', entry.contactId);
+  const payments = contact
+    ? buildPayments(overlay, entry, contact, payload.orderIds)
+    : [];
+  overlay.insert('financeEntries', { ...entry, isUnapplied: !payments });
+  if (!payments) {
+    return;
+  }
+  creditContact(overlay, entry.contactId, getCreditedAmount(entry, payments));
+  for (const { orderId, ...amounts } of payments) {
+    addOrderEvent(overlay, write, orderId, {
+      type: 'payment',
+      financeEntryId: entry.id,
+      ...amounts,
+    });
   }
 }

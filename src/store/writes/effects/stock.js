@@ -13,9 +13,12 @@ const MOVEMENT_DEFAULTS = {
 
 /** Returns the stock level, or an empty one if the pair has never had stock. */
 export function getStockLevel(overlay, { productId, warehouseId }) {
+  const id =
+    findStockLevel(overlay.baseStockLevels, productId, warehouseId)?.id ??
+    `${productId}:${warehouseId}`;
   return (
-    findStockLevel(overlay.records.stockLevels, productId, warehouseId) ?? {
-      id: `${productId}:${warehouseId}`,
+    overlay.get('stockLevels', id) ?? {
+      id,
       productId,
       warehouseId,
       qty: ZERO_QTY,
@@ -28,51 +31,40 @@ export function getStockLevel(overlay, { productId, warehouseId }) {
   );
 }
 
-/** Returns the negative quantity that a stock-out of `item.qty` posts. */
-export function getStockOutQty(overlay, item) {
-  const product = overlay.get('products', item.productId);
-  const onHandQty = getStockLevel(overlay, item).qty;
-  return negateQty(
-    product ? snapToRemainder(item.qty, onHandQty, product) : item.qty,
-  );
+/**
+ * Lists `movement` and adds its signed qty to the stock level. Costs depend on
+ * posting order, so they are left to the server.
+ */
+export function postMovement(overlay, write, movement) {
+  overlay.insert('movements', {
+    ...MOVEMENT_DEFAULTS,
+    ...(overlay.permissions.canViewCosts && {
+      unitCost: null,
+      costAmount: null,
+    }),
+    ...movement,
+    note: write.payload.note ?? null,
+    date: write.payload.date,
+    memberId: overlay.memberId,
+    clientId: write.clientId,
+  });
+  const level = getStockLevel(overlay, movement);
+  overlay.upsert('stockLevels', {
+    ...level,
+    qty: sumQty([level.qty, movement.qty]),
+  });
+  // A product's row shows its quantity, so it is pending along with the level.
+  overlay.update('products', movement.productId, {});
 }
 
 /**
- * Lists `movements` and adds their signed quantities to the stock levels.
- * Costs depend on posting order, so they are left to the server.
+ * Takes the positive movement.qty out of stock, and returns the quantity taken.
+ * `canSnap` overrides the whole-sheet test of snapToRemainder.
  */
-export function postMovements(overlay, write, movements) {
-  const levelsById = new Map();
-  for (const movement of movements) {
-    const storedLevel = getStockLevel(overlay, movement);
-    const level = levelsById.get(storedLevel.id) ?? storedLevel;
-    levelsById.set(level.id, {
-      ...level,
-      qty: sumQty([level.qty, movement.qty]),
-    });
-  }
-  overlay.upsert('stockLevels', [...levelsById.values()]);
-  overlay.insert(
-    'movements',
-    movements.map((movement, index) => ({
-      ...MOVEMENT_DEFAULTS,
-      ...(overlay.permissions.canViewCosts && {
-        unitCost: null,
-        costAmount: null,
-      }),
-      ...movement,
-      id: movement.id ?? `${write.clientId}:${index}`,
-      note: write.payload.note ?? null,
-      date: write.payload.date,
-      memberId: overlay.records.member.id,
-      clientId: write.clientId,
-    })),
-  );
-  // A product's row shows its quantity, so it is pending along with the level.
-  overlay.upsert(
-    'products',
-    movements
-      .map(movement => overlay.get('products', movement.productId))
-      .filter(Boolean),
-  );
+export function postStockOut(overlay, write, movement, canSnap) {
+  const product = overlay.get('products', movement.productId) ?? {};
+  const onHandQty = getStockLevel(overlay, movement).qty;
+  const qty = snapToRemainder(movement.qty, onHandQty, product, canSnap);
+  postMovement(overlay, write, { ...movement, qty: negateQty(qty) });
+  return qty;
 }

@@ -1,0 +1,179 @@
+import { selectContactById } from '../../../src/store/selectors/contacts';
+import { selectFinanceEntries } from '../../../src/store/selectors/finance';
+import { selectOrderById } from '../../../src/store/selectors/orders';
+import { buildContact, buildOrder } from '../../support/factories';
+import { buildState, queueWrites } from '../../support/queuedState';
+
+function buildEntryWrite(amount, fields) {
+  return [
+    'createFinanceEntry',
+    {
+      id: 'entry-2',
+      type: 'receipt',
+      contactId: 'contact-1',
+      method: 'cash',
+      amount,
+      ...fields,
+    },
+  ];
+}
+
+const orderId = 'order-1';
+const orderReceipt = buildEntryWrite('400', { orderId });
+const prepayment = buildEntryWrite('500', { isPrepayment: true });
+const voidWrite = ['voidFinanceEntry', { entryId: 'entry-2' }];
+
+const twoOrders = {
+  contacts: [buildContact({ balance: '750.00' })],
+  orders: [
+    buildOrder({ total: '450.00', outstandingAmount: '450.00' }),
+    buildOrder({
+      id: 'order-2',
+      date: '2026-03-01',
+      total: '300.00',
+      outstandingAmount: '300.00',
+    }),
+  ],
+};
+const openingDebt = {
+  contacts: [
+    buildContact({
+      balance: '1100.00',
+      openingBalance: '200.00',
+      openingOutstandingAmount: '200.00',
+    }),
+  ],
+};
+
+const selectContact = state => selectContactById(state, 'contact-1');
+const listOutstandingAmounts = state =>
+  ['order-2', 'order-1'].map(
+    id => selectOrderById(state, id).outstandingAmount,
+  );
+
+test.each([
+  ['a receipt', [orderReceipt], ['500.00', '500.00', '0.00']],
+  [
+    'a round-off',
+    [buildEntryWrite('895', { orderId, discountAmount: '5' })],
+    ['0.00', '0.00', '0.00'],
+  ],
+  [
+    'a receipt above the outstanding amount',
+    [buildEntryWrite('901', { orderId })],
+    ['900.00', '900.00', '0.00'],
+  ],
+  [
+    'cancelling an order with a round-off',
+    [
+      buildEntryWrite('895', { orderId, discountAmount: '5' }),
+      ['cancelOrder', { orderId }],
+    ],
+    ['0.00', '-895.00', '895.00'],
+  ],
+  [
+    'voiding a prepayment that was applied',
+    [prepayment, ['allocateCredit', { orderId, amount: '300' }], voidWrite],
+    ['900.00', '900.00', '0.00'],
+  ],
+  ['a prepayment', [prepayment], ['900.00', '400.00', '500.00']],
+  [
+    'applying credit',
+    [prepayment, ['allocateCredit', { orderId, amount: '300' }]],
+    ['600.00', '400.00', '200.00'],
+  ],
+  [
+    'a refund',
+    [prepayment, buildEntryWrite('200', { id: 'entry-3', type: 'refund' })],
+    ['900.00', '600.00', '300.00'],
+  ],
+  [
+    'cancelling a part-paid order',
+    [orderReceipt, ['cancelOrder', { orderId }]],
+    ['0.00', '-400.00', '400.00'],
+  ],
+  [
+    'a price cut below the paid amount',
+    [orderReceipt, ['adjustOrderPrice', { orderId, amount: '-600' }]],
+    ['0.00', '-100.00', '100.00'],
+  ],
+  [
+    'voiding a receipt',
+    [orderReceipt, voidWrite],
+    ['900.00', '900.00', '0.00'],
+  ],
+  [
+    'voiding a prepayment',
+    [prepayment, voidWrite],
+    ['900.00', '900.00', '0.00'],
+  ],
+  [
+    'voiding the receipt of a cancelled order',
+    [orderReceipt, ['cancelOrder', { orderId }], voidWrite],
+    ['0.00', '0.00', '0.00'],
+  ],
+])(
+  'outstanding amount, balance and credit after %s',
+  (name, writes, expected) => {
+    const state = queueWrites(buildState(), writes);
+
+    const { balance, availableCredit } = selectContact(state);
+
+    expect([
+      selectOrderById(state, orderId).outstandingAmount,
+      balance,
+      availableCredit,
+    ]).toEqual(expected);
+  },
+);
+
+test('a receipt for a contact pays the oldest order first', () => {
+  expect(
+    listOutstandingAmounts(
+      queueWrites(buildState(twoOrders), [buildEntryWrite('500')]),
+    ),
+  ).toEqual(['0.00', '250.00']);
+});
+
+test('a receipt with orderIds pays only those orders', () => {
+  const state = queueWrites(buildState(twoOrders), [
+    buildEntryWrite('400', { orderIds: ['order-1'] }),
+  ]);
+
+  expect(listOutstandingAmounts(state)).toEqual(['300.00', '50.00']);
+});
+
+test('a receipt for a contact settles the opening balance before orders', () => {
+  const state = queueWrites(buildState(openingDebt), [buildEntryWrite('500')]);
+
+  expect(selectOrderById(state, orderId).paid).toBe('300.00');
+});
+
+test('a prepayment settles the opening balance before it becomes credit', () => {
+  expect(
+    selectContact(queueWrites(buildState(openingDebt), [prepayment])),
+  ).toMatchObject({
+    openingOutstandingAmount: '0.00',
+    availableCredit: '300.00',
+  });
+});
+
+test.each([
+  ['receipt', 'customer', 'in'],
+  ['refund', 'customer', 'out'],
+  ['payment', 'supplier', 'out'],
+  ['refund', 'supplier', 'in'],
+])('a %s for a %s has the direction %s', (type, kind, expected) => {
+  const state = queueWrites(
+    buildState({ contacts: [buildContact({ kind })] }),
+    [buildEntryWrite('5', { type })],
+  );
+
+  expect(selectFinanceEntries(state)[0].direction).toBe(expected);
+});
+
+test('a voided entry stays listed', () => {
+  expect(
+    selectFinanceEntries(queueWrites(buildState(), [orderReceipt, voidWrite])),
+  ).toMatchObject([{ amount: '400.00', isVoid: true }]);
+});

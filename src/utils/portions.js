@@ -1,0 +1,112 @@
+// A portion is {qty, pieceCount, amount}: a share of an order line. The portions
+// of a line sum exactly to it. A stage is 'fulfilled', 'returned' or 'cancelled'.
+
+import { isWholeSheets, snapToRemainder } from './area';
+import {
+  clampMoneyToZero,
+  negateMoney,
+  negateQty,
+  roundMoney,
+  roundQty,
+  subtractMoney,
+  subtractQty,
+  sumDecimals,
+  sumMoney,
+  sumQty,
+  toDecimal,
+} from './decimal';
+import { isCutLine } from './pricing';
+
+export function getPortion(line, stage) {
+  return {
+    qty: line[`${stage}Qty`],
+    pieceCount: line[`${stage}PieceCount`],
+    amount: line[`${stage}Amount`],
+  };
+}
+
+export function negatePortion({ qty, pieceCount, amount }) {
+  return {
+    qty: negateQty(qty),
+    pieceCount: -pieceCount,
+    amount: negateMoney(amount),
+  };
+}
+
+function sumPortions(first, second) {
+  return {
+    qty: sumQty([first.qty, second.qty]),
+    pieceCount: first.pieceCount + second.pieceCount,
+    amount: sumMoney([first.amount, second.amount]),
+  };
+}
+
+/** Returns `line` with `portion` added to a stage. A hidden amount stays absent. */
+export function addPortion(line, stage, portion) {
+  const total = sumPortions(getPortion(line, stage), portion);
+  return {
+    ...line,
+    [`${stage}Qty`]: total.qty,
+    [`${stage}PieceCount`]: total.pieceCount,
+    ...(line.amount !== undefined && { [`${stage}Amount`]: total.amount }),
+  };
+}
+
+function getDeliverablePortion(line) {
+  const whole = {
+    qty: line.qty,
+    pieceCount: line.pieceCount ?? 0,
+    amount: line.amount,
+  };
+  return sumPortions(whole, negatePortion(getPortion(line, 'cancelled')));
+}
+
+export function getRemainingPortion(line) {
+  return sumPortions(
+    getDeliverablePortion(line),
+    negatePortion(getPortion(line, 'fulfilled')),
+  );
+}
+
+/**
+ * Returns the portion that `request` ({qty} or, for a cut line, {pieceCount})
+ * adds to the 'fulfilled' or 'returned' stage, or null if it exceeds what remains.
+ */
+export function calculateNextPortion(line, stage, request, product) {
+  const whole =
+    stage === 'returned'
+      ? getPortion(line, 'fulfilled')
+      : getDeliverablePortion(line);
+  const taken = getPortion(line, stage);
+  const measure = isCutLine(line) ? 'pieceCount' : 'qty';
+  const requestedValue = isCutLine(line)
+    ? request.pieceCount
+    : snapToRemainder(request.qty, subtractQty(whole.qty, taken.qty), product);
+  const runningTotal = sumDecimals([taken[measure], requestedValue]);
+  if (runningTotal.gt(whole[measure])) {
+    return null;
+  }
+  const prorate = value =>
+    runningTotal.isZero()
+      ? 0
+      : runningTotal.times(toDecimal(value)).dividedBy(whole[measure]);
+  return {
+    qty: subtractQty(roundQty(prorate(whole.qty)), taken.qty),
+    pieceCount: isCutLine(line) ? Number(request.pieceCount) : 0,
+    amount: clampMoneyToZero(
+      subtractMoney(roundMoney(prorate(whole.amount)), taken.amount),
+    ),
+  };
+}
+
+/** Returns whether `qty` is whole sheets, or the rest of a line of whole sheets. */
+export function isWholeSheetRequest(line, { qty }, product) {
+  if (isCutLine(line)) {
+    return false;
+  }
+  return (
+    isWholeSheets(qty, product) ||
+    (isWholeSheets(line.qty, product) &&
+      roundQty(qty) === getRemainingPortion(line).qty)
+  );
+}
