@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 from rest_framework import serializers
 from rest_framework.generics import GenericAPIView
@@ -20,6 +21,7 @@ from panebook.finance.models import EntryType, FinanceEntry
 from panebook.finance.selectors import sum_cash_flow
 from panebook.finance.services.entries import create_finance_entry
 from panebook.finance.services.voids import void_finance_entry
+from panebook.orders.models import OrderEvent
 
 
 class FinanceEntrySerializer(RecordSerializer):
@@ -74,9 +76,16 @@ class CashFlowSerializer(CamelCaseSerializer):
 class FinanceEntryFilter(RecordFilter):
     type = filters.MultipleChoiceFilter(choices=EntryType.choices, distinct=False)
     contactId = filters.UUIDFilter("contact_id")
-    orderId = filters.UUIDFilter("order_id")
+    orderId = filters.UUIDFilter(method="filter_by_order")
     startDate = filters.DateFilter("date", "gte", input_formats=["%Y-%m-%d"])
     endDate = filters.DateFilter("date", "lte", input_formats=["%Y-%m-%d"])
+
+    def filter_by_order(
+        self, entries: QuerySet[FinanceEntry], name: str, value: UUID
+    ) -> QuerySet[FinanceEntry]:
+        # An entry that paid several orders has no order_id.
+        paying_entry_ids = OrderEvent.objects.filter(order_id=value).values("finance_entry_id")
+        return entries.filter(Q(order_id=value) | Q(id__in=paying_entry_ids))
 
 
 class FinanceEntryListView(RecordListView):

@@ -14,3 +14,11 @@ class OpeningCreditUsedError(PanebookError):
     message_template = _(
         "This removes %(used_amount)s of credit that has already been applied or refunded."
     )
+
+
+class OpeningBelowDiscountError(PanebookError):
+    code = "opening_below_discount"
+    field_name = "opening_balance"
+    message_template = _(
+        "%(discount_amount)s of the opening balance has been rounded off. Void that entry first."
+    )

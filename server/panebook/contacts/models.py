@@ -37,6 +37,8 @@ class Contact(MasterRecord):
     # Whether any of its orders has left the draft status.
     has_posted_orders = models.BooleanField(default=False)
     opening_balance = build_money_field()
+    # The round-offs granted on opening_balance.
+    opening_discount_amount = build_money_field()
     balance = build_money_field()
     opening_outstanding_amount = build_money_field()
     available_credit = build_money_field()
@@ -58,4 +60,5 @@ class Contact(MasterRecord):
 
     def get_overdrawn_credit(self) -> Decimal:
         """Return the credit that was applied or refunded but no longer exists."""
-        return max(self.opening_outstanding_amount - max(self.opening_balance, ZERO), ZERO)
+        opening_debt = max(self.opening_balance - self.opening_discount_amount, ZERO)
+        return max(self.opening_outstanding_amount - opening_debt, ZERO)

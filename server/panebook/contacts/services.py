@@ -11,7 +11,11 @@ from panebook.companies.master_records import (
 from panebook.companies.records import assign_fields, save_record
 from panebook.companies.roles import Permission
 from panebook.companies.writes import WriteContext
-from panebook.contacts.errors import ContactHasBalanceError, OpeningCreditUsedError
+from panebook.contacts.errors import (
+    ContactHasBalanceError,
+    OpeningBelowDiscountError,
+    OpeningCreditUsedError,
+)
 from panebook.contacts.models import CONTACT_PERMISSIONS, Contact
 
 
@@ -71,6 +75,9 @@ def set_opening_balance(
     if difference == 0:
         return
     write_context.member.require_permission(Permission.MANAGE_COMPANY)
+    # A round-off is not cash, so it must not turn into refundable credit.
+    if contact.opening_discount_amount > max(opening_balance, ZERO):
+        raise OpeningBelowDiscountError(discount_amount=contact.opening_discount_amount)
     contact.opening_balance = opening_balance
     contact.balance += difference
     contact.add_unallocated_amount(-difference)

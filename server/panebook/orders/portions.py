@@ -74,6 +74,10 @@ def get_remaining_portion(line: OrderLine) -> Portion:
     return get_deliverable_portion(line) - get_portion(line, "fulfilled")
 
 
+def get_returnable_portion(line: OrderLine) -> Portion:
+    return get_portion(line, "fulfilled") - get_portion(line, "returned")
+
+
 def match_lines(
     order_lines: Sequence[OrderLine], portion_inputs: Sequence[PortionInput]
 ) -> Iterator[tuple[OrderLine, PortionInput]]:
@@ -112,21 +116,27 @@ def calculate_next_portion(
             requested_qty=requested,
         )
     running_total = total - available + requested
+    qty = round_qty(whole.qty * running_total / total) - taken.qty
+    if line.piece_count:
+        # Reversals shift the running totals. Each piece, taken or left, keeps an area above zero.
+        max_qty = remaining.qty - (available - requested) * QTY_STEP
+        qty = min(max(qty, requested * QTY_STEP), max_qty)
     return Portion(
-        qty=round_qty(whole.qty * running_total / total) - taken.qty,
+        qty=qty,
         piece_count=int(requested) if line.piece_count else 0,
         amount=max(prorate_amount(whole.amount, running_total, total) - taken.amount, ZERO),
     )
 
 
-def is_whole_sheet_portion(line: OrderLine, portion_input: PortionInput) -> bool:
+def is_whole_sheet_portion(
+    line: OrderLine, portion_input: PortionInput, remaining: Portion
+) -> bool:
     """Return whether the request is whole sheets, or the rest of a line of whole sheets."""
     if line.piece_count:
         return False
     qty = portion_input["qty"]
-    is_rest_of_line = qty == get_remaining_portion(line).qty
     return is_whole_sheets(line.product, qty) or (
-        is_rest_of_line and is_whole_sheets(line.product, line.qty)
+        qty == remaining.qty and is_whole_sheets(line.product, line.qty)
     )
 
 

@@ -66,6 +66,7 @@ def post_movements(
 ) -> list[StockMovement]:
     """Post requests in order and return one movement per request."""
     levels = load_levels(request.level_key for request in requests)
+    stored_quantities = {key: level.qty for key, level in levels.items()}
     date = options.get("date") or write_context.company.get_today()
     movements: list[StockMovement] = []
     for request in requests:
@@ -75,7 +76,8 @@ def post_movements(
         if request.continues_previous:
             qty, cost_amount = _continue_movement(request, movements[-1])
         elif request.qty < 0:
-            qty, cost_amount = _value_stock_out(request, level)
+            qty = -_get_out_qty(request, level, stored_quantities[request.level_key])
+            cost_amount = _value_stock_out(request, level, -qty)
         else:
             qty, cost_amount = request.qty, _value_stock_in(request, level)
         _update_level(level, qty, cost_amount, options.get("sync_cursor"))
@@ -120,19 +122,27 @@ def _value_stock_in(request: MovementRequest, level: StockLevel) -> Decimal:
     return round_money(priced_qty * product.purchase_price)
 
 
-def _value_stock_out(request: MovementRequest, level: StockLevel) -> tuple[Decimal, Decimal]:
-    """Return the signed qty and cost_amount of a stock-out."""
+def _get_out_qty(request: MovementRequest, level: StockLevel, stored_qty: Decimal) -> Decimal:
+    """Return the positive quantity that request takes from level.
+
+    A refusal names stored_qty, the level before the batch, because the whole batch rolls back.
+    """
     out_qty = -request.qty
     if request.is_whole_sheets:
         out_qty = snap_to_remainder(request.product, out_qty, level.qty)
     if out_qty > level.qty:
         raise InsufficientStockError(
-            product_id=level.product_id, warehouse_id=level.warehouse_id, available_qty=level.qty
+            product_id=level.product_id, warehouse_id=level.warehouse_id, available_qty=stored_qty
         )
+    return out_qty
+
+
+def _value_stock_out(request: MovementRequest, level: StockLevel, out_qty: Decimal) -> Decimal:
+    """Return the negative cost_amount of a stock-out."""
     # The last unit always takes the whole remaining value, and the value never turns negative.
     if request.leaves_at_booked_amount and out_qty < level.qty:
-        return -out_qty, max(request.booked_amount or ZERO, -level.stock_value)
-    return -out_qty, -prorate_amount(level.stock_value, out_qty, level.qty)
+        return max(request.booked_amount or ZERO, -level.stock_value)
+    return -prorate_amount(level.stock_value, out_qty, level.qty)
 
 
 def _update_level(
@@ -143,7 +153,7 @@ def _update_level(
     check_qty_limit(level.qty)
     check_amount_limit(level.stock_value)
     level.avg_cost = round_money(level.stock_value / level.qty) if level.qty else ZERO
-    if sync_cursor and level.counted_at and sync_cursor < level.counted_at:
+    if qty != 0 and sync_cursor and level.counted_at and sync_cursor < level.counted_at:
         level.needs_recount = True
 
 

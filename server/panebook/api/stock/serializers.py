@@ -77,7 +77,9 @@ class ScanSerializer(SingleMovementSerializer):
 
 class BreakageSerializer(SingleMovementSerializer):
     qty = QtyField(allow_zero=False)
-    reason = serializers.ChoiceField(BreakageReason.values)
+    reason = serializers.ChoiceField(
+        [reason for reason in BreakageReason.values if reason != BreakageReason.DAMAGED_RETURN]
+    )
 
 
 class RevaluationSerializer(SingleMovementSerializer):

@@ -37,6 +37,10 @@ class Migration(migrations.Migration):
                     models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=20),
                 ),
                 (
+                    "opening_discount_amount",
+                    models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=20),
+                ),
+                (
                     "balance",
                     models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=20),
                 ),

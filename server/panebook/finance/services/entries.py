@@ -21,8 +21,8 @@ from panebook.finance.errors import (
 from panebook.finance.models import CashDirection, EntryType, FinanceEntry
 from panebook.finance.services.settlements import add_cash_to_contact, build_payment_events
 from panebook.orders.errors import WrongContactKindError
-from panebook.orders.events import post_events
-from panebook.orders.models import Order
+from panebook.orders.events import check_status, post_events
+from panebook.orders.models import BILLED_STATUSES, Order, OrderStatus
 
 ENTRY_PERMISSIONS: dict[str, Sequence[Permission]] = {
     EntryType.RECEIPT: [Permission.MANAGE_SALES],
@@ -104,11 +104,17 @@ def _post_to_contact(
     entry.contact_kind = contact.kind
     events = []
     if entry.type == EntryType.REFUND:
-        if entry.amount > contact.available_credit:
-            raise ExceedsAvailableCreditError(available_credit=contact.available_credit)
+        _check_refund(entry, contact, orders)
     elif entry.is_prepayment:
         entry.order = None
     else:
         events = build_payment_events(write_context, entry, contact, orders)
     add_cash_to_contact(contact, entry)
     post_events(write_context, contact, events)
+
+
+def _check_refund(entry: FinanceEntry, contact: Contact, orders: Sequence[Order]) -> None:
+    for order in orders:
+        check_status(order, *BILLED_STATUSES, OrderStatus.CANCELLED)
+    if entry.amount > contact.available_credit:
+        raise ExceedsAvailableCreditError(available_credit=contact.available_credit)

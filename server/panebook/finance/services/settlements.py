@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from decimal import Decimal
 from typing import Unpack
 
-from django.db.models import Sum
-
 from panebook.common.decimals import ZERO, sum_decimals
 from panebook.companies.roles import Permission
 from panebook.companies.writes import WriteContext
@@ -29,6 +27,7 @@ def add_cash_to_contact(contact: Contact, entry: FinanceEntry, *, sign: int = 1)
     amount = entry.amount + entry.opening_discount_amount
     credited_amount = sign * (-amount if entry.type == EntryType.REFUND else amount)
     contact.balance -= credited_amount
+    contact.opening_discount_amount += sign * entry.opening_discount_amount
     contact.add_unallocated_amount(credited_amount)
 
 
@@ -51,7 +50,7 @@ def build_payment_events(
     opening_cash = min(entry.amount, opening_amount)
     entry.opening_discount_amount = min(entry.discount_amount, opening_amount - opening_cash)
     if entry.opening_discount_amount:
-        total_discount = _sum_opening_discounts(contact) + entry.opening_discount_amount
+        total_discount = contact.opening_discount_amount + entry.opening_discount_amount
         _check_discount_limit(write_context, total_discount)
     remaining_cash = entry.amount - opening_cash
     remaining_discount = entry.discount_amount - entry.opening_discount_amount
@@ -93,11 +92,6 @@ def allocate_credit(
         write_context, order, OrderEventType.ALLOCATION, paid_amount=amount, **options
     )
     return post_event(write_context, event)
-
-
-def _sum_opening_discounts(contact: Contact) -> Decimal:
-    entries = contact.finance_entries.filter(is_void=False)
-    return entries.aggregate(total=Sum("opening_discount_amount", default=ZERO))["total"]
 
 
 def _check_discount_limit(write_context: WriteContext, total_discount: Decimal) -> None:

@@ -1,8 +1,9 @@
 """Voiding a finance entry, which takes its money back from wherever it went."""
 
 from decimal import Decimal
+from typing import Any
 
-from django.db.models import Q, Sum
+from django.db.models import Q, QuerySet, Sum
 
 from panebook.common.decimals import ZERO
 from panebook.companies.records import save_record
@@ -34,8 +35,9 @@ def _remove_from_contact(
     write_context: WriteContext, entry: FinanceEntry, contact: Contact
 ) -> None:
     previous_opening_amount = contact.opening_outstanding_amount
+    void_events = _build_void_events(write_context, entry, contact)
     add_cash_to_contact(contact, entry, sign=-1)
-    post_events(write_context, contact, _build_void_events(write_context, entry))
+    post_events(write_context, contact, void_events)
 
     missing_credit = contact.opening_outstanding_amount - previous_opening_amount
     if missing_credit > 0:
@@ -45,23 +47,48 @@ def _remove_from_contact(
         raise CreditRefundedError(refunded_amount=refunded_amount)
 
 
-def _build_void_events(write_context: WriteContext, entry: FinanceEntry) -> list[OrderEvent]:
-    """Undo the entry's payments, on their own date so that they leave every period's totals."""
-    payments = OrderEvent.objects.filter(finance_entry_id=entry.id).select_related("order")
-    return [
-        build_event(
-            write_context,
-            payment.order,
-            OrderEventType.VOID,
-            date=payment.date,
-            note=entry.void_note,
-            finance_entry_id=entry.id,
-            # A return or cancellation may already have released a part of the payment.
-            paid_amount=-min(payment.paid_amount, payment.order.paid),
-            discount_amount=-min(payment.discount_amount, payment.order.discount_amount),
+def _build_void_events(
+    write_context: WriteContext, entry: FinanceEntry, contact: Contact
+) -> list[OrderEvent]:
+    """Undo the entry's payments, on their own date so that they leave every period's totals.
+
+    What an order has released goes first: cash that is still credit, and lapsed round-offs.
+    """
+    payments = OrderEvent.objects.filter(finance_entry_id=entry.id)
+    orders = _get_orders_with_releases(entry, contact).filter(id__in=payments.values("order_id"))
+    orders_by_id = {order.id: order for order in orders}
+    remaining_credit = contact.available_credit
+    events = []
+    for payment in payments:
+        order = orders_by_id[payment.order_id]
+        reclaimed_credit = min(payment.paid_amount, order.released_cash, remaining_credit)
+        remaining_credit -= reclaimed_credit
+        events.append(
+            build_event(
+                write_context,
+                order,
+                OrderEventType.VOID,
+                date=payment.date,
+                note=entry.void_note,
+                finance_entry_id=entry.id,
+                paid_amount=-min(payment.paid_amount - reclaimed_credit, order.paid),
+                discount_amount=-max(payment.discount_amount - order.lapsed_discount, ZERO),
+            )
         )
-        for payment in payments
-    ]
+    return events
+
+
+def _get_orders_with_releases(entry: FinanceEntry, contact: Contact) -> QuerySet[Any]:
+    """Annotate released_cash and lapsed_discount, net of what earlier voids have reclaimed."""
+    earlier_voids = contact.finance_entries.filter(is_void=True).exclude(id=entry.id)
+    # The payment and void events of a void entry sum to the amount that it reclaimed.
+    is_release = Q(events__type=OrderEventType.RELEASE) | Q(
+        events__finance_entry_id__in=earlier_voids.values("id")
+    )
+    return contact.orders.annotate(
+        released_cash=-Sum("events__paid_amount", filter=is_release, default=ZERO),
+        lapsed_discount=-Sum("events__discount_amount", filter=is_release, default=ZERO),
+    )
 
 
 def _build_credit_withdrawals(

@@ -26,6 +26,7 @@ from panebook.orders.portions import (
     calculate_next_portion,
     get_deliverable_portion,
     get_portion,
+    get_remaining_portion,
     is_whole_sheet_portion,
     match_lines,
 )
@@ -70,7 +71,9 @@ def fulfill_order(
                 source_number=order.number,
                 qty=-portion.qty if is_sale else portion.qty,
                 booked_amount=None if is_sale else portion.amount,
-                is_whole_sheets=is_whole_sheet_portion(line, portion_input),
+                is_whole_sheets=is_whole_sheet_portion(
+                    line, portion_input, get_remaining_portion(line)
+                ),
             )
         )
         add_portion(line, "fulfilled", portion)

@@ -18,6 +18,7 @@ from panebook.orders.portions import (
     add_portion,
     calculate_next_portion,
     get_portion,
+    get_returnable_portion,
     is_whole_sheet_portion,
     match_lines,
 )
@@ -72,6 +73,7 @@ def _build_requests(
     line: OrderLine, warehouse: Warehouse, portion: Portion, portion_input: PortionInput
 ) -> list[MovementRequest]:
     order = line.order
+    returnable = get_returnable_portion(line)
     build_request = partial(
         MovementRequest,
         product=line.product,
@@ -85,13 +87,11 @@ def _build_requests(
             source_type=SourceType.PURCHASE_RETURN,
             qty=-portion.qty,
             booked_amount=-portion.amount,
-            is_whole_sheets=is_whole_sheet_portion(line, portion_input),
+            is_whole_sheets=is_whole_sheet_portion(line, portion_input, returnable),
         )
         return [stock_out]
 
-    shipment_cost = prorate_amount(
-        line.cost_amount, portion.qty, line.fulfilled_qty - line.returned_qty
-    )
+    shipment_cost = prorate_amount(line.cost_amount, portion.qty, returnable.qty)
     stock_in = build_request(
         type=MovementType.IN,
         source_type=SourceType.SALE_RETURN,
