@@ -61,6 +61,9 @@ class Shop:
         }
         return self.owner.post("/products", **defaults | fields)
 
+    def create_warehouse(self):
+        return self.owner.post("/warehouses", name="North yard")
+
     def post_stock(self, path, **fields):
         """Post a write that names one product and one warehouse."""
         fields.setdefault("warehouseId", self.warehouse["id"])
@@ -73,6 +76,29 @@ class Shop:
 
     def scan_out(self, qty, **fields):
         return self.post_stock("/movements", type="out", qty=qty, **fields)
+
+    def record_breakage(self, qty, **fields):
+        return self.post_stock("/breakages", **{"qty": qty, "reason": "handling"} | fields)
+
+    def transfer_stock(self, qty, to_warehouse, **fields):
+        defaults = {
+            "fromWarehouseId": self.warehouse["id"],
+            "toWarehouseId": to_warehouse["id"],
+            "lines": [{"productId": self.product["id"], "qty": qty}],
+        }
+        return self.owner.post("/transfers", **defaults | fields)["movements"]
+
+    def count_stock(self, *, expected_qty, counted_qty):
+        line = {
+            "productId": self.product["id"],
+            "expectedQty": expected_qty,
+            "countedQty": counted_qty,
+        }
+        count = self.owner.post("/stock-counts", warehouseId=self.warehouse["id"], lines=[line])
+        return count["movements"]
+
+    def reverse_movement(self, movement, **fields):
+        return self.owner.post(f"/movements/{movement['id']}/reverse", **fields)
 
     def build_line(self, qty, unit_price, **fields):
         return {"productId": self.product["id"], "qty": qty, "unitPrice": unit_price} | fields
@@ -93,6 +119,17 @@ class Shop:
         lines = [{"lineId": line["id"], "qty": qty or line["qty"]} for line in order["lines"]]
         return self.owner.post(f"/orders/{order['id']}/fulfillments", **{"lines": lines} | fields)
 
+    def reverse_fulfillment(self, order):
+        """Reverse the latest fulfillment that the given state of order lists."""
+        fulfillments = [event for event in order["events"] if event["type"] == "fulfillment"]
+        return self.owner.post(f"/fulfillments/{fulfillments[-1]['id']}/reverse")
+
+    def post_order_action(self, order, action, **fields):
+        return self.owner.post(f"/orders/{order['id']}/{action}", **fields)
+
+    def adjust_price(self, order, amount):
+        return self.post_order_action(order, "price-adjustments", amount=amount, note="As agreed")
+
     def receive_purchase(self, qty, unit_price):
         return self.fulfill_order(self.create_order("purchase", qty, unit_price))
 
@@ -106,6 +143,23 @@ class Shop:
     def create_entry(self, entry_type, amount, **fields):
         body = {"type": entry_type, "amount": amount, "method": "cash"} | fields
         return self.owner.post("/finance-entries", **body)
+
+    def record_receipt(self, order, amount, **fields):
+        return self.create_entry("receipt", amount, orderId=order["id"], **fields)
+
+    def record_prepayment(self, amount):
+        return self.create_entry(
+            "receipt", amount, contactId=self.customer["id"], isPrepayment=True
+        )
+
+    def record_refund(self, amount, **fields):
+        return self.create_entry("refund", amount, contactId=self.customer["id"], **fields)
+
+    def void_entry(self, entry, **fields):
+        return self.owner.post(f"/finance-entries/{entry['id']}/void", **fields)
+
+    def set_opening_balance(self, amount):
+        return self.owner.patch(f"/contacts/{self.customer['id']}", openingBalance=amount)
 
     def get_level(self, product=None, warehouse=None):
         key = (product or self.product)["id"], (warehouse or self.warehouse)["id"]

@@ -1,0 +1,110 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.assertions import expect_refusal
+
+BELOW_BILLION = "400 invalid_input: Enter a number below 1,000,000,000."
+AMOUNT_LIMIT = "400 invalid_input: An amount must stay below 1,000,000,000,000."
+
+
+@pytest.mark.parametrize(
+    ("qty", "message"),
+    [
+        ("0", "Enter a number other than zero."),
+        ("-1", "This number cannot be negative."),
+        ("1000000000", "Enter a number below 1,000,000,000."),
+        ("1e999999", "Enter a number below 1,000,000,000."),
+        ("1.0005", "Ensure that there are no more than 3 decimal places."),
+        ("1,5", "A valid number is required."),
+        ("NaN", "A valid number is required."),
+    ],
+)
+def test_invalid_qty_is_refused_on_its_field(shop, qty, message):
+    with expect_refusal(shop, f"400 invalid_input: {message}") as refusal:
+        shop.scan_in(qty)
+
+    assert refusal.value.body["fieldErrors"] == {"qty": [message]}
+
+
+def test_largest_qty_is_stored_exactly(shop):
+    assert shop.scan_in("999999999.999")["qty"] == "999999999.999"
+
+
+def test_stock_level_stays_below_qty_limit(shop):
+    shop.scan_in("999999999")
+
+    with expect_refusal(shop, "400 invalid_input: A quantity must stay below 1,000,000,000."):
+        shop.scan_in("1")
+
+
+def test_stock_value_stays_below_amount_limit(shop):
+    with expect_refusal(shop, AMOUNT_LIMIT):
+        shop.scan_in("999999999.999", "999999999.99")
+
+
+def test_unit_price_at_limit_is_refused(shop):
+    with expect_refusal(shop, BELOW_BILLION):
+        shop.create_order("sale", "1", "1000000000")
+
+
+def test_unit_price_is_not_rounded(shop):
+    message = "Ensure that there are no more than 2 decimal places."
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        shop.create_order("sale", "1", "1.005")
+
+
+def test_line_amount_at_limit_is_refused(shop):
+    with expect_refusal(shop, AMOUNT_LIMIT):
+        shop.create_order("sale", "1000000", "1000000")
+
+
+def test_order_total_at_limit_is_refused(shop):
+    with expect_refusal(shop, AMOUNT_LIMIT):
+        shop.create_order("sale", lines=[shop.build_line("1000000", "500000")] * 2)
+
+
+def test_entry_amount_at_limit_is_refused(shop):
+    with expect_refusal(shop, "400 invalid_input: Enter a number below 1,000,000,000,000."):
+        shop.create_entry("income", "1000000000000")
+
+
+def test_order_can_have_500_lines(shop):
+    order = shop.create_order("sale", lines=[shop.build_line("1", "1.00")] * 500)
+
+    assert order["total"] == "500.00"
+
+
+def test_order_with_501_lines_is_refused(shop):
+    with expect_refusal(
+        shop, "400 invalid_input: Ensure this field has no more than 500 elements."
+    ):
+        shop.create_order("sale", lines=[shop.build_line("1", "1.00")] * 501)
+
+
+def test_order_without_lines_is_refused(shop):
+    with expect_refusal(shop, "400 invalid_input: This list may not be empty."):
+        shop.create_order("sale", lines=[])
+
+
+def test_count_with_10001_lines_is_refused(shop):
+    lines = [{"productId": str(uuid4()), "countedQty": "1", "expectedQty": "0"}] * 10_001
+    message = "Ensure this field has no more than 10000 elements."
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        shop.owner.post("/stock-counts", warehouseId=shop.warehouse["id"], lines=lines)
+
+
+def test_name_above_200_characters_is_refused(shop):
+    message = "Ensure this field has no more than 200 characters."
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        shop.create_product(name="玻" * 201)
+
+
+def test_note_above_2000_characters_is_refused(shop):
+    message = "Ensure this field has no more than 2000 characters."
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        shop.create_order("sale", note="x" * 2001)
