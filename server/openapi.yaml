@@ -2076,9 +2076,8 @@ components:
           - handling
           - cutting
           - other
-          - damaged_return
           type: string
-          x-spec-enum-id: 9cb6e8641d877e50
+          x-spec-enum-id: 4e6934cd9844a4f3
       required:
       - clientId
       - productId
