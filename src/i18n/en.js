@@ -5,7 +5,6 @@ import contacts from './en/contacts.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
 import finance from './en/finance.json';
-import format from './en/format.json';
 import forms from './en/forms.json';
 import glass from './en/glass.json';
 import home from './en/home.json';
@@ -30,7 +29,6 @@ export const en = {
   documents,
   errors,
   finance,
-  format,
   forms,
   glass,
   home,

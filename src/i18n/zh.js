@@ -5,7 +5,6 @@ import contacts from './zh/contacts.json';
 import documents from './zh/documents.json';
 import errors from './zh/errors.json';
 import finance from './zh/finance.json';
-import format from './zh/format.json';
 import forms from './zh/forms.json';
 import glass from './zh/glass.json';
 import home from './zh/home.json';
@@ -30,7 +29,6 @@ export const zh = {
   documents,
   errors,
   finance,
-  format,
   forms,
   glass,
   home,
