@@ -8,6 +8,8 @@ import SwipeToRemove from '../../../src/components/forms/SwipeToRemove';
 import { pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
 
+jest.useFakeTimers();
+
 function renderRow() {
   const onRemove = jest.fn();
   renderScreen(

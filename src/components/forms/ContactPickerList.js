@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { selectActiveContacts } from '../../store/selectors/contacts';
 import { toDecimal } from '../../utils/decimal';
+import { joinDetails } from '../../utils/text';
 import { getContactSearchText, searchRecords } from '../../utils/textSearch';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -19,7 +20,7 @@ function ContactOption({ contact, isSelected, onPress }) {
     <ListRow
       leading={<Avatar name={contact.name} />}
       title={contact.name}
-      subtitle={[contact.person, contact.phone].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([contact.person, contact.phone])}
       isSelected={isSelected}
       onPress={onPress}
       trailing={

@@ -12,6 +12,7 @@ import {
 } from '../../store/selectors/products';
 import { selectOnHandQty } from '../../store/selectors/stock';
 import { joinDetails } from '../../utils/text';
+import { showToast } from '../../utils/toast';
 import BottomSheet from '../BottomSheet';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
@@ -54,7 +55,7 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
         }
       }
       emptyMessage={t('forms.product.empty')}
-      data={filterProduct ? matches.filter(filterProduct) : matches}
+      data={matches.filter(filterProduct)}
       keyExtractor={product => product.id}
       onSelect={onSelect}
       renderItem={({ item }) => (
@@ -74,7 +75,7 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
  */
 export default function ProductPickerSheet({
   warehouseId,
-  filterProduct,
+  filterProduct = () => true,
   canAdd = true,
   onSelect,
   ...sheetProps
@@ -82,9 +83,14 @@ export default function ProductPickerSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useStore();
-  const resultKey = useScreenResult(productId =>
-    onSelect(selectProductById(store.getState(), productId)),
-  );
+  const resultKey = useScreenResult(productId => {
+    const product = selectProductById(store.getState(), productId);
+    if (filterProduct(product)) {
+      onSelect(product);
+    } else {
+      showToast({ tone: 'info', message: t('forms.product.notSelectable') });
+    }
+  });
 
   function selectProduct(product) {
     sheetProps.onClose();
