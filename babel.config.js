@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     [
       'transform-inline-environment-variables',
-      { include: ['PANEBOOK_API_URL'] },
+      { include: ['API_PORT', 'PANEBOOK_API_URL'] },
     ],
   ],
 };

@@ -16,7 +16,7 @@ function createDirectoryPattern(directoryName) {
 
 const defaultConfig = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaultConfig.resolver;
-const { PANEBOOK_API_URL: apiUrl = '' } = process.env;
+const { API_PORT: apiPort = '', PANEBOOK_API_URL: apiUrl = '' } = process.env;
 
 // Gradle and Xcode both bundle through Metro, so this check stops either release build.
 function getTransformOptions(entryPoints, options) {
@@ -29,8 +29,8 @@ function getTransformOptions(entryPoints, options) {
 }
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines apiUrl, so a cached transform is valid for one value only.
-  cacheVersion: defaultConfig.cacheVersion + apiUrl,
+  // Babel inlines both variables, so a cached transform is valid only for their values.
+  cacheVersion: defaultConfig.cacheVersion + apiPort + apiUrl,
   transformer: {
     getTransformOptions,
     babelTransformerPath: require.resolve(

@@ -6,16 +6,32 @@ function reportBundlingError(event) {
   }
 }
 
-/** Starts Metro for the web platform. With isWatching, a page reload picks up source changes. */
-async function startPreviewBundler({ isWatching }) {
+async function loadPreviewConfig() {
   const config = await Metro.loadConfig({
     config: require.resolve('./metro.config'),
   });
-  const { middleware, end } = await Metro.createConnectMiddleware(
-    { ...config, reporter: { update: reportBundlingError } },
-    { watch: isWatching },
-  );
-  return { serveBundle: middleware, stop: end };
+  return { ...config, reporter: { update: reportBundlingError } };
 }
 
-module.exports = { startPreviewBundler };
+/** Returns middleware that serves the bundle and rebuilds it after a source change. */
+async function createWatchingBundler() {
+  const { middleware } = await Metro.createConnectMiddleware(
+    await loadPreviewConfig(),
+    { watch: true },
+  );
+  return middleware;
+}
+
+/** Builds the bundle once, with React's warnings, and returns middleware that serves it. */
+async function createStaticBundler() {
+  const { code } = await Metro.runBuild(await loadPreviewConfig(), {
+    entry: 'dev/index.js',
+    platform: 'web',
+    dev: true,
+    minify: false,
+  });
+  const bundle = Buffer.from(code);
+  return (request, response) => response.type('js').end(bundle);
+}
+
+module.exports = { createStaticBundler, createWatchingBundler };

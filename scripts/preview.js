@@ -1,5 +1,5 @@
 const { parseArgs } = require('util');
-const { startPreviewBundler } = require('../dev/previewBundler');
+const { createWatchingBundler } = require('../dev/previewBundler');
 const { startPreviewServer } = require('../dev/previewServer');
 
 async function main() {
@@ -9,10 +9,9 @@ async function main() {
       'api-url': { type: 'string', default: 'http://127.0.0.1:8000' },
     },
   });
-  const { serveBundle } = await startPreviewBundler({ isWatching: true });
   const { url } = await startPreviewServer({
     apiUrl: values['api-url'],
-    serveBundle,
+    serveBundle: await createWatchingBundler(),
     port: Number(values.port),
   });
   console.log(`Browser preview: ${url}`);

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import CameraControls from './CameraControls';
 import CameraScene from './CameraScene';
-import { useCameraState } from './previewCamera';
+import { previewCamera, useCameraState } from './previewCamera';
 
 const FRAME_INTERVAL_MS = 100;
 
@@ -14,7 +14,10 @@ export default function CodeScanner({
   style,
 }) {
   const { code, error } = useCameraState();
-  const reportCode = useEffectEvent(() => onCodesScanned([code]));
+  const reportCode = useEffectEvent(() => {
+    onCodesScanned([code]);
+    previewCamera.markCodeReported();
+  });
   const reportError = useEffectEvent(() => onError(error));
 
   useEffect(() => {
@@ -33,7 +36,7 @@ export default function CodeScanner({
   }, [error]);
 
   return (
-    <View style={style} testID="code-scanner" dataSet={{ active: isActive }}>
+    <View style={style}>
       <CameraScene isTorchOn={isTorchOn} />
       <CameraControls />
     </View>

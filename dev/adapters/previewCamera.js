@@ -6,6 +6,7 @@ let cameraState = {
   status:
     new URLSearchParams(window.location.search).get('camera') ?? 'granted',
   code: null,
+  isCodeReported: false,
   error: null,
 };
 
@@ -22,8 +23,10 @@ function subscribeToCamera(listener) {
 /** Controls the stand-in camera. Browser tests reach it as window.previewCamera. */
 export const previewCamera = {
   setStatus: status => updateCameraState({ status }),
-  presentCode: code => updateCameraState({ code }),
+  presentCode: code => updateCameraState({ code, isCodeReported: false }),
   removeCode: () => updateCameraState({ code: null }),
+  markCodeReported: () => updateCameraState({ isCodeReported: true }),
+  isCodeReported: () => cameraState.isCodeReported,
   setError: error => updateCameraState({ error }),
 };
 

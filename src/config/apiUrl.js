@@ -1,6 +1,6 @@
 import { TurboModuleRegistry } from 'react-native';
 
-const DEVELOPMENT_API_PORT = 8000;
+const DEVELOPMENT_API_PORT = process.env.API_PORT ?? 8000;
 
 // localhost is the phone itself, so development uses the host that served the bundle.
 function getDevelopmentApiUrl() {

@@ -1,0 +1,46 @@
+const LOCALES = { en: 'en-US', zh: 'zh-CN' };
+const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844 };
+const TABLET_HEIGHT = 820;
+
+// In a browser, AsyncStorage keeps the app's session in IndexedDB.
+function buildStorageState(origin, { token, email, members, member }) {
+  const session = { token, email, members, memberId: member?.id ?? null };
+  const store = {
+    name: 'entries',
+    autoIncrement: false,
+    indexes: [],
+    records: [{ key: 'session', value: JSON.stringify(session) }],
+  };
+  const database = { name: 'panebook', version: 1, stores: [store] };
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [], indexedDB: [database] }],
+  };
+}
+
+function hideCameraControls() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('.preview-camera-controls { display: none; }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+async function createBrowserContext(
+  browser,
+  previewUrl,
+  { account, language, width = 390, height, theme = 'light' },
+) {
+  const context = await browser.newContext({
+    baseURL: previewUrl,
+    colorScheme: theme,
+    locale: LOCALES[language],
+    storageState: account && buildStorageState(previewUrl, account),
+    viewport: {
+      width,
+      height: height ?? HEIGHTS_BY_WIDTH[width] ?? TABLET_HEIGHT,
+    },
+  });
+  await context.addInitScript(hideCameraControls);
+  return context;
+}
+
+module.exports = { createBrowserContext };

@@ -1,0 +1,25 @@
+// npm run screenshots -- --feature products --scenario list,detail --width 390 --language zh
+const { parseArgs } = require('util');
+const { runCommand } = require('./support/commands');
+
+// In the order of the segments of a screenshot's test title.
+const FILTER_NAMES = ['feature', 'scenario', 'width', 'language', 'theme'];
+
+const { values } = parseArgs({
+  options: {
+    ...Object.fromEntries(FILTER_NAMES.map(name => [name, { type: 'string' }])),
+    workers: { type: 'string', default: '1' },
+  },
+});
+
+const titlePattern = FILTER_NAMES.map(
+  name => `(${values[name]?.replaceAll(',', '|') ?? '[^/]+'})`,
+).join('/');
+
+runCommand('npx', [
+  'playwright',
+  'test',
+  '--config=e2e/screenshots.config.js',
+  `--workers=${values.workers}`,
+  `--grep= ${titlePattern}$`,
+]);
