@@ -28,5 +28,5 @@ test('one server process accepts the token that the other issued', async ({
 
   const device = await openDevice({ account, serverIndex: 1 });
 
-  await expect(device.page.getByRole('tab', { name: 'Sales' })).toBeVisible();
+  await expect(device.getNavigationTab('Products')).toBeVisible();
 });

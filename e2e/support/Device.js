@@ -8,6 +8,7 @@ const NETWORK_LOG_PATTERN =
   /^(Failed to load resource(?!.*status of 500)|WebSocket connection to)/;
 
 const LAUNCH_TIMEOUT_MS = 45000;
+const SIDEBAR_MIN_WIDTH = 768;
 
 function isSuccessfulSync(response) {
   return new URL(response.url()).pathname === '/sync' && response.ok();
@@ -78,6 +79,13 @@ class Device {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Returns an entry of the tab bar, which follows the screen, or the sidebar, which precedes it. */
+  getNavigationTab(name) {
+    const tabs = this.page.getByRole('tab', { name, exact: true });
+    const hasSidebar = this.page.viewportSize().width >= SIDEBAR_MIN_WIDTH;
+    return hasSidebar ? tabs.first() : tabs.last();
+  }
+
   pressButton(name) {
     return this.getButton(name).click();
   }
@@ -89,12 +97,9 @@ class Device {
   /** From a tab screen, opens another tab or an entry of the header menu or sidebar. */
   async openRoute(routeName) {
     const name = this.t(`common.routes.${routeName}`);
-    const tab = this.page
-      .getByTestId('main-navigation')
-      .getByRole('tab', { name, exact: true });
-    await this.page
-      .getByRole('tab', { name: this.t('common.routes.Home'), exact: true })
-      .waitFor();
+    const tab = this.getNavigationTab(name);
+    // Every role has this tab, so it shows that the navigation has rendered.
+    await this.getNavigationTab(this.t('common.routes.Products')).waitFor();
     if (await tab.isVisible()) {
       await tab.click();
     } else {

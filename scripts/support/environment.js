@@ -10,7 +10,7 @@ if (fs.existsSync(ENV_FILE_PATH)) {
 }
 
 const {
-  DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/panebook',
+  DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/panebook',
   REDIS_URL = 'redis://127.0.0.1:6379/0',
 } = process.env;
 
