@@ -35,10 +35,9 @@ function buildBundle(platform) {
     sources.map(source => path.relative(ROOT_DIRECTORY, source)),
   );
   if (developmentModules.length > 0) {
+    const moduleList = developmentModules.join(', ');
     exitWithError(
-      `The ${platform} bundle contains development modules: ${developmentModules.join(
-        ', ',
-      )}`,
+      `The ${platform} bundle contains development modules: ${moduleList}`,
     );
   }
 

@@ -6,7 +6,7 @@ const {
   runManageCommand,
 } = require('./support/commands');
 const { DATABASE_URL } = require('./support/environment');
-const { createDatabaseIfMissing } = require('./support/postgres');
+const { createDatabase, listDatabases } = require('./support/postgres');
 
 async function requireFreePort(variableName, defaultPort) {
   const port = Number(process.env[variableName] ?? defaultPort);
@@ -22,7 +22,10 @@ async function main() {
   const previewPort = await requireFreePort('PREVIEW_PORT', 3000);
   const apiUrl = `http://127.0.0.1:${apiPort}`;
 
-  await createDatabaseIfMissing(new URL(DATABASE_URL).pathname.slice(1));
+  const databaseName = new URL(DATABASE_URL).pathname.slice(1);
+  if (!(await listDatabases()).includes(databaseName)) {
+    await createDatabase(databaseName);
+  }
   console.log('Migrating the database and seeding the demo company…');
   runManageCommand(['migrate']);
   console.log(runManageCommand(['seed_demo']));

@@ -4,7 +4,7 @@ const os = require('os');
 const path = require('path');
 const { runManageCommand } = require('../../scripts/support/commands');
 const {
-  createDatabaseIfMissing,
+  createDatabase,
   dropDatabase,
   getDatabaseUrl,
 } = require('../../scripts/support/postgres');
@@ -22,16 +22,18 @@ const { createApiServer, createCeleryWorker } = require('./serverProcesses');
  * @param {object} [options]
  * @param {number} [options.serverCount] Number of gunicorn servers, each with its own port.
  * @param {number} [options.workerCount] Worker processes of each server.
+ * @param {string} [options.templateName] A migrated database to start from a copy of.
  * @param {object} [options.variableOverrides] Environment variables of the server processes.
  */
 async function startStack({
   serverCount = 2,
   workerCount = 1,
+  templateName,
   variableOverrides,
 } = {}) {
   const stackName = `panebook_e2e_${randomBytes(6).toString('hex')}`;
   await requireRedis();
-  await createDatabaseIfMissing(stackName);
+  await createDatabase(stackName, templateName);
 
   const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), stackName));
   const mailDirectory = path.join(temporaryDirectory, 'mail');
@@ -65,7 +67,9 @@ async function startStack({
   }
 
   try {
-    runManageCommand(['migrate'], variables);
+    if (!templateName) {
+      runManageCommand(['migrate'], variables);
+    }
     await Promise.all(services.map(service => service.start()));
   } catch (error) {
     await stop();

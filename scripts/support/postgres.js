@@ -9,20 +9,24 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function runAdminQuery(sql, values) {
+async function connectToPostgres() {
   const client = new Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10000,
   });
   await client.connect().catch(error => {
+    const reason = error.message || error.code;
     exitWithError(
-      `Cannot connect to PostgreSQL (${
-        error.message || error.code
-      }). Start it or set DATABASE_URL.`,
+      `Cannot connect to PostgreSQL (${reason}). Start it or set DATABASE_URL.`,
     );
   });
+  return client;
+}
+
+async function runAdminQuery(sql) {
+  const client = await connectToPostgres();
   try {
-    return await client.query(sql, values);
+    return await client.query(sql);
   } finally {
     await client.end();
   }
@@ -32,18 +36,21 @@ async function requirePostgres() {
   await runAdminQuery('SELECT 1');
 }
 
-async function createDatabaseIfMissing(databaseName) {
-  const { rowCount } = await runAdminQuery(
-    'SELECT 1 FROM pg_database WHERE datname = $1',
-    [databaseName],
+async function listDatabases() {
+  const { rows } = await runAdminQuery('SELECT datname FROM pg_database');
+  return rows.map(row => row.datname);
+}
+
+async function createDatabase(databaseName, templateName = 'template0') {
+  const [name, template] = [databaseName, templateName].map(escapeIdentifier);
+  await runAdminQuery(
+    `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`,
   );
-  if (rowCount === 0) {
-    await runAdminQuery(
-      `CREATE DATABASE ${escapeIdentifier(
-        databaseName,
-      )} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
-  }
+}
+
+async function renameDatabase(databaseName, newDatabaseName) {
+  const [name, newName] = [databaseName, newDatabaseName].map(escapeIdentifier);
+  await runAdminQuery(`ALTER DATABASE ${name} RENAME TO ${newName}`);
 }
 
 async function dropDatabase(databaseName) {
@@ -53,8 +60,11 @@ async function dropDatabase(databaseName) {
 }
 
 module.exports = {
-  createDatabaseIfMissing,
+  connectToPostgres,
+  createDatabase,
   dropDatabase,
   getDatabaseUrl,
+  listDatabases,
+  renameDatabase,
   requirePostgres,
 };

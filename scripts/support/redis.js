@@ -6,10 +6,9 @@ function connectToRedis() {
   return createClient({ url: REDIS_URL, socket: { reconnectStrategy: false } })
     .connect()
     .catch(error => {
+      const reason = error.message || error.code;
       exitWithError(
-        `Cannot connect to Redis (${
-          error.message || error.code
-        }). Start it or set REDIS_URL.`,
+        `Cannot connect to Redis (${reason}). Start it or set REDIS_URL.`,
       );
     });
 }
