@@ -100,8 +100,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     # A request answers 503 instead of waiting for the broker. Workers still reconnect.
     "max_retries": 0,
 }
-# One retry replaces a pooled connection that the broker has closed.
-CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 
