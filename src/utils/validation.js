@@ -7,7 +7,7 @@ import { convertToHalfWidth, parseNumberInput } from './numberInput';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_NOTE_LENGTH = 2000;
-const MAX_LINE_COUNT = 500;
+export const MAX_LINE_COUNT = 500;
 const QTY_LIMIT = 1e9;
 const PRICE_LIMIT = 1e9;
 const AMOUNT_LIMIT = 1e12;
