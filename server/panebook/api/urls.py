@@ -2,6 +2,7 @@ from django.urls import path
 
 from panebook.api import auth, companies, contacts, finance, health, members, products, warehouses
 from panebook.api.orders import views as orders
+from panebook.api.reports import views as reports
 from panebook.api.stock import views as stock
 from panebook.api.sync import views as sync
 
@@ -24,6 +25,7 @@ urlpatterns = [
     path("contacts", contacts.ContactListView.as_view()),
     path("contacts/<uuid:id>", contacts.ContactView.as_view()),
     path("contacts/<uuid:id>/last-prices", contacts.LastPriceListView.as_view()),
+    path("contacts/<uuid:id>/statement", reports.StatementView.as_view()),
     path("movements", stock.MovementListView.as_view()),
     path("movements/<uuid:id>/reverse", stock.MovementReversalView.as_view()),
     path("transfers", stock.TransferView.as_view()),
@@ -45,4 +47,11 @@ urlpatterns = [
     path("finance-entries", finance.FinanceEntryListView.as_view()),
     path("finance-entries/totals", finance.CashFlowView.as_view()),
     path("finance-entries/<uuid:id>/void", finance.VoidView.as_view()),
+    path("reports/sales", reports.build_report_view("sales")),
+    path("reports/purchases", reports.build_report_view("purchases")),
+    path("reports/stock-value", reports.build_report_view("stock_value")),
+    path("reports/gross-profit", reports.build_report_view("gross_profit")),
+    path("reports/losses", reports.build_report_view("losses")),
+    path("reports/profit-summary", reports.build_report_view("profit_summary")),
+    path("reports/receivables-aging", reports.build_report_view("receivables_aging")),
 ]

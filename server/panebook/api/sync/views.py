@@ -15,7 +15,7 @@ from panebook.api.sync.changes import COLLECTIONS, read_changes
 from panebook.companies.events import format_cursor
 from panebook.companies.models import Member
 from panebook.companies.selectors import is_write_committed
-from panebook.reports.daily_totals import get_daily_totals
+from panebook.reports.order_totals import get_daily_totals
 
 
 class SyncQuerySerializer(CamelCaseSerializer):
