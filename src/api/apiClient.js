@@ -46,6 +46,8 @@ export function createApiClient({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: httpAdapter,
+    // Sends an array as type=a&type=b; the server ignores the default type[]=a.
+    paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
   });
 
