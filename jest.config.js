@@ -20,6 +20,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
     '<rootDir>/__tests__/support/mockNativeModules.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/unmountAfterEach.js'],
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/__tests__/support/SvgMock.js',
   },
