@@ -22,6 +22,15 @@ def test_void_restores_debt_with_round_off(shop, sale):
     assert shop.get_contact(shop.customer)["balance"] == "900.00"
 
 
+def test_void_marks_payment_in_order_history(shop, sale):
+    shop.void_entry(shop.record_receipt(sale, "400.00"))
+
+    *_, payment, void = shop.get_order(sale)["events"]
+
+    assert_fields(payment, type="payment", paidAmount="400.00", isReversed=True)
+    assert_fields(void, type="void", paidAmount="-400.00")
+
+
 def test_void_restores_opening_balance_and_order(shop, sale):
     shop.set_opening_balance("200.00")
 

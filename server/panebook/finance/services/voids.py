@@ -1,19 +1,21 @@
 """Voiding a finance entry, which takes its money back from wherever it went."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
-from django.db.models import Q, QuerySet, Sum
+from django.db.models import Q, Sum
 
 from panebook.common.decimals import ZERO
-from panebook.companies.records import save_record
+from panebook.companies.records import save_record, upsert_records
 from panebook.companies.writes import WriteContext
 from panebook.contacts.models import Contact
 from panebook.finance.errors import AlreadyVoidError, CreditRefundedError
 from panebook.finance.models import FinanceEntry
 from panebook.finance.services.settlements import add_cash_to_contact
 from panebook.orders.events import build_event, post_events
-from panebook.orders.models import OrderEvent, OrderEventType
+from panebook.orders.models import Order, OrderEvent, OrderEventType
 
 
 def void_finance_entry(
@@ -35,7 +37,11 @@ def _remove_from_contact(
     write_context: WriteContext, entry: FinanceEntry, contact: Contact
 ) -> None:
     previous_opening_amount = contact.opening_outstanding_amount
-    void_events = _build_void_events(write_context, entry, contact)
+    payments = list(OrderEvent.objects.filter(finance_entry_id=entry.id))
+    void_events = _build_void_events(write_context, entry, contact, payments)
+    for payment in payments:
+        payment.is_reversed = True
+    upsert_records(write_context, payments)
     add_cash_to_contact(contact, entry, sign=-1)
     post_events(write_context, contact, void_events)
 
@@ -48,15 +54,16 @@ def _remove_from_contact(
 
 
 def _build_void_events(
-    write_context: WriteContext, entry: FinanceEntry, contact: Contact
+    write_context: WriteContext,
+    entry: FinanceEntry,
+    contact: Contact,
+    payments: Sequence[OrderEvent],
 ) -> list[OrderEvent]:
     """Undo the entry's payments, on their own date so that they leave every period's totals.
 
     What an order has released goes first: cash that is still credit, and lapsed round-offs.
     """
-    payments = OrderEvent.objects.filter(finance_entry_id=entry.id)
-    orders = _get_orders_with_releases(entry, contact).filter(id__in=payments.values("order_id"))
-    orders_by_id = {order.id: order for order in orders}
+    orders_by_id = _load_orders_with_releases(payments)
     remaining_credit = contact.available_credit
     events = []
     for payment in payments:
@@ -78,17 +85,18 @@ def _build_void_events(
     return events
 
 
-def _get_orders_with_releases(entry: FinanceEntry, contact: Contact) -> QuerySet[Any]:
+def _load_orders_with_releases(payments: Sequence[OrderEvent]) -> dict[UUID, Any]:
     """Annotate released_cash and lapsed_discount, net of what earlier voids have reclaimed."""
-    earlier_voids = contact.finance_entries.filter(is_void=True).exclude(id=entry.id)
-    # The payment and void events of a void entry sum to the amount that it reclaimed.
-    is_release = Q(events__type=OrderEventType.RELEASE) | Q(
-        events__finance_entry_id__in=earlier_voids.values("id")
+    # A voided payment and its void event sum to the amount that the void reclaimed.
+    is_counted = (
+        Q(events__type=OrderEventType.RELEASE)
+        | Q(events__type=OrderEventType.PAYMENT, events__is_reversed=True)
+        | Q(events__type=OrderEventType.VOID, events__finance_entry_id__isnull=False)
     )
-    return contact.orders.annotate(
-        released_cash=-Sum("events__paid_amount", filter=is_release, default=ZERO),
-        lapsed_discount=-Sum("events__discount_amount", filter=is_release, default=ZERO),
-    )
+    return Order.objects.annotate(
+        released_cash=-Sum("events__paid_amount", filter=is_counted, default=ZERO),
+        lapsed_discount=-Sum("events__discount_amount", filter=is_counted, default=ZERO),
+    ).in_bulk([payment.order_id for payment in payments])
 
 
 def _build_credit_withdrawals(
