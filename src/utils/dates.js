@@ -22,7 +22,7 @@ function getZonedFormatter(timeZone) {
 /**
  * Returns {date: 'YYYY-MM-DD', time: 'HH:mm'} of `timestamp` in `timeZone`.
  * The dayjs timezone plugin is not used: it passes a locale string to the
- * Date constructor, which Hermes does not parse.
+ * Date constructor, whose result then depends on the JavaScript engine.
  */
 export function getZonedDateTime(timestamp, timeZone) {
   const [month, day, year, hour, minute] = getZonedFormatter(timeZone)

@@ -58,10 +58,8 @@ export function negateQty(qty) {
   return subtractQty(0, qty);
 }
 
-export function getMinMoney(firstAmount, secondAmount) {
-  return roundMoney(
-    Decimal.min(toDecimal(firstAmount), toDecimal(secondAmount)),
-  );
+export function getMinMoney(...amounts) {
+  return roundMoney(Decimal.min(...amounts.map(toDecimal)));
 }
 
 export function clampMoneyToZero(amount) {

@@ -4,6 +4,7 @@
 import { isWholeSheets, snapToRemainder } from './area';
 import {
   clampMoneyToZero,
+  Decimal,
   negateMoney,
   negateQty,
   roundMoney,
@@ -16,6 +17,8 @@ import {
   toDecimal,
 } from './decimal';
 import { isCutLine } from './pricing';
+
+const MIN_PIECE_QTY = new Decimal('0.001');
 
 export function getPortion(line, stage) {
   return {
@@ -52,7 +55,11 @@ export function addPortion(line, stage, portion) {
   };
 }
 
-function getDeliverablePortion(line) {
+/** Returns the portion that the 'fulfilled' or 'returned' stage can grow to. */
+function getMaxPortion(line, stage) {
+  if (stage === 'returned') {
+    return getPortion(line, 'fulfilled');
+  }
   const whole = {
     qty: line.qty,
     pieceCount: line.pieceCount ?? 0,
@@ -61,11 +68,21 @@ function getDeliverablePortion(line) {
   return sumPortions(whole, negatePortion(getPortion(line, 'cancelled')));
 }
 
-export function getRemainingPortion(line) {
+export function getRemainingPortion(line, stage = 'fulfilled') {
   return sumPortions(
-    getDeliverablePortion(line),
-    negatePortion(getPortion(line, 'fulfilled')),
+    getMaxPortion(line, stage),
+    negatePortion(getPortion(line, stage)),
   );
+}
+
+// Reversals shift the running totals. Each piece, taken or left, keeps an area above zero.
+function clampCutQty(qty, pieceCount, remaining) {
+  const minQty = MIN_PIECE_QTY.times(pieceCount);
+  const maxQty = subtractQty(
+    remaining.qty,
+    MIN_PIECE_QTY.times(remaining.pieceCount - pieceCount),
+  );
+  return roundQty(Decimal.min(Decimal.max(qty, minQty), maxQty));
 }
 
 /**
@@ -73,15 +90,13 @@ export function getRemainingPortion(line) {
  * adds to the 'fulfilled' or 'returned' stage, or null if it exceeds what remains.
  */
 export function calculateNextPortion(line, stage, request, product) {
-  const whole =
-    stage === 'returned'
-      ? getPortion(line, 'fulfilled')
-      : getDeliverablePortion(line);
+  const whole = getMaxPortion(line, stage);
+  const remaining = getRemainingPortion(line, stage);
   const taken = getPortion(line, stage);
   const measure = isCutLine(line) ? 'pieceCount' : 'qty';
   const requestedValue = isCutLine(line)
     ? request.pieceCount
-    : snapToRemainder(request.qty, subtractQty(whole.qty, taken.qty), product);
+    : snapToRemainder(request.qty, remaining.qty, product);
   const runningTotal = sumDecimals([taken[measure], requestedValue]);
   if (runningTotal.gt(whole[measure])) {
     return null;
@@ -90,8 +105,9 @@ export function calculateNextPortion(line, stage, request, product) {
     runningTotal.isZero()
       ? 0
       : runningTotal.times(toDecimal(value)).dividedBy(whole[measure]);
+  const qty = subtractQty(roundQty(prorate(whole.qty)), taken.qty);
   return {
-    qty: subtractQty(roundQty(prorate(whole.qty)), taken.qty),
+    qty: isCutLine(line) ? clampCutQty(qty, requestedValue, remaining) : qty,
     pieceCount: isCutLine(line) ? Number(request.pieceCount) : 0,
     amount: clampMoneyToZero(
       subtractMoney(roundMoney(prorate(whole.amount)), taken.amount),
@@ -100,13 +116,13 @@ export function calculateNextPortion(line, stage, request, product) {
 }
 
 /** Returns whether `qty` is whole sheets, or the rest of a line of whole sheets. */
-export function isWholeSheetRequest(line, { qty }, product) {
+export function isWholeSheetRequest(line, { qty }, product, stage) {
   if (isCutLine(line)) {
     return false;
   }
   return (
     isWholeSheets(qty, product) ||
     (isWholeSheets(line.qty, product) &&
-      roundQty(qty) === getRemainingPortion(line).qty)
+      roundQty(qty) === getRemainingPortion(line, stage).qty)
   );
 }

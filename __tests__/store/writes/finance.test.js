@@ -76,6 +76,16 @@ test.each([
     [prepayment, ['allocateCredit', { orderId, amount: '300' }], voidWrite],
     ['900.00', '900.00', '0.00'],
   ],
+  [
+    'voiding a receipt that became credit',
+    [
+      orderReceipt,
+      buildEntryWrite('500', { id: 'entry-3', orderId }),
+      ['adjustOrderPrice', { orderId, amount: '-400' }],
+      voidWrite,
+    ],
+    ['0.00', '0.00', '0.00'],
+  ],
   ['a prepayment', [prepayment], ['900.00', '400.00', '500.00']],
   [
     'applying credit',

@@ -30,7 +30,7 @@ function buildItems(overlay, order, requests, stage) {
       line,
       portion: calculateNextPortion(line, stage, request, product),
       isDamaged: request.isDamaged,
-      isWholeSheets: isWholeSheetRequest(line, request, product),
+      isWholeSheets: isWholeSheetRequest(line, request, product, stage),
     };
   });
   return items.every(item => item.portion) ? items : null;

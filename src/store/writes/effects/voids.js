@@ -1,4 +1,5 @@
 import {
+  clampMoneyToZero,
   getMinMoney,
   isPositive,
   negateMoney,
@@ -39,6 +40,44 @@ function withdrawCredit(overlay, write, contactId, amount) {
   }
 }
 
+/** Returns the released `field` of an order, net of what earlier voids reclaimed. */
+function getReleasedAmount({ events }, field) {
+  const voidEntryIds = events
+    .filter(event => event.type === 'void' && event.financeEntryId)
+    .map(event => event.financeEntryId);
+  const releases = events.filter(
+    event =>
+      event.type === 'release' || voidEntryIds.includes(event.financeEntryId),
+  );
+  return negateMoney(sumMoney(releases.map(event => event[field])));
+}
+
+// Released money goes first: cash that is still credit, and lapsed round-offs.
+function undoPayments(overlay, write, payments, availableCredit) {
+  let remainingCredit = availableCredit;
+  for (const { order, ...payment } of payments) {
+    const reclaimedCredit = getMinMoney(
+      payment.paidAmount,
+      getReleasedAmount(order, 'paidAmount'),
+      remainingCredit,
+    );
+    remainingCredit = subtractMoney(remainingCredit, reclaimedCredit);
+    const cashAmount = subtractMoney(payment.paidAmount, reclaimedCredit);
+    const discountAmount = subtractMoney(
+      payment.discountAmount,
+      getReleasedAmount(order, 'discountAmount'),
+    );
+    addOrderEvent(overlay, write, order.id, {
+      type: 'void',
+      date: payment.date,
+      note: write.payload.note,
+      financeEntryId: payment.financeEntryId,
+      paidAmount: negateMoney(getMinMoney(cashAmount, order.paid)),
+      discountAmount: negateMoney(clampMoneyToZero(discountAmount)),
+    });
+  }
+}
+
 function removeFromContact(overlay, write, entry, contact) {
   const payments = overlay
     .listContactOrders(contact.id)
@@ -52,19 +91,7 @@ function removeFromContact(overlay, write, entry, contact) {
     contact.id,
     negateMoney(getCreditedAmount(entry, payments)),
   );
-  for (const { order, ...payment } of payments) {
-    // A return or cancellation may already have released a part of the payment.
-    addOrderEvent(overlay, write, order.id, {
-      type: 'void',
-      date: payment.date,
-      note: write.payload.note,
-      financeEntryId: entry.id,
-      paidAmount: negateMoney(getMinMoney(payment.paidAmount, order.paid)),
-      discountAmount: negateMoney(
-        getMinMoney(payment.discountAmount, order.discountAmount),
-      ),
-    });
-  }
+  undoPayments(overlay, write, payments, contact.availableCredit);
   const missingCredit = subtractMoney(
     overlay.get('contacts', contact.id).openingOutstandingAmount,
     contact.openingOutstandingAmount,
