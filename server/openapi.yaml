@@ -424,6 +424,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /contacts/{id}/statement:
+    get:
+      operationId: contacts_statement_retrieve
+      description: Lists what changed the contact's balance, oldest first, with a
+        running balance.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /conversions:
     post:
       operationId: conversions_create
@@ -1696,6 +1743,314 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /reports/gross-profit:
+    get:
+      operationId: reports_gross_profit_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: groupBy
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          - product
+          - customer
+          type: string
+          x-spec-enum-id: 07995ea51bbaae39
+          default: day
+          minLength: 1
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GrossProfitReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/losses:
+    get:
+      operationId: reports_losses_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: groupBy
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          - product
+          - reason
+          type: string
+          x-spec-enum-id: 9532c5c9e0d4d2bf
+          default: product
+          minLength: 1
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AmountReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/profit-summary:
+    get:
+      operationId: reports_profit_summary_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfitSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/purchases:
+    get:
+      operationId: reports_purchases_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: groupBy
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          - product
+          - supplier
+          type: string
+          x-spec-enum-id: 92a307887a317a0b
+          default: day
+          minLength: 1
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AmountReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/receivables-aging:
+    get:
+      operationId: reports_receivables_aging_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgingReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/sales:
+    get:
+      operationId: reports_sales_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: groupBy
+        schema:
+          enum:
+          - day
+          - week
+          - month
+          - product
+          - customer
+          - employee
+          type: string
+          x-spec-enum-id: 914412dd728a2a98
+          default: day
+          minLength: 1
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AmountReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/stock-value:
+    get:
+      operationId: reports_stock_value_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The default is the current stock value.
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockValueReport'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /revaluations:
     post:
       operationId: revaluations_create
@@ -2017,6 +2372,72 @@ paths:
           description: ''
 components:
   schemas:
+    AgingFigures:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+        days0To30:
+          type: string
+          format: decimal
+        days31To60:
+          type: string
+          format: decimal
+        days61To90:
+          type: string
+          format: decimal
+        daysOver90:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - days0To30
+      - days31To60
+      - days61To90
+      - daysOver90
+    AgingReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgingRow'
+        totals:
+          $ref: '#/components/schemas/AgingFigures'
+      required:
+      - rows
+      - totals
+    AgingRow:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        days0To30:
+          type: string
+          format: decimal
+        days31To60:
+          type: string
+          format: decimal
+        days61To90:
+          type: string
+          format: decimal
+        daysOver90:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - days0To30
+      - days31To60
+      - days61To90
+      - daysOver90
+      - key
+      - label
     Allocation:
       type: object
       properties:
@@ -2040,6 +2461,67 @@ components:
       required:
       - amount
       - clientId
+    AmountFigures:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+    AmountReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmountRow'
+        totals:
+          $ref: '#/components/schemas/AmountFigures'
+        previousTotals:
+          allOf:
+          - $ref: '#/components/schemas/AmountFigures'
+          description: Of as many days before startDate.
+      required:
+      - previousTotals
+      - rows
+      - totals
+    AmountRow:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        startDate:
+          type: string
+          format: date
+          description: On a period row.
+        endDate:
+          type: string
+          format: date
+          description: On a period row.
+        sku:
+          type: string
+          description: On a product row.
+        qty:
+          type: string
+          format: decimal
+          description: On a product row; net of corrections.
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+          description: On a product row.
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - key
+      - label
     Breakage:
       type: object
       properties:
@@ -2666,6 +3148,93 @@ components:
           description: Replaces qty on a cut-size line.
       required:
       - lineId
+    GrossProfitFigures:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+        cost:
+          type: string
+          format: decimal
+        grossProfit:
+          type: string
+          format: decimal
+        marginPercent:
+          type: string
+          format: decimal
+          nullable: true
+          description: Null unless revenue is positive.
+      required:
+      - cost
+      - grossProfit
+      - marginPercent
+      - revenue
+    GrossProfitReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/GrossProfitRow'
+        totals:
+          $ref: '#/components/schemas/GrossProfitFigures'
+        previousTotals:
+          $ref: '#/components/schemas/GrossProfitFigures'
+      required:
+      - previousTotals
+      - rows
+      - totals
+    GrossProfitRow:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        startDate:
+          type: string
+          format: date
+          description: On a period row.
+        endDate:
+          type: string
+          format: date
+          description: On a period row.
+        sku:
+          type: string
+          description: On a product row.
+        qty:
+          type: string
+          format: decimal
+          description: On a product row; net of corrections.
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+          description: On a product row.
+        revenue:
+          type: string
+          format: decimal
+        cost:
+          type: string
+          format: decimal
+        grossProfit:
+          type: string
+          format: decimal
+        marginPercent:
+          type: string
+          format: decimal
+          nullable: true
+          description: Null unless revenue is positive.
+      required:
+      - cost
+      - grossProfit
+      - key
+      - label
+      - marginPercent
+      - revenue
     Health:
       type: object
       properties:
@@ -3869,6 +4438,29 @@ components:
       - clientId
       - name
       - sku
+    ProfitSummary:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmountRow'
+        totals:
+          $ref: '#/components/schemas/AmountFigures'
+        previousTotals:
+          allOf:
+          - $ref: '#/components/schemas/AmountFigures'
+          description: Of as many days before startDate.
+        excludedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmountRow'
+          description: Changes of stock value that are no part of the result.
+      required:
+      - excludedRows
+      - previousTotals
+      - rows
+      - totals
     Return:
       type: object
       properties:
@@ -4035,6 +4627,123 @@ components:
       required:
       - members
       - token
+    Statement:
+      type: object
+      properties:
+        openingBalance:
+          type: string
+          format: decimal
+        billedAmount:
+          type: string
+          format: decimal
+          description: Orders and their adjustments.
+        settledAmount:
+          type: string
+          format: decimal
+          description: Money paid and round-offs, less refunds.
+        closingBalance:
+          type: string
+          format: decimal
+        deliveredBalance:
+          type: string
+          format: decimal
+          description: closingBalance minus undeliveredBalance.
+        undeliveredBalance:
+          type: string
+          format: decimal
+          description: Money pays for delivered goods first.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementRow'
+      required:
+      - billedAmount
+      - closingBalance
+      - deliveredBalance
+      - openingBalance
+      - rows
+      - settledAmount
+      - undeliveredBalance
+    StatementDelivery:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The fulfillment's id.
+        number:
+          type: string
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - date
+      - id
+      - number
+    StatementRow:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        date:
+          type: string
+          format: date
+        type:
+          enum:
+          - order
+          - delivery
+          - return
+          - closing
+          - price_adjustment
+          - receipt
+          - payment
+          - refund
+          - round_off
+          - round_off_lapse
+          type: string
+          x-spec-enum-id: 5a627c6b8ae8c4a4
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        orderNumber:
+          type: string
+          nullable: true
+        method:
+          type: string
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          description: Positive when the balance rises.
+        balance:
+          type: string
+          format: decimal
+        deliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementDelivery'
+      required:
+      - amount
+      - balance
+      - date
+      - deliveries
+      - key
+      - label
+      - method
+      - note
+      - orderId
+      - orderNumber
+      - type
     StockCount:
       type: object
       properties:
@@ -4116,6 +4825,40 @@ components:
       - productId
       - qty
       - warehouseId
+    StockValueFigures:
+      type: object
+      properties:
+        stockValue:
+          type: string
+          format: decimal
+      required:
+      - stockValue
+    StockValueReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockValueRow'
+        totals:
+          $ref: '#/components/schemas/StockValueFigures'
+      required:
+      - rows
+      - totals
+    StockValueRow:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        stockValue:
+          type: string
+          format: decimal
+      required:
+      - key
+      - label
+      - stockValue
     Sync:
       type: object
       properties:

@@ -18,6 +18,7 @@ export const ErrorCode = {
 
 /** Has the properties of SerializedError. */
 export class ApiError extends Error {
+  /** @param {Partial<import('./schema').components['schemas']['Error']> & {status?: number}} fields */
   constructor({ status, code, message, fieldErrors, details }) {
     super(message ?? '');
     this.name = 'ApiError';

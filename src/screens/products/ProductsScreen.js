@@ -23,8 +23,7 @@ import {
   DEFAULT_PRODUCT_FILTERS,
   PRODUCT_SORT_ORDERS,
 } from '../../utils/productFilters';
-
-const MAX_ORDER_LINE_COUNT = 500;
+import { MAX_LINE_COUNT } from '../../utils/validation';
 
 export default function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ export default function ProductsScreen({ navigation }) {
 
   const reorderProducts =
     filters.scope === 'lowStock' && canManagePurchases
-      ? products.slice(0, MAX_ORDER_LINE_COUNT)
+      ? products.slice(0, MAX_LINE_COUNT)
       : [];
 
   function startPurchaseOrder() {

@@ -20,7 +20,7 @@ class ReportType:
     # Takes the member and the values of query.
     get_report: Callable[..., Report]
     permission: Permission
-    query: type[CamelCaseSerializer]
+    query: type[CamelCaseSerializer] | None
     response: type[CamelCaseSerializer]
 
 
@@ -64,7 +64,7 @@ REPORT_TYPES = {
     "receivables_aging": ReportType(
         get_receivables_aging,
         Permission.MANAGE_SALES,
-        CamelCaseSerializer,
+        None,
         serializers.AgingReportSerializer,
     ),
 }
