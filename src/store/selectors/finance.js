@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '../../utils/presets';
 import { BY_NEWEST_CREATION } from '../sortOrders';
 import { createSortedList, createTableIndex } from '../tableIndex';
 import { selectRecordById, selectRecords } from './records';
@@ -16,3 +17,6 @@ export const selectContactFinanceEntries = (state, contactId) =>
 
 export const selectFinanceEntryById = (state, entryId) =>
   selectRecordById(state, 'financeEntries', entryId);
+
+export const selectDefaultPaymentMethod = state =>
+  state.preferences.lastPaymentMethod || PAYMENT_METHODS[0];
