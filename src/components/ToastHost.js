@@ -1,5 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -17,7 +22,7 @@ const ICONS_BY_TONE = {
   error: 'alert-circle',
 };
 
-function ToastMessage({ tone, message }) {
+function ToastMessage({ tone, message, isProgress }) {
   const colors = useColors();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -30,7 +35,11 @@ function ToastMessage({ tone, message }) {
   };
   return (
     <View accessible role="alert" style={[styles.toast, colorStyle]}>
-      <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
+      {isProgress ? (
+        <ActivityIndicator color={colors.text[tone]} />
+      ) : (
+        <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
+      )}
       <AppText variant="bodyBold" style={styles.message}>
         {message}
       </AppText>

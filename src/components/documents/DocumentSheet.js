@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useExport } from '../../hooks/useExport';
+import { LANGUAGES } from '../../i18n';
+import { selectIsOnline } from '../../store/connectionSlice';
+import { selectDocumentOrder } from '../../store/selectors/documents';
+import Banner from '../Banner';
+import BottomSheet from '../BottomSheet';
+import FieldFrame from '../forms/FieldFrame';
+import SegmentedControl from '../forms/SegmentedControl';
+import DeliveryPricesSwitch from './DeliveryPricesSwitch';
+import DocumentSummary from './DocumentSummary';
+
+function OpenDocumentSheet({ document, onClose }) {
+  const { type, parameters } = document;
+  const { t, i18n } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const order = useSelector(state => selectDocumentOrder(state, parameters));
+  const [language, setLanguage] = useState(i18n.language);
+  // On iOS, an open sheet would cover the share sheet.
+  const { shareExport, isExporting } = useExport({ onReady: onClose });
+
+  const contactId =
+    document.contactId ?? parameters.contactId ?? order?.contactId;
+  const isQuotation = order?.kind === 'sale' && order.status === 'draft';
+  const shareButton = {
+    label: t('documents.sharePdf'),
+    icon: 'share-variant-outline',
+    isLoading: isExporting,
+    disabled: !isOnline,
+    onPress: () => shareExport({ type, parameters, language }),
+  };
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(`documents.titles.${isQuotation ? 'quotation' : type}`)}
+      footerButtons={[shareButton]}
+      onClose={onClose}
+    >
+      <DocumentSummary
+        contactId={contactId}
+        orderNumber={order?.number}
+        startDate={parameters.startDate}
+        endDate={parameters.endDate}
+      />
+      <FieldFrame label={t('documents.language')}>
+        <SegmentedControl
+          label={t('documents.language')}
+          options={LANGUAGES.map(value => ({
+            value,
+            label: t(`documents.languages.${value}`),
+          }))}
+          value={language}
+          disabled={isExporting}
+          onChange={setLanguage}
+        />
+      </FieldFrame>
+      {type === 'delivery_note' && (
+        <DeliveryPricesSwitch contactId={contactId} />
+      )}
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message={t('documents.offline')}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+/**
+ * Shares an order, delivery note or statement as a PDF. `document` is null, or
+ * { type, parameters, contactId? }; contactId is for an order that is too old to be cached.
+ */
+export default function DocumentSheet({ document, onClose }) {
+  return document ? (
+    <OpenDocumentSheet document={document} onClose={onClose} />
+  ) : null;
+}
