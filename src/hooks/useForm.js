@@ -28,8 +28,16 @@ function findFirstMessage(errors) {
  * - onSubmit(convertedValues, intent) resolves to a result. A thrown ApiError or result.error
  *   (as RTK Query returns it) is shown on the form; result.isIncomplete only keeps it open.
  * - onCompleted(result) runs after any other result, once the unsaved-changes guard is off.
+ * - getRefusedFieldName(error, values) names the field that shows the message of an error without
+ *   fieldErrors, such as the line of a 409 insufficient_stock.
  */
-export function useForm({ initialValues, schema, onSubmit, onCompleted }) {
+export function useForm({
+  initialValues,
+  schema,
+  onSubmit,
+  onCompleted,
+  getRefusedFieldName,
+}) {
   const { t } = useTranslation();
   const isSubmittingRef = useRef(false);
   const [submission, setSubmission] = useState(null);
@@ -81,7 +89,10 @@ export function useForm({ initialValues, schema, onSubmit, onCompleted }) {
   }
 
   function showRefusal(error) {
-    const errors = nestFieldErrors(error.fieldErrors);
+    const fieldName = getRefusedFieldName?.(error, formik.values);
+    const errors = nestFieldErrors(
+      fieldName ? { [fieldName]: [error.message] } : error.fieldErrors,
+    );
     const message = findFirstMessage(errors) ?? getErrorMessage(error, t);
     setRefusal({ ...error, errors, values: formik.values });
     setFormError(registry.focusFirstInvalidField(errors) ? null : message);
@@ -130,6 +141,7 @@ export function useForm({ initialValues, schema, onSubmit, onCompleted }) {
     isDirty: formik.dirty,
     isValidated,
     isSubmitting: submission !== null,
+    hasCompleted: completion !== null,
     activeIntent: submission?.intent,
     refusal,
     formError,

@@ -23,6 +23,7 @@ function isRefusal({ outcome, error }) {
  *   any further one.
  * - onSaved({ outcome, record, payload, intent }) runs once the write is saved or left in the
  *   queue. The default goes back.
+ * - getRefusedFieldName: as in useForm.
  * - isReopenable: whether the queue's Edit can open the current route to show this form again.
  *   Pass false for a FormSheet.
  */
@@ -31,6 +32,7 @@ export function useWriteForm({
   schema,
   buildWrite,
   onSaved,
+  getRefusedFieldName,
   isReopenable = true,
 }) {
   const { t } = useTranslation();
@@ -61,6 +63,7 @@ export function useWriteForm({
     initialValues: failedWrite?.form.values ?? initialValues,
     schema: values =>
       typeof schema === 'function' ? schema(values, { recordId }) : schema,
+    getRefusedFieldName,
     onSubmit: submitValues,
     onCompleted: onSaved ?? (() => navigation.goBack()),
   });
