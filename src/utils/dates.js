@@ -39,6 +39,10 @@ export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
 }
 
+export function addYears(date, yearCount) {
+  return dayjs(date).add(yearCount, 'year').format(DATE_FORMAT);
+}
+
 export function countDaysBetween(startDate, endDate) {
   return dayjs(endDate).diff(startDate, 'day');
 }
@@ -67,4 +71,13 @@ export function getPresetRange(preset, today) {
     startDate: startDay.format(DATE_FORMAT),
     endDate: endDay.format(DATE_FORMAT),
   };
+}
+
+export const CUSTOM_PRESET = 'custom';
+
+/** Returns the value of a DateRangeFilter. The preset 'allTime' has no dates. */
+export function buildDateRange(preset, today) {
+  return preset === 'allTime'
+    ? { preset }
+    : { preset, ...getPresetRange(preset, today) };
 }

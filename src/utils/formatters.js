@@ -91,8 +91,22 @@ function createDateFormatters({ t, timeZone }) {
       : formatDate(date);
   }
 
+  function formatDateRange({ startDate, endDate }) {
+    if (startDate === endDate) {
+      return formatDate(startDate);
+    }
+    const isOneYear = dayjs(startDate).isSame(endDate, 'year');
+    const formatStart = createFormatter(isOneYear ? 'rangeStart' : 'date');
+    const formatEnd = createFormatter(isOneYear ? 'rangeEnd' : 'date');
+    return `${formatStart(startDate)} – ${formatEnd(endDate)}`;
+  }
+
   return {
     formatDate,
+    formatDateRange,
+    formatWeekdayDate: createFormatter('weekdayDate'),
+    formatAxisDate: createFormatter('axisDate'),
+    formatAxisMonth: createFormatter('axisMonth'),
     formatShortDate: createFormatter('shortDate'),
     formatMonth: createFormatter('month'),
     formatRelativeDate,
