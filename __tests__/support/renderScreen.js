@@ -23,7 +23,7 @@ const DESTINATION_ROUTE_NAMES =
   SignIn SignInCode CompanySetup ProductDetail ProductForm OrderDetail OrderForm
   Fulfillment OrderReturn Scan Transfer StockCount Breakage Conversion Revaluation
   Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue
-  Team Warehouses Settings Import Labels`.split(/\s+/);
+  Team Warehouses Settings Import Labels CodeScan`.split(/\s+/);
 
 /**
  * Renders `element` as the route `routeName`, above a route named 'Previous',

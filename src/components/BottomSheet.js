@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { useLayout } from '../hooks/useLayout';
-import { radius, spacing, useColors } from '../theme';
+import { radius, sizes, spacing, useColors } from '../theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
 import ButtonRow from './ButtonRow';
@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: sizes.sheetMaxWidth,
     borderTopLeftRadius: radius.button,
     borderTopRightRadius: radius.button,
     overflow: 'hidden',

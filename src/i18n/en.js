@@ -15,6 +15,7 @@ import productForm from './en/productForm.json';
 import products from './en/products.json';
 import queue from './en/queue.json';
 import reports from './en/reports.json';
+import scan from './en/scan.json';
 import settings from './en/settings.json';
 import stock from './en/stock.json';
 import team from './en/team.json';
@@ -39,6 +40,7 @@ export const en = {
   products,
   queue,
   reports,
+  scan,
   settings,
   stock,
   team,

@@ -15,6 +15,7 @@ import productForm from './zh/productForm.json';
 import products from './zh/products.json';
 import queue from './zh/queue.json';
 import reports from './zh/reports.json';
+import scan from './zh/scan.json';
 import settings from './zh/settings.json';
 import stock from './zh/stock.json';
 import team from './zh/team.json';
@@ -39,6 +40,7 @@ export const zh = {
   products,
   queue,
   reports,
+  scan,
   settings,
   stock,
   team,

@@ -1,5 +1,8 @@
 const sharedColors = {
   onBrandTint: 'rgba(255, 255, 255, 0.18)',
+  camera: '#111A22',
+  cameraScrim: 'rgba(10, 15, 20, 0.7)',
+  scanSuccess: '#5EE08F',
   shadow: 'rgba(17, 24, 39, 0.05)',
   strongShadow: 'rgba(17, 24, 39, 0.28)',
 };

@@ -11,6 +11,7 @@ export const radius = { card: 16, field: 12, chip: 8, button: 24 };
 export const sizes = {
   touchTarget: 44,
   button: 48,
+  sheetMaxWidth: 520,
   formMaxWidth: 720,
   pageMaxWidth: 1100,
 };

@@ -17,6 +17,7 @@ export default function PickerList({
   query,
   onQueryChange,
   searchPlaceholder,
+  searchTrailing,
   addButton,
   emptyMessage,
   onSelect,
@@ -36,6 +37,7 @@ export default function PickerList({
           value={query}
           onChangeText={onQueryChange}
           placeholder={searchPlaceholder}
+          trailing={searchTrailing}
           onSubmitEditing={selectOnlyResult}
         />
         {addButton && (

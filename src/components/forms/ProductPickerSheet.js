@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
+import { useCodeScan } from '../../hooks/useCodeScan';
 import { useFormat } from '../../hooks/useFormat';
+import { useProductLookup } from '../../hooks/useProductLookup';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { useScreenResult } from '../../hooks/useScreenResult';
 import {
@@ -17,6 +19,7 @@ import BottomSheet from '../BottomSheet';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
 import QuantityText from '../QuantityText';
+import ScanButton from '../scan/ScanButton';
 import PickerList from './PickerList';
 
 function ProductOption({ product, warehouseId, onPress }) {
@@ -39,7 +42,13 @@ function ProductOption({ product, warehouseId, onPress }) {
   );
 }
 
-function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
+function ProductPickerList({
+  warehouseId,
+  filterProduct,
+  onSelect,
+  onAdd,
+  onScan,
+}) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useProductSearch(useSelector(selectActiveProducts), query);
@@ -48,6 +57,7 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
       query={query}
       onQueryChange={setQuery}
       searchPlaceholder={t('forms.product.search')}
+      searchTrailing={<ScanButton onPress={onScan} />}
       addButton={
         onAdd && {
           label: t('forms.product.add'),
@@ -70,7 +80,7 @@ function ProductPickerList({ warehouseId, filterProduct, onSelect, onAdd }) {
 }
 
 /**
- * Choose an active product or add one. Calls onClose, then onSelect(product). Rows show the stock
+ * Choose, scan or add a product. Calls onClose, then onSelect(product). Rows show the stock
  * in `warehouseId`, or in all warehouses. Keep it mounted while closed: it receives the new product.
  */
 export default function ProductPickerSheet({
@@ -91,6 +101,15 @@ export default function ProductPickerSheet({
       showToast({ tone: 'info', message: t('forms.product.notSelectable') });
     }
   });
+  const lookUpCode = useProductLookup(product => {
+    if (filterProduct(product)) {
+      selectProduct(product);
+    } else {
+      const message = t('scan.notSelectable', { name: product.name });
+      showToast({ tone: 'warning', message });
+    }
+  });
+  const openScanner = useCodeScan(lookUpCode);
 
   function selectProduct(product) {
     sheetProps.onClose();
@@ -115,6 +134,7 @@ export default function ProductPickerSheet({
         filterProduct={filterProduct}
         onSelect={selectProduct}
         onAdd={canAdd && addProduct}
+        onScan={openScanner}
       />
     </BottomSheet>
   );

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useCodeScan } from '../../hooks/useCodeScan';
 import { selectCategories } from '../../store/selectors/products';
 import Card from '../Card';
 import PresetChips from '../forms/PresetChips';
 import TextField from '../forms/TextField';
+import ScanButton from '../scan/ScanButton';
 
 const MAX_CATEGORY_CHIP_COUNT = 6;
 
 /** The product form's name, codes and category. */
 export default function ProductIdentityFields({ form }) {
   const { t } = useTranslation();
+  const openScanner = useCodeScan(code => form.setFieldValue('barcode', code));
   const { category } = form.values;
   const categoryPresets = useSelector(selectCategories)
     .filter(value => value.toLowerCase().includes(category.toLowerCase()))
@@ -37,6 +40,7 @@ export default function ProductIdentityFields({ form }) {
         placeholder={t('forms.optional')}
         autoCapitalize="none"
         autoCorrect={false}
+        trailing={<ScanButton onPress={openScanner} />}
       />
       <TextField
         name="category"

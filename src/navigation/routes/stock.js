@@ -1,1 +1,3 @@
-export const stockRoutes = [];
+import CodeScanScreen from '../../screens/scan/CodeScanScreen';
+
+export const stockRoutes = [{ name: 'CodeScan', component: CodeScanScreen }];

@@ -9,12 +9,15 @@ import ProductDetail from '../../components/products/ProductDetail';
 import ProductFilterBar from '../../components/products/ProductFilterBar';
 import ProductListEmptyState from '../../components/products/ProductListEmptyState';
 import ProductRow from '../../components/products/ProductRow';
+import ScanButton from '../../components/scan/ScanButton';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
+import { useCodeScan } from '../../hooks/useCodeScan';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
 import { usePermissions } from '../../hooks/usePermissions';
+import { useProductLookup } from '../../hooks/useProductLookup';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectListedProducts } from '../../store/selectors/productList';
@@ -44,6 +47,11 @@ export default function ProductsScreen({ navigation }) {
     routeName: 'ProductDetail',
     paramName: 'productId',
   });
+  const lookUpCode = useProductLookup(
+    product => navigation.navigate('ProductDetail', { productId: product.id }),
+    { acceptsArchived: true },
+  );
+  const openScanner = useCodeScan(lookUpCode);
 
   useParamHandler('filter', scope => {
     setQuery('');
@@ -78,6 +86,7 @@ export default function ProductsScreen({ navigation }) {
             value={query}
             onChangeText={setQuery}
             placeholder={t('products.searchPlaceholder')}
+            trailing={<ScanButton onPress={openScanner} />}
           />
         )
       }
