@@ -51,7 +51,6 @@ export default function ManualCodeField({ isListening, onCode, style }) {
       autoCorrect={false}
       enterKeyHint="go"
       submitBehavior="submit"
-      blurOnSubmit={false}
       leading={
         <Icon name="keyboard-outline" tone="inactive" style={styles.icon} />
       }
