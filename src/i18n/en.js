@@ -10,6 +10,7 @@ import glass from './en/glass.json';
 import home from './en/home.json';
 import imports from './en/imports.json';
 import movements from './en/movements.json';
+import orderDetail from './en/orderDetail.json';
 import orders from './en/orders.json';
 import productForm from './en/productForm.json';
 import products from './en/products.json';
@@ -35,6 +36,7 @@ export const en = {
   home,
   imports,
   movements,
+  orderDetail,
   orders,
   productForm,
   products,

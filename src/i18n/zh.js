@@ -10,6 +10,7 @@ import glass from './zh/glass.json';
 import home from './zh/home.json';
 import imports from './zh/imports.json';
 import movements from './zh/movements.json';
+import orderDetail from './zh/orderDetail.json';
 import orders from './zh/orders.json';
 import productForm from './zh/productForm.json';
 import products from './zh/products.json';
@@ -35,6 +36,7 @@ export const zh = {
   home,
   imports,
   movements,
+  orderDetail,
   orders,
   productForm,
   products,

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { hasSize } from './area';
 import { addDays, getToday, getZonedDateTime } from './dates';
-import { toDecimal } from './decimal';
+import { isPositive, toDecimal } from './decimal';
 import {
   EMPTY_VALUE,
   formatCurrency,
@@ -11,6 +11,7 @@ import {
   isAbsent,
 } from './formatNumbers';
 import { GLASS_TYPES, PAYMENT_METHODS } from './presets';
+import { joinDetails } from './text';
 
 const MASKED_VALUE = '••••';
 
@@ -41,13 +42,23 @@ function createQtyFormatters({ t }) {
       : t(`glass.unitPlural.${unit}`);
   const formatQtyWithUnit = (qty, unit, options) =>
     `${formatQty(qty, unit, options)} ${formatUnit(unit, qty)}`;
+  const formatPieceCount = pieceCount => formatQtyWithUnit(pieceCount, 'piece');
+  const formatWeight = weightKg => `${formatNumber(weightKg)} kg`;
   return {
     formatNumber,
     formatQty,
     formatUnit,
     formatQtyWithUnit,
-    formatPieceCount: pieceCount => formatQtyWithUnit(pieceCount, 'piece'),
-    formatWeight: weightKg => `${formatNumber(weightKg)} kg`,
+    formatPieceCount,
+    formatWeight,
+    /** Takes the result of calculateGlassTotals. */
+    formatGlassTotals: ({ sheetQty, pieceCount, areaM2, weightKg }) =>
+      joinDetails([
+        isPositive(sheetQty) && formatQtyWithUnit(sheetQty, 'sheet'),
+        isPositive(pieceCount) && formatPieceCount(pieceCount),
+        isPositive(areaM2) && formatQtyWithUnit(areaM2, 'm2'),
+        isPositive(weightKg) && formatWeight(weightKg),
+      ]),
     formatPercent: percent =>
       isAbsent(percent)
         ? EMPTY_VALUE

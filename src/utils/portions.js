@@ -56,7 +56,7 @@ export function addPortion(line, stage, portion) {
 }
 
 /** Returns the portion that the 'fulfilled' or 'returned' stage can grow to. */
-function getMaxPortion(line, stage) {
+export function getMaxPortion(line, stage) {
   if (stage === 'returned') {
     return getPortion(line, 'fulfilled');
   }

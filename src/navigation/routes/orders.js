@@ -1,1 +1,5 @@
-export const ordersRoutes = [];
+import OrderDetailScreen from '../../screens/orders/OrderDetailScreen';
+
+export const ordersRoutes = [
+  { name: 'OrderDetail', component: OrderDetailScreen },
+];

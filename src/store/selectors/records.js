@@ -17,7 +17,7 @@ function startsWithWrites(writes, prefixWrites) {
   );
 }
 
-function overlayWrites(cache, writes, previous) {
+export function overlayWrites(cache, writes, previous) {
   // The queue can outlive the cache, until the next snapshot arrives.
   if (writes.length === 0 || !cache.company) {
     return cache;

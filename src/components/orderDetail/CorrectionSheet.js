@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWriteForm } from '../../hooks/useWriteForm';
+import { buildNoteRule } from '../../utils/validation';
+import AppText from '../AppText';
+import FormSheet from '../forms/FormSheet';
+import NoteField from '../forms/NoteField';
+
+/** Confirms a correction of utils/orderCorrections.js and records its reason. */
+export default function CorrectionSheet({ correction, onClose }) {
+  const { t } = useTranslation();
+  const { title, message, confirmLabel, write } = correction;
+  const form = useWriteForm({
+    initialValues: { note: '' },
+    schema: { note: buildNoteRule() },
+    buildWrite: ({ note }) => ({
+      ...write,
+      payload: { ...write.payload, note },
+    }),
+    onSaved: onClose,
+    isReopenable: false,
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={title}
+      buttons={[
+        { label: t('orderDetail.keep'), onPress: onClose },
+        { label: confirmLabel, variant: 'danger' },
+      ]}
+      onClose={onClose}
+    >
+      <AppText tone="secondary">{message}</AppText>
+      <NoteField
+        label={t('orderDetail.reason')}
+        placeholder={t('orderDetail.reasonPlaceholder')}
+      />
+    </FormSheet>
+  );
+}

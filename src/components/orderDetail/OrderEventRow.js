@@ -1,0 +1,121 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { selectFinanceEntryById } from '../../store/selectors/finance';
+import { selectMemberById } from '../../store/selectors/team';
+import { isZero, sumMoney } from '../../utils/decimal';
+import { formatMeasures, sumMeasures } from '../../utils/measures';
+import { listEventItems } from '../../utils/orderEvents';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import IconBadge from '../IconBadge';
+import ListRow from '../ListRow';
+import QuantityText from '../QuantityText';
+import StatusChip from '../StatusChip';
+import SyncStatusChip from '../SyncStatusChip';
+
+const BADGES_BY_TYPE = {
+  creation: { icon: 'file-plus-outline', tone: 'brand' },
+  confirmation: { icon: 'check', tone: 'brand' },
+  cancellation: { icon: 'cancel', tone: 'error' },
+  fulfillment: { icon: 'truck-outline', tone: 'info' },
+  reversal: { icon: 'undo-variant', tone: 'warning' },
+  return: { icon: 'keyboard-return', tone: 'warning' },
+  closing: { icon: 'flag-checkered', tone: 'warning' },
+  price_adjustment: { icon: 'tag-edit-outline', tone: 'warning' },
+  payment: { icon: 'cash', tone: 'success' },
+  allocation: { icon: 'cash-check', tone: 'success' },
+  release: { icon: 'cash-refund', tone: 'brand' },
+  void: { icon: 'cash-remove', tone: 'error' },
+};
+
+function EventFigures({ event, measures }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  // An event changes either what the order bills or what is paid, never both.
+  const amount = sumMoney([event.adjustmentAmount, event.paidAmount]);
+  const isSettlement = event.type === 'payment' || event.type === 'allocation';
+  const activeTone = isSettlement ? 'success' : 'default';
+  const tone = event.isReversed ? 'inactive' : activeTone;
+
+  return (
+    <>
+      {!isZero(amount) && (
+        <AppText variant="bodyBold" tone={tone}>
+          {formatMoney(amount, { isSigned: !isSettlement })}
+        </AppText>
+      )}
+      {measures.map(measure => (
+        <QuantityText
+          key={measure.unit}
+          variant={isZero(amount) ? 'bodyBold' : 'secondary'}
+          tone={isZero(amount) ? tone : 'secondary'}
+          {...measure}
+        />
+      ))}
+      {!isZero(event.discountAmount ?? 0) && (
+        <AppText variant="secondary" tone="secondary">
+          {t('orderDetail.roundOff')} {formatMoney(event.discountAmount)}
+        </AppText>
+      )}
+      {event.isReversed && (
+        <StatusChip
+          tone="warning"
+          label={t(isSettlement ? 'orderDetail.void' : 'movements.reversed')}
+        />
+      )}
+      <SyncStatusChip status={event.syncStatus} />
+    </>
+  );
+}
+
+/** An event that concerns goods calls onPress(event). */
+function OrderEventRow({ order, event, products, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const memberName = useSelector(
+    state => selectMemberById(state, event.memberId)?.name,
+  );
+  const paymentMethod = useSelector(
+    state => selectFinanceEntryById(state, event.financeEntryId)?.method,
+  );
+  const measures = sumMeasures(listEventItems(order, event, products));
+  const hasGoods = measures.length > 0;
+  const entryDate = format.formatRelativeDate(event.createdAt);
+  const isBackdated = format.formatRelativeDate(event.date) !== entryDate;
+  const subtitle = joinDetails([
+    memberName,
+    `${entryDate} ${format.formatTime(event.createdAt)}`,
+  ]);
+  const details = joinDetails([
+    format.formatPaymentMethod(paymentMethod),
+    isBackdated &&
+      t('orderDetail.dated', { date: format.formatDate(event.date) }),
+    event.note,
+  ]);
+
+  return (
+    <ListRow
+      leading={<IconBadge {...BADGES_BY_TYPE[event.type]} />}
+      title={t(`orderDetail.events.${event.type}`, { context: order.kind })}
+      subtitle={subtitle}
+      trailing={<EventFigures event={event} measures={measures} />}
+      accessibilityHint={joinDetails([
+        formatMeasures(measures, format),
+        subtitle,
+      ])}
+      hasChevron={hasGoods}
+      onPress={hasGoods ? () => onPress(event) : undefined}
+    >
+      {details !== '' && (
+        <AppText variant="secondary" tone="secondary">
+          {details}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+export default memo(OrderEventRow);

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { isPositive } from '../../utils/decimal';
+import { measurePortion } from '../../utils/measures';
+import { getPortion, getRemainingPortion } from '../../utils/portions';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import ListRow from '../ListRow';
+import OrderLineSummary from '../orders/OrderLineSummary';
+import ProductThumbnail from '../ProductThumbnail';
+import StatusChip from '../StatusChip';
+
+function OrderLineRow({ line, product, kind, isConfirmed }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatQty, formatQtyWithUnit } = useFormat();
+
+  function buildChip(labelKey, tone, portion) {
+    const { qty, unit } = measurePortion(line, portion, product);
+    const text = unit === 'm2' ? formatQtyWithUnit(qty, unit) : formatQty(qty);
+    return isPositive(qty) && { tone, label: t(labelKey, { qty: text }) };
+  }
+
+  const chips = [
+    isConfirmed &&
+      buildChip(
+        `orderDetail.${kind}.remaining`,
+        'info',
+        getRemainingPortion(line),
+      ),
+    buildChip(
+      'orderDetail.returnedQty',
+      'warning',
+      getPortion(line, 'returned'),
+    ),
+    buildChip(
+      'orderDetail.cancelledQty',
+      'brand',
+      getPortion(line, 'cancelled'),
+    ),
+  ].filter(Boolean);
+  const amount = line.amount !== undefined && formatMoney(line.amount);
+
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={product} size={44} />}
+      title={product.name}
+      subtitle={<OrderLineSummary line={line} product={product} />}
+      trailing={
+        <>
+          {amount && <AppText variant="bodyBold">{amount}</AppText>}
+          {chips.map(chip => (
+            <StatusChip key={chip.tone} {...chip} />
+          ))}
+        </>
+      }
+      accessibilityHint={joinDetails([
+        formatQtyWithUnit(line.qty, product.unit),
+        amount,
+        ...chips.map(chip => chip.label),
+      ])}
+      onPress={() =>
+        navigation.navigate('ProductDetail', { productId: product.id })
+      }
+    />
+  );
+}
+
+export default memo(OrderLineRow);

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { toDecimal } from '../../utils/decimal';
+import { measureOrder } from '../../utils/measures';
+import {
+  getAdjustedTotal,
+  getOrderProgress,
+  hasRemainingQty,
+  isOrderUnpaid,
+} from '../../utils/orders';
+import { getMaxPortion, getPortion } from '../../utils/portions';
+import AppText from '../AppText';
+import ProgressBar from '../ProgressBar';
+
+/** Quantities of different units cannot be summed, so a mixed order counts its lines. */
+function describeFulfillment(order, products, t, { formatQty }) {
+  const measureStage = getStagePortion =>
+    measureOrder(order, products, line => getStagePortion(line, 'fulfilled'));
+  const totals = measureStage(getMaxPortion);
+  if (totals.length > 1) {
+    return t('orderDetail.lineProgress', {
+      done: order.lines.filter(line => !hasRemainingQty(line)).length,
+      total: order.lines.length,
+    });
+  }
+  const [{ qty, unit }] = totals;
+  const [fulfilled] = measureStage(getPortion);
+  return t(
+    unit === 'm2' ? 'orderDetail.areaProgress' : 'orderDetail.progress',
+    {
+      done: formatQty(fulfilled?.qty ?? 0, unit),
+      total: formatQty(qty, unit),
+    },
+  );
+}
+
+function Meter({ label, value, ...barProps }) {
+  return (
+    <View style={styles.meter}>
+      <View style={styles.caption}>
+        <AppText variant="secondary" tone="secondary">
+          {label}
+        </AppText>
+        <AppText variant="secondaryBold">{value}</AppText>
+      </View>
+      <ProgressBar label={label} {...barProps} />
+    </View>
+  );
+}
+
+function PaymentMeter({ order }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+
+  if (!isOrderUnpaid(order)) {
+    return (
+      <Meter label={t('orderDetail.settled')} progress={1} tone="success" />
+    );
+  }
+  const owedFraction = toDecimal(order.outstandingAmount).dividedBy(
+    getAdjustedTotal(order),
+  );
+  return (
+    <Meter
+      label={t('orderDetail.stillOwed')}
+      value={formatMoney(order.outstandingAmount)}
+      progress={1 - owedFraction.toNumber()}
+      tone="success"
+    />
+  );
+}
+
+/** How much of a posted order is delivered and, for a role with prices, paid. */
+export default function OrderProgress({ order, products }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <View style={styles.meters}>
+      <Meter
+        label={t(`orderDetail.${order.kind}.fulfilled`)}
+        value={describeFulfillment(order, products, t, format)}
+        progress={getOrderProgress(order)}
+      />
+      {order.total !== undefined && <PaymentMeter order={order} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.lg,
+    rowGap: spacing.md,
+  },
+  meter: { flexGrow: 1, flexBasis: 140, gap: spacing.xs },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import DocumentSheet from '../documents/DocumentSheet';
+import ApplyCreditSheet from './ApplyCreditSheet';
+import CorrectionSheet from './CorrectionSheet';
+import OrderEventSheet from './OrderEventSheet';
+import PriceCorrectionSheet from './PriceCorrectionSheet';
+
+/** Renders the active sheet of `sheets`, the result of useOrderSheets. */
+export default function OrderSheets({ order, products, contact, sheets }) {
+  const { activeSheet, closeSheet } = sheets;
+
+  switch (activeSheet?.type) {
+    case 'correction':
+      return (
+        <CorrectionSheet
+          correction={activeSheet.correction}
+          onClose={closeSheet}
+        />
+      );
+    case 'credit':
+      return (
+        <ApplyCreditSheet
+          order={order}
+          contact={contact}
+          onClose={closeSheet}
+        />
+      );
+    case 'document':
+      return (
+        <DocumentSheet document={activeSheet.document} onClose={closeSheet} />
+      );
+    case 'event':
+      return (
+        <OrderEventSheet
+          order={order}
+          // A sync replaces the temporary id of some pending events.
+          event={
+            order.events.find(({ id }) => id === activeSheet.event.id) ??
+            activeSheet.event
+          }
+          products={products}
+          sheets={sheets}
+        />
+      );
+    case 'price':
+      return <PriceCorrectionSheet order={order} onClose={closeSheet} />;
+    default:
+      return null;
+  }
+}
