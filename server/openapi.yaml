@@ -538,6 +538,109 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /exports:
+    post:
+      operationId: exports_create
+      description: Starts a job that writes a file. Poll the export until its status
+        changes.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /exports/{id}:
+    get:
+      operationId: exports_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /exports/{id}/file:
+    get:
+      operationId: exports_file_retrieve
+      description: Only the export's author can download its file, for one hour.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /finance-entries:
     get:
       operationId: finance_entries_list
@@ -2956,6 +3059,71 @@ components:
       required:
       - code
       - message
+    Export:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+        fileName:
+          type: string
+          nullable: true
+        mimeType:
+          type: string
+          nullable: true
+        errorMessage:
+          type: string
+          nullable: true
+      required:
+      - errorMessage
+      - fileName
+      - id
+      - mimeType
+      - status
+      - type
+    ExportCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        type:
+          enum:
+          - sales
+          - purchases
+          - stock_value
+          - gross_profit
+          - losses
+          - profit_summary
+          - receivables_aging
+          type: string
+          x-spec-enum-id: dec755e5e081b6cc
+        parameters:
+          type: object
+          additionalProperties: {}
+          description: 'A report takes the query of its endpoint. order: {orderId}.
+            delivery_note: {fulfillmentId}. statement: {contactId, startDate, endDate}.
+            labels: {format: a4 or 60x40, lines: [{productId, copyCount}]}.'
+        language:
+          enum:
+          - en
+          - zh
+          type: string
+          x-spec-enum-id: b4ec45697744909d
+          description: The default is Accept-Language.
+      required:
+      - clientId
+      - type
     FinanceEntry:
       type: object
       properties:

@@ -1,6 +1,7 @@
 from django.urls import path
 
 from panebook.api import auth, companies, contacts, finance, health, members, products, warehouses
+from panebook.api.exports import views as exports
 from panebook.api.orders import views as orders
 from panebook.api.reports import views as reports
 from panebook.api.stock import views as stock
@@ -54,4 +55,7 @@ urlpatterns = [
     path("reports/losses", reports.build_report_view("losses")),
     path("reports/profit-summary", reports.build_report_view("profit_summary")),
     path("reports/receivables-aging", reports.build_report_view("receivables_aging")),
+    path("exports", exports.ExportCreateView.as_view()),
+    path("exports/<uuid:id>", exports.ExportView.as_view()),
+    path("exports/<uuid:id>/file", exports.ExportFileView.as_view()),
 ]

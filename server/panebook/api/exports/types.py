@@ -1,0 +1,51 @@
+"""Each export type's parameters, roles and file builder."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from panebook.api.core.json import JsonObject
+from panebook.api.core.serializers import CamelCaseSerializer, validate_input
+from panebook.api.reports.types import REPORT_TYPES
+from panebook.companies.models import Member
+from panebook.companies.roles import Permission
+from panebook.exports.files import ExportFile
+from panebook.exports.report_csv import build_report_csv
+
+
+@dataclass(frozen=True)
+class ExportType:
+    # Takes the member and, as keywords, the result of load_arguments.
+    build_file: Callable[..., ExportFile]
+    parameters: type[CamelCaseSerializer] | None = None
+    # The member needs one of these, if any are given.
+    permissions: Sequence[Permission] = ()
+    # Takes the member and the values of parameters, and replaces their ids with visible records.
+    load_records: Callable[..., JsonObject] | None = None
+
+    def load_arguments(self, member: Member, parameters: JsonObject) -> JsonObject:
+        """Raises the refusal of a member who cannot export this type with parameters."""
+        if self.permissions:
+            member.require_permission(*self.permissions)
+        values = validate_input(self.parameters, parameters) if self.parameters else {}
+        return self.load_records(member, **values) if self.load_records else values
+
+
+def _define_report_export(report_name: str) -> ExportType:
+    report_type = REPORT_TYPES[report_name]
+
+    def build_file(member: Member, **values: Any) -> ExportFile:
+        period = values.get("date_range") or values.get("date") or member.company.get_today()
+        return build_report_csv(
+            report_name,
+            report_type.get_report(member, **values),
+            group_by=values.get("group_by"),
+            period=str(period),
+        )
+
+    return ExportType(build_file, report_type.query, [report_type.permission])
+
+
+EXPORT_TYPES = {
+    **{report_name: _define_report_export(report_name) for report_name in REPORT_TYPES},
+}

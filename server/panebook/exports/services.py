@@ -1,0 +1,58 @@
+import logging
+from collections.abc import Callable
+from datetime import timedelta
+from uuid import UUID
+
+from django.core.files.base import ContentFile
+from django.utils import timezone, translation
+from django.utils.translation import gettext as _
+
+from panebook.common.errors import PanebookError, RecordNotFoundError
+from panebook.common.transactions import open_read_transaction
+from panebook.companies.models import Member
+from panebook.exports.files import ExportFile
+from panebook.exports.models import Export, ExportStatus
+
+logger = logging.getLogger(__name__)
+
+EXPORT_LIFETIME = timedelta(hours=1)
+
+
+def get_export(member: Member, export_id: UUID) -> Export:
+    """Raises RecordNotFoundError unless member requested it and it has not expired."""
+    try:
+        return Export.objects.get(
+            id=export_id,
+            member=member,
+            role=member.role,
+            created_at__gt=timezone.now() - EXPORT_LIFETIME,
+        )
+    except Export.DoesNotExist as error:
+        raise RecordNotFoundError from error
+
+
+def complete_export(export: Export, build_file: Callable[[Export], ExportFile]) -> None:
+    """Store the result of build_file, which runs in export.language on one database snapshot."""
+    export.status = ExportStatus.FAILED
+    with translation.override(export.language):
+        try:
+            with open_read_transaction():
+                file = build_file(export)
+            export.file.save(str(export.id), ContentFile(file.content), save=False)
+        except PanebookError as error:
+            export.error_message = error.message
+        except Exception:
+            # The app polls until the status changes, so any failure must be recorded.
+            logger.exception("Export %s of type %s failed", export.id, export.type)
+            export.error_message = _("The file could not be created. Try again.")
+        else:
+            export.status = ExportStatus.READY
+            export.file_name = file.name
+            export.mime_type = file.mime_type
+    export.save()
+
+
+def delete_expired_exports() -> None:
+    for export in Export.objects.filter(created_at__lte=timezone.now() - EXPORT_LIFETIME):
+        export.file.delete(save=False)
+        export.delete()

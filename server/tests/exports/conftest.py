@@ -1,0 +1,1 @@
+from tests.support.reports import freeze_clock  # noqa: F401
