@@ -1,6 +1,4 @@
 import {
-  getMinMoney,
-  isPositive,
   negateMoney,
   roundMoney,
   subtractMoney,
@@ -8,7 +6,7 @@ import {
   sumMoney,
   toDecimal,
 } from '../../../utils/decimal';
-import { isOrderUnpaid } from '../../../utils/orders';
+import { listDebts, spreadEntry, sumDebts } from '../../../utils/settlements';
 import { creditContact } from './balances';
 import { addOrderEvent } from './orderEvents';
 
@@ -44,42 +42,6 @@ function buildEntry(overlay, payload) {
   };
 }
 
-/** Lists {orderId?, amount} in payment order: the opening balance, then orders. */
-function listDebts(overlay, contact, orderIds) {
-  const paysAllDebts = orderIds.length === 0;
-  const orderDebts = overlay
-    .listContactOrders(contact.id)
-    .filter(
-      order =>
-        isOrderUnpaid(order) && (paysAllDebts || orderIds.includes(order.id)),
-    )
-    .map(order => ({ orderId: order.id, amount: order.outstandingAmount }));
-  return paysAllDebts
-    ? [{ amount: contact.openingOutstandingAmount }, ...orderDebts]
-    : orderDebts;
-}
-
-/** Spreads the cash of `entry`, then its round-off, over `debts`. */
-function spreadEntry(entry, debts) {
-  let remainingCash = entry.amount;
-  let remainingDiscount = entry.discountAmount;
-  const payments = [];
-  for (const { orderId, amount } of debts) {
-    if (!isPositive(remainingCash) && !isPositive(remainingDiscount)) {
-      break;
-    }
-    const paidAmount = getMinMoney(remainingCash, amount);
-    const discountAmount = getMinMoney(
-      remainingDiscount,
-      subtractMoney(amount, paidAmount),
-    );
-    remainingCash = subtractMoney(remainingCash, paidAmount);
-    remainingDiscount = subtractMoney(remainingDiscount, discountAmount);
-    payments.push({ orderId, paidAmount, discountAmount });
-  }
-  return payments.filter(payment => payment.orderId);
-}
-
 /** Returns the order payments of `entry`, or null if it exceeds the debt or credit. */
 function buildPayments(overlay, entry, contact, orderIds = []) {
   if (entry.type === 'refund') {
@@ -89,13 +51,12 @@ function buildPayments(overlay, entry, contact, orderIds = []) {
     return [];
   }
   const debts = listDebts(
-    overlay,
     contact,
+    overlay.listContactOrders(contact.id),
     entry.orderId ? [entry.orderId] : orderIds,
   );
-  const owedAmount = sumDecimals(debts.map(debt => debt.amount));
-  return owedAmount.gte(sumMoney([entry.amount, entry.discountAmount]))
-    ? spreadEntry(entry, debts)
+  return sumDecimals([entry.amount, entry.discountAmount]).lte(sumDebts(debts))
+    ? spreadEntry(entry, debts).filter(payment => payment.order)
     : null;
 }
 
@@ -122,11 +83,12 @@ export function applyFinanceEntry(overlay, write, payload) {
     return;
   }
   creditContact(overlay, entry.contactId, getCreditedAmount(entry, payments));
-  for (const { orderId, ...amounts } of payments) {
-    addOrderEvent(overlay, write, orderId, {
+  for (const { order, paidAmount, discountAmount } of payments) {
+    addOrderEvent(overlay, write, order.id, {
       type: 'payment',
       financeEntryId: entry.id,
-      ...amounts,
+      paidAmount,
+      discountAmount,
     });
   }
 }
