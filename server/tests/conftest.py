@@ -12,3 +12,9 @@ def clear_rate_limits():
 @pytest.fixture
 def shop(db):
     return Shop()
+
+
+@pytest.fixture
+def committed_shop(transactional_db):
+    """A shop whose writes commit, so that other threads and on_commit callbacks see them."""
+    return Shop()

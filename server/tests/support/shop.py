@@ -50,6 +50,9 @@ class Shop:
         [client.member] = client.post("/auth/memberships")["members"]
         return client
 
+    def update_member(self, member, **changes):
+        return self.owner.patch(f"/members/{member['id']}", **changes)
+
     def create_product(self, **fields):
         defaults = {
             "name": "Clear float 6 mm",
