@@ -6,6 +6,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { spacing } from '../theme';
 import CardSegment from './CardSegment';
 import Divider from './Divider';
+import KeyboardScrollView from './KeyboardScrollView';
 import PagingFooter from './PagingFooter';
 import SectionTitle from './SectionTitle';
 
@@ -23,7 +24,8 @@ function getRecordId(record) {
  *
  * `header` scrolls above the card, and `cardHeader` (a TabStrip) is the top of the card.
  * `emptyContent` replaces the rows when `records` is empty. `paging` is the result of
- * usePagedHistory. A change of `scrollResetKey` scrolls to the top.
+ * usePagedHistory. A change of `scrollResetKey` scrolls to the top. `hasInputs` keeps the
+ * focused field above the keyboard.
  */
 export default function CardList({
   records,
@@ -38,6 +40,7 @@ export default function CardList({
   onRefresh,
   scrollResetKey,
   hasTopPadding = true,
+  hasInputs = false,
 }) {
   const listRef = useRef(null);
   const scrollResetKeyRef = useRef(scrollResetKey);
@@ -80,6 +83,7 @@ export default function CardList({
       data={records}
       renderItem={renderItem}
       keyExtractor={getKey}
+      renderScrollComponent={hasInputs ? KeyboardScrollView : undefined}
       ListHeaderComponent={
         <View style={[styles.header, hasTopPadding && styles.topPadding]}>
           {header}

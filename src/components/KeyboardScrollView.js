@@ -5,7 +5,11 @@ import { Keyboard, ScrollView, TextInput } from 'react-native';
 const FIELD_CLEARANCE = 40;
 
 /** A ScrollView that keeps its focused field visible when the keyboard shrinks it. */
-export default function KeyboardScrollView({ ref, ...scrollViewProps }) {
+export default function KeyboardScrollView({
+  ref,
+  onScroll,
+  ...scrollViewProps
+}) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const scrollOffsetRef = useRef(0);
@@ -27,6 +31,7 @@ export default function KeyboardScrollView({ ref, ...scrollViewProps }) {
 
   function storeScrollOffset(event) {
     scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    onScroll?.(event);
   }
 
   return (
@@ -34,7 +39,7 @@ export default function KeyboardScrollView({ ref, ...scrollViewProps }) {
       ref={scrollViewRef}
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
       onLayout={revealFocusedField}
       onScroll={storeScrollOffset}
       {...scrollViewProps}

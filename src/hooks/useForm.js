@@ -144,6 +144,7 @@ export function useForm({
     hasCompleted: completion !== null,
     activeIntent: submission?.intent,
     refusal,
+    clearRefusal: () => setRefusal(null),
     formError,
     reset,
     validate,

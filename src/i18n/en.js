@@ -6,6 +6,7 @@ import documents from './en/documents.json';
 import errors from './en/errors.json';
 import finance from './en/finance.json';
 import forms from './en/forms.json';
+import fulfillment from './en/fulfillment.json';
 import glass from './en/glass.json';
 import home from './en/home.json';
 import imports from './en/imports.json';
@@ -32,6 +33,7 @@ export const en = {
   errors,
   finance,
   forms,
+  fulfillment,
   glass,
   home,
   imports,

@@ -6,6 +6,7 @@ import documents from './zh/documents.json';
 import errors from './zh/errors.json';
 import finance from './zh/finance.json';
 import forms from './zh/forms.json';
+import fulfillment from './zh/fulfillment.json';
 import glass from './zh/glass.json';
 import home from './zh/home.json';
 import imports from './zh/imports.json';
@@ -32,6 +33,7 @@ export const zh = {
   errors,
   finance,
   forms,
+  fulfillment,
   glass,
   home,
   imports,

@@ -72,3 +72,13 @@ export function getRefundableAmount(order, contact) {
     contact?.availableCredit,
   );
 }
+
+/** Returns the FinanceEntryForm params that refund `amount` of the credit that `order` left. */
+export function buildRefundParams(order, amount) {
+  return {
+    type: 'refund',
+    contactId: order.contactId,
+    orderId: order.id,
+    amount,
+  };
+}

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
 import { isPositive } from '../../utils/decimal';
-import { getRefundableAmount } from '../../utils/orderEvents';
+import {
+  buildRefundParams,
+  getRefundableAmount,
+} from '../../utils/orderEvents';
 import { getOrderActions } from '../../utils/orders';
 import Banner from '../Banner';
 
@@ -36,12 +39,10 @@ export default function CreditBanner({ order, contact, onApply }) {
           amount: formatMoney(refundableAmount),
         })}
         onPress={() =>
-          navigation.navigate('FinanceEntryForm', {
-            type: 'refund',
-            contactId: order.contactId,
-            orderId: order.id,
-            amount: refundableAmount,
-          })
+          navigation.navigate(
+            'FinanceEntryForm',
+            buildRefundParams(order, refundableAmount),
+          )
         }
       />
     );

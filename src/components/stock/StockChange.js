@@ -5,8 +5,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { isNegative } from '../../utils/decimal';
 import AppText from '../AppText';
 
-/** A stock level before and after a write, such as "55 → 50", above its unit. */
-export default function StockChange({ qtyBefore, qtyAfter, unit }) {
+/** A stock level before and after a write, such as "55 → 50", above `caption` or its unit. */
+export default function StockChange({ qtyBefore, qtyAfter, unit, caption }) {
   const { t } = useTranslation();
   const { formatQty, formatQtyWithUnit, formatUnit } = useFormat();
   const label = t('stock.change', {
@@ -23,7 +23,7 @@ export default function StockChange({ qtyBefore, qtyAfter, unit }) {
         {`${formatQty(qtyBefore, unit)} → ${formatQty(qtyAfter, unit)}`}
       </AppText>
       <AppText variant="secondary" tone="secondary">
-        {formatUnit(unit, qtyAfter)}
+        {caption ?? formatUnit(unit, qtyAfter)}
       </AppText>
     </View>
   );

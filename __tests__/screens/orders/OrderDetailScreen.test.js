@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+
+import OrderDetailScreen from '../../../src/screens/orders/OrderDetailScreen';
+import {
+  buildContact,
+  buildFinanceEntry,
+  buildOrder,
+  buildOrderEvent,
+  buildProduct,
+} from '../../support/factories';
+import { buildErrorResponse, createFakeServer } from '../../support/fakeServer';
+import { pressButton } from '../../support/formActions';
+import {
+  buildCompletedOrder,
+  buildCutLine,
+  buildPartlyFulfilledOrder,
+  renderOrderScreen,
+} from '../../support/orderRecords';
+
+function renderDetail(order, options) {
+  return renderOrderScreen(<OrderDetailScreen />, order, options);
+}
+
+function renderUncachedDetail(response, options) {
+  const server = createFakeServer({
+    records: { products: [buildProduct()], contacts: [buildContact()] },
+  });
+  server.respond('GET /orders/order-1', response);
+  return renderDetail(null, { server, ...options });
+}
+
+test('shows how much is shipped and how much remains', () => {
+  renderDetail(buildPartlyFulfilledOrder());
+
+  expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('3 to ship')).toBeOnTheScreen();
+});
+
+test('counts the progress of mixed units in lines', () => {
+  const { lines } = buildCompletedOrder();
+
+  renderDetail(buildOrder({ lines: [...lines, buildCutLine()] }));
+
+  expect(screen.getByText('1 of 2 lines')).toBeOnTheScreen();
+});
+
+test('shows the sheets, area and weight', () => {
+  renderDetail(buildOrder());
+
+  expect(screen.getByText('5 sheets · 22.326 m² · 334.9 kg')).toBeOnTheScreen();
+});
+
+test('lists a receipt with its author, time and method', () => {
+  const receipt = buildOrderEvent({
+    type: 'payment',
+    createdAt: '2026-03-02T06:05:00.000000Z',
+    paidAmount: '400.00',
+    financeEntryId: 'entry-1',
+  });
+
+  renderDetail(buildOrder({ events: [receipt] }), {
+    records: { financeEntries: [buildFinanceEntry()] },
+  });
+
+  expect(screen.getByText('Li Wei · 2 Mar 2026 14:05')).toBeOnTheScreen();
+  expect(screen.getByText('Cash')).toBeOnTheScreen();
+});
+
+test('shows the warehouse role no amount', () => {
+  renderDetail(buildPartlyFulfilledOrder(), { role: 'warehouse' });
+
+  expect(screen.getByRole('button', { name: 'Ship' })).toBeOnTheScreen();
+  expect(screen.queryByText(/¥|owed/)).not.toBeOnTheScreen();
+});
+
+test('loads an order outside the cache from the server', async () => {
+  renderUncachedDetail({ data: buildCompletedOrder() });
+
+  expect(await screen.findByText('SO-20260302-001')).toBeOnTheScreen();
+});
+
+test('applies a queued return to an order outside the cache', async () => {
+  const payload = {
+    orderId: 'order-1',
+    date: '2026-03-02',
+    lines: [{ lineId: 'line-1', qty: '2.000' }],
+  };
+
+  renderUncachedDetail(
+    { data: buildCompletedOrder() },
+    { writes: [{ type: 'returnOrder', payload }] },
+  );
+
+  expect(await screen.findByText('2 returned')).toBeOnTheScreen();
+});
+
+test('says that a deleted order is not found', async () => {
+  renderUncachedDetail(buildErrorResponse(404));
+
+  expect(await screen.findByText('Order not found')).toBeOnTheScreen();
+});
+
+test('Retry loads the order after a server error', async () => {
+  const { server } = renderUncachedDetail(buildErrorResponse(500));
+  await screen.findByText('Couldn’t load this');
+  server.respond('GET /orders/order-1', { data: buildCompletedOrder() });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('SO-20260302-001')).toBeOnTheScreen();
+});

@@ -1,0 +1,103 @@
+const { createEmployee, createOwner } = require('../support/accounts');
+const { pressMenuAction } = require('../support/orderActions');
+const {
+  buildOrderScenario,
+  createPartlyShippedSale,
+  createPurchase,
+  createSale,
+  postReceipt,
+} = require('../support/orderSamples');
+const { defineScenarios } = require('../support/scenarios');
+
+async function createCorrectedSale(account) {
+  const order = await createPartlyShippedSale(account);
+  const postAction = (path, body) =>
+    account.api.post(`/orders/${order.id}/${path}`, body);
+  await postAction('returns', {
+    lines: [{ lineId: order.lines[0].id, qty: '2', isDamaged: true }],
+    note: 'Chipped corners',
+  });
+  await postAction('price-adjustments', {
+    amount: '-120.00',
+    note: 'Late delivery',
+  });
+  return postAction('close');
+}
+
+async function createCancelledSale(account) {
+  const order = await createSale(account);
+  return account.api.post(`/orders/${order.id}/cancel`, {
+    note: 'Project postponed',
+  });
+}
+
+async function createSaleWithCredit(account) {
+  const order = await createSale(account);
+  await postReceipt(account, order, { isPrepayment: true, amount: '2000.00' });
+  return order;
+}
+
+async function createSaleWithLongContent(account) {
+  const order = await createPartlyShippedSale(
+    account,
+    { note: 'Deliver to the east gate before 8:00. '.repeat(3) },
+    { name: 'Riverside Curtain Wall Engineering '.repeat(5) },
+  );
+  return account.api.post(`/orders/${order.id}/price-adjustments`, {
+    amount: '999994155.19',
+    note: 'Whole tower',
+  });
+}
+
+function buildMenuScenario(createSample, labelKey) {
+  return buildOrderScenario(createSample, ({ device, t }) =>
+    pressMenuAction(device, t(labelKey)),
+  );
+}
+
+function openShipment({ device, t }) {
+  return device.pressButton(t('orderDetail.events.fulfillment_sale'));
+}
+
+defineScenarios('orderDetail', {
+  draft: buildOrderScenario(account =>
+    createSale(account, { status: 'draft' }),
+  ),
+  purchase: buildOrderScenario(createPurchase),
+  partlyShipped: buildOrderScenario(createPartlyShippedSale, null, {
+    height: 1150,
+  }),
+  corrected: buildOrderScenario(createCorrectedSale, null, { height: 1500 }),
+  cancelled: buildOrderScenario(createCancelledSale),
+  longContent: buildOrderScenario(createSaleWithLongContent, null, {
+    height: 1150,
+  }),
+  menu: buildOrderScenario(createPartlyShippedSale, ({ device, t }) =>
+    device.pressButton(t('common.moreActions')),
+  ),
+  cancel: buildMenuScenario(createSale, 'writes.order.cancel'),
+  close: buildMenuScenario(createPartlyShippedSale, 'writes.order.close'),
+  price: buildMenuScenario(createSale, 'orderDetail.price.title'),
+  credit: buildMenuScenario(
+    createSaleWithCredit,
+    'writes.order.allocateCredit',
+  ),
+  shipment: buildOrderScenario(createPartlyShippedSale, openShipment),
+  reverse: buildOrderScenario(createPartlyShippedSale, async context => {
+    await openShipment(context);
+    await context.device.pressButton(context.t('orderDetail.reverse.action'));
+  }),
+  pending: buildOrderScenario(createPurchase, async ({ device, t }) => {
+    await device.setOffline(true);
+    await device.pressButton(t('orderDetail.purchase.fulfill'));
+    await device.pressButton(t('fulfillment.fulfilled.submit_purchase'));
+  }),
+  warehouseRole: {
+    async createAccount(stack) {
+      const owner = await createOwner(stack);
+      await createPartlyShippedSale(owner);
+      return createEmployee(stack, owner, 'warehouse');
+    },
+    run: ({ device }) => device.pressButton('Riverside Glazing'),
+  },
+});

@@ -1,0 +1,87 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+
+import ExcessOffer from '../../components/fulfillment/ExcessOffer';
+import FooterSummary from '../../components/fulfillment/FooterSummary';
+import PortionFormGate from '../../components/fulfillment/PortionFormGate';
+import PortionFormScreen from '../../components/fulfillment/PortionFormScreen';
+import OrderLoader from '../../components/orderDetail/OrderLoader';
+import { usePortionForm } from '../../hooks/orderDetail/usePortionForm';
+import { useFormat } from '../../hooks/useFormat';
+import {
+  buildFulfillmentRows,
+  listExcessLines,
+} from '../../utils/fulfillmentForm';
+import { calculateGlassTotals } from '../../utils/glassTotals';
+import { formatMeasures, sumMeasures } from '../../utils/measures';
+
+function FulfillmentSummary({ items }) {
+  const format = useFormat();
+  const validItems = items.filter(item => item.portion);
+  const measures = sumMeasures(validItems);
+  const { areaM2, weightKg } = calculateGlassTotals(
+    validItems.map(({ product, portion }) => ({ product, qty: portion.qty })),
+  );
+
+  return measures.length > 0 ? (
+    <FooterSummary
+      caption={format.formatGlassTotals({ areaM2, weightKg })}
+      figure={formatMeasures(measures, format)}
+    />
+  ) : null;
+}
+
+function FulfillmentForm({ context, rows }) {
+  const { order } = context;
+  const navigation = useNavigation();
+  const { warehouseId } = useRoute().params;
+  const { form, items } = usePortionForm({
+    context,
+    rows,
+    warehouseId,
+    onSaved: leaveScreen,
+  });
+
+  function leaveScreen() {
+    const { kind, contactId } = order;
+    const lines = listExcessLines(order, form.values.rows);
+    if (lines.length > 0) {
+      navigation.replace('OrderForm', { kind, contactId, lines });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <PortionFormScreen
+      context={context}
+      form={form}
+      items={items}
+      renderRowFooter={(item, rowName) => (
+        <ExcessOffer
+          kind={order.kind}
+          item={item}
+          onChange={row => form.setFieldValue(rowName, row)}
+        />
+      )}
+      footerContent={<FulfillmentSummary items={items} />}
+    />
+  );
+}
+
+function FulfillmentContent(orderProps) {
+  const { params } = useRoute();
+  return (
+    <PortionFormGate
+      {...orderProps}
+      stage="fulfilled"
+      buildRows={items => buildFulfillmentRows(items, params)}
+      Form={FulfillmentForm}
+    />
+  );
+}
+
+export default function FulfillmentScreen({ route }) {
+  return (
+    <OrderLoader orderId={route.params.orderId} Content={FulfillmentContent} />
+  );
+}

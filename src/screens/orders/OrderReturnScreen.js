@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import SwitchField from '../../components/forms/SwitchField';
+import FooterSummary from '../../components/fulfillment/FooterSummary';
+import PortionFormGate from '../../components/fulfillment/PortionFormGate';
+import PortionFormScreen from '../../components/fulfillment/PortionFormScreen';
+import OrderLoader from '../../components/orderDetail/OrderLoader';
+import { usePortionForm } from '../../hooks/orderDetail/usePortionForm';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
+import { isPositive, sumMoney } from '../../utils/decimal';
+import { buildRefundParams, previewCredit } from '../../utils/orderEvents';
+import { buildRow } from '../../utils/portionForm';
+
+function ReturnForm({ context, rows }) {
+  const { order } = context;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { formatMoney } = useFormat();
+  const { form, items } = usePortionForm({
+    context,
+    rows,
+    onSaved: leaveScreen,
+  });
+  const { creditAmount, releasedAmount } = previewCredit(
+    order,
+    sumMoney(items.map(item => item.portion?.amount)),
+  );
+
+  function offerRefund() {
+    return confirm({
+      title: t('fulfillment.refund.title', {
+        amount: formatMoney(releasedAmount),
+      }),
+      message: t(`fulfillment.refund.message.${order.kind}`),
+      confirmLabel: t('fulfillment.refund.accept'),
+      cancelLabel: t('fulfillment.refund.decline'),
+    });
+  }
+
+  async function leaveScreen() {
+    if (isPositive(releasedAmount) && (await offerRefund())) {
+      navigation.replace(
+        'FinanceEntryForm',
+        buildRefundParams(order, releasedAmount),
+      );
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <PortionFormScreen
+      context={context}
+      form={form}
+      items={items}
+      renderRowFooter={(item, rowName) =>
+        isPositive(item.qty) && (
+          <SwitchField
+            name={`${rowName}.isDamaged`}
+            label={t('orderDetail.damaged')}
+            hint={t('fulfillment.returned.damagedHint', {
+              context: order.kind,
+            })}
+          />
+        )
+      }
+      footerContent={
+        <FooterSummary
+          caption={t('fulfillment.returned.credit', { context: order.kind })}
+          figure={formatMoney(creditAmount)}
+        />
+      }
+    />
+  );
+}
+
+function ReturnContent(orderProps) {
+  return (
+    <PortionFormGate
+      {...orderProps}
+      stage="returned"
+      buildRows={items => items.map(item => buildRow(item, 0))}
+      Form={ReturnForm}
+    />
+  );
+}
+
+export default function OrderReturnScreen({ route }) {
+  return <OrderLoader orderId={route.params.orderId} Content={ReturnContent} />;
+}
