@@ -61,15 +61,13 @@ function ReturnForm({ context, rows }) {
           <SwitchField
             name={`${rowName}.isDamaged`}
             label={t('orderDetail.damaged')}
-            hint={t('fulfillment.returned.damagedHint', {
-              context: order.kind,
-            })}
+            hint={t(`fulfillment.returned.damagedHint.${order.kind}`)}
           />
         )
       }
       footerContent={
         <FooterSummary
-          caption={t('fulfillment.returned.credit', { context: order.kind })}
+          caption={t(`fulfillment.returned.credit.${order.kind}`)}
           figure={formatMoney(creditAmount)}
         />
       }
