@@ -1,7 +1,7 @@
 const { createEmail, signInThroughApi } = require('./support/accounts');
 const { expect, test } = require('./support/fixtures');
 
-test('Company Setup opens a new company with one warehouse', async ({
+test('Company Setup leads to Home with zero tiles and one warehouse', async ({
   openDevice,
   stack,
 }) => {
@@ -13,7 +13,11 @@ test('Company Setup opens a new company with one warehouse', async ({
   await device.fillField('First warehouse', 'North yard');
   await device.pressButton('Create company');
 
-  await expect(device.getNavigationTab('Products')).toBeVisible();
+  await expect(device.getButton('Sales today, ¥0.00')).toBeVisible();
+  await expect(device.getButton('Purchases today, ¥0.00')).toBeVisible();
+  await expect(device.getButton('Receivables, ¥0.00')).toBeVisible();
+  await expect(device.getButton('Payables, ¥0.00')).toBeVisible();
+  await expect(device.getButton('Low stock, 0 products')).toBeVisible();
   const { api } = await signInThroughApi(stack, email);
   const { results: warehouses } = await api.get('/warehouses');
   expect(warehouses).toMatchObject([{ name: 'North yard' }]);

@@ -19,7 +19,7 @@ const Stack = createNativeStackNavigator();
 
 // Destinations render nothing, so a test loads only the screen that it covers.
 const DESTINATION_ROUTE_NAMES =
-  `Previous Home Products Sales Purchases Stock Finance
+  `Previous Home ToDo Products Sales Purchases Stock Finance
   SignIn SignInCode CompanySetup ProductDetail ProductForm OrderDetail OrderForm
   Fulfillment OrderReturn Scan Transfer StockCount Breakage Conversion Revaluation
   Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue

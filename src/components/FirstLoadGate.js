@@ -8,7 +8,7 @@ import ErrorState from './ErrorState';
 import SkeletonRows from './SkeletonRows';
 
 /** Shows skeleton rows, or the sync error, in place of `children` until the cache is filled. */
-export default function FirstLoadGate({ children }) {
+export default function FirstLoadGate({ skeletonStyle, children }) {
   const { t } = useTranslation();
   const { isFirstLoad, isOnline, syncError, refresh } = useSyncStatus();
 
@@ -30,7 +30,7 @@ export default function FirstLoadGate({ children }) {
       <ErrorState message={getErrorMessage(syncError, t)} onRetry={refresh} />
     );
   }
-  return <SkeletonRows style={styles.skeleton} />;
+  return <SkeletonRows style={[styles.skeleton, skeletonStyle]} />;
 }
 
 const styles = StyleSheet.create({

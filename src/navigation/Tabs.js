@@ -60,11 +60,11 @@ function TabNavigator({ children }) {
 const Tab = createNavigatorFactory(TabNavigator)();
 
 export default function Tabs({ navigation }) {
-  const { tabRoutes } = useMemberRoutes();
+  const { menuRoutes, tabRoutes } = useMemberRoutes();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const tabContext = useMemo(
-    () => ({ openMenu: () => setIsMenuVisible(true) }),
-    [],
+    () => ({ menuRoutes, openMenu: () => setIsMenuVisible(true) }),
+    [menuRoutes],
   );
 
   function openMenuRoute(name) {

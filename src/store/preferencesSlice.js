@@ -8,6 +8,7 @@ const preferencesSlice = createSlice({
     lastWarehouseId: null,
     lastPaymentMethod: null,
     areCostsMasked: false,
+    firstStepsDismissedMemberIds: [],
     isContinuousScan: true,
   },
   reducers: {

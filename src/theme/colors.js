@@ -21,6 +21,8 @@ export const lightColors = {
   track: '#E4E9F0',
   activeTab: '#DDE7F3',
   backdrop: 'rgba(14, 21, 29, 0.5)',
+  // Backgrounds of an icon in text.onBrand.
+  solid: { brand: '#233E55', success: '#168035', info: '#145DA0' },
   text: {
     default: '#111827',
     secondary: '#595A5C',
@@ -58,6 +60,7 @@ export const darkColors = {
   track: '#2B3846',
   activeTab: '#2C435A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  solid: { brand: '#3A6285', success: '#1B7F3F', info: '#1F6BB5' },
   text: {
     default: '#F1F4F8',
     secondary: '#B4BDC8',

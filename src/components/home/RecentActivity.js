@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { usePermissions } from '../../hooks/usePermissions';
+import { selectContactById } from '../../store/selectors/contacts';
+import { selectRecentActivity } from '../../store/selectors/home';
+import { canOpenSourceOrder } from '../../utils/movementKinds';
+import { getAdjustedTotal } from '../../utils/orders';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import DividedRows from '../DividedRows';
+import EmptyState from '../EmptyState';
+import FinanceEntryRow from '../finance/FinanceEntryRow';
+import IconBadge from '../IconBadge';
+import ListRow from '../ListRow';
+import OrderStatusChip from '../orders/OrderStatusChip';
+import MovementRow from '../stock/MovementRow';
+import SyncStatusChip from '../SyncStatusChip';
+
+function OrderActivity({ record: order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canViewPrices } = usePermissions();
+  const { formatCost, formatMoney, formatRelativeDate } = useFormat();
+  const contactName = useSelector(
+    state => selectContactById(state, order.contactId)?.name,
+  );
+  const isSale = order.kind === 'sale';
+  const formatTotal = isSale ? formatMoney : formatCost;
+  const number = order.number ?? t('orders.unnumbered');
+
+  return (
+    <ListRow
+      leading={<IconBadge icon={isSale ? 'tag-outline' : 'cart-outline'} />}
+      title={contactName}
+      label={joinDetails([number, contactName])}
+      subtitle={joinDetails([number, formatRelativeDate(order.date)])}
+      trailing={
+        <>
+          {canViewPrices && (
+            <AppText variant="bodyBold">
+              {formatTotal(getAdjustedTotal(order))}
+            </AppText>
+          )}
+          <OrderStatusChip order={order} />
+          <SyncStatusChip status={order.syncStatus} />
+        </>
+      }
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
+}
+
+function MovementActivity({ record: movement }) {
+  const navigation = useNavigation();
+  const permissions = usePermissions();
+  const openProduct = ({ productId }) =>
+    navigation.navigate('ProductDetail', { productId });
+  return (
+    <MovementRow
+      hasProductName
+      movement={movement}
+      onPress={
+        canOpenSourceOrder(movement, permissions) ? undefined : openProduct
+      }
+    />
+  );
+}
+
+function EntryActivity({ record: entry }) {
+  const navigation = useNavigation();
+  return (
+    <FinanceEntryRow
+      hasContactName
+      entry={entry}
+      onPress={() => navigation.navigate('Finance', { tab: 'entries' })}
+    />
+  );
+}
+
+const ROWS_BY_TYPE = {
+  order: OrderActivity,
+  movement: MovementActivity,
+  entry: EntryActivity,
+};
+
+export default function RecentActivity() {
+  const { t } = useTranslation();
+  const activities = useSelector(selectRecentActivity);
+
+  if (activities.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="history"
+        title={t('home.activity.emptyTitle')}
+        message={t('home.activity.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <DividedRows>
+      {activities.map(({ type, record }) => {
+        const Row = ROWS_BY_TYPE[type];
+        return <Row key={`${type}:${record.id}`} record={record} />;
+      })}
+    </DividedRows>
+  );
+}

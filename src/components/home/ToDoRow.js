@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectContactById } from '../../store/selectors/contacts';
+import { selectLineTotals } from '../../store/selectors/orders';
+import { selectProductById } from '../../store/selectors/products';
+import { selectWarehouseById } from '../../store/selectors/warehouses';
+import { isPositive } from '../../utils/decimal';
+import { getRemainingQty } from '../../utils/orders';
+import { joinDetails } from '../../utils/text';
+import IconBadge from '../IconBadge';
+import ListRow from '../ListRow';
+import QuantityText from '../QuantityText';
+import SyncStatusChip from '../SyncStatusChip';
+
+const BADGES_BY_TYPE = {
+  ship: { icon: 'truck-outline', tone: 'info' },
+  receive: { icon: 'tray-arrow-down', tone: 'success' },
+  recount: { icon: 'clipboard-alert-outline', tone: 'warning' },
+  missingCost: { icon: 'scale-unbalanced', tone: 'warning' },
+};
+
+const STOCK_ROUTE_NAMES = { recount: 'StockCount', missingCost: 'Revaluation' };
+
+function RemainingQuantities({ order }) {
+  const remainingLines = useMemo(
+    () => order.lines.map(line => ({ ...line, qty: getRemainingQty(line) })),
+    [order.lines],
+  );
+  const totals = useSelector(state => selectLineTotals(state, remainingLines));
+  const quantities = [
+    { qty: totals.sheetQty, unit: 'sheet' },
+    { qty: totals.m2Qty, unit: 'm2' },
+  ].filter(({ qty }) => isPositive(qty));
+
+  return quantities.map(quantity => (
+    <QuantityText
+      key={quantity.unit}
+      variant="bodyBold"
+      isStacked={quantities.length === 1}
+      {...quantity}
+    />
+  ));
+}
+
+function OrderToDoRow({ type, order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contactName = useSelector(
+    state => selectContactById(state, order.contactId)?.name,
+  );
+  return (
+    <ListRow
+      leading={<IconBadge {...BADGES_BY_TYPE[type]} />}
+      title={contactName}
+      subtitle={[t(`home.toDo.verbs.${type}`), order.number].join(' ').trim()}
+      trailing={
+        <>
+          <RemainingQuantities order={order} />
+          <SyncStatusChip status={order.syncStatus} />
+        </>
+      }
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
+}
+
+function StockToDoRow({ type, level: { productId, warehouseId, qty } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const product = useSelector(state => selectProductById(state, productId));
+  const warehouseName = useSelector(
+    state => selectWarehouseById(state, warehouseId)?.name,
+  );
+  return (
+    <ListRow
+      leading={<IconBadge {...BADGES_BY_TYPE[type]} />}
+      title={product.name}
+      subtitle={joinDetails([t(`home.toDo.verbs.${type}`), warehouseName])}
+      trailing={
+        <QuantityText
+          isStacked
+          variant="bodyBold"
+          qty={qty}
+          unit={product.unit}
+        />
+      }
+      onPress={() =>
+        navigation.navigate(STOCK_ROUTE_NAMES[type], { productId, warehouseId })
+      }
+    />
+  );
+}
+
+function ToDoRow({ type, record }) {
+  return type in STOCK_ROUTE_NAMES ? (
+    <StockToDoRow type={type} level={record} />
+  ) : (
+    <OrderToDoRow type={type} order={record} />
+  );
+}
+
+export default memo(ToDoRow);
