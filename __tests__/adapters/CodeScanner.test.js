@@ -78,3 +78,21 @@ test('mounts no camera until the device has loaded', () => {
 
   expect(Camera).not.toHaveBeenCalled();
 });
+
+test('allows vibration while the camera runs', () => {
+  render(<CodeScanner isActive />);
+
+  expect(getCameraProps().allowHapticsAndSystemSoundsPlayback).toBe(true);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with isActive=%s, reports %i camera errors', (isActive, expectedCount) => {
+  const onError = jest.fn();
+  render(<CodeScanner isActive={isActive} onError={onError} />);
+
+  getCameraProps().onError(new Error('Camera is not active'));
+
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
+});

@@ -25,9 +25,14 @@ const DESTINATION_ROUTE_NAMES =
   Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue
   Team Warehouses Settings Import Labels CodeScan`.split(/\s+/);
 
+function EmptyScreen() {
+  return null;
+}
+
 /**
  * Renders `element` as the route `routeName`, above a route named 'Previous',
- * with the real store and a fake server. Other options go to setUpStore.
+ * with the real store and a fake server. `destinations` maps further route names
+ * to their real screens. Other options go to setUpStore.
  *
  * @returns The render result, and {store, server, storage, adapters, navigation, getCurrentRoute}.
  */
@@ -36,6 +41,7 @@ export function renderScreen(
   {
     params,
     routeName = 'Subject',
+    destinations = {},
     language = 'en',
     adapters = createTestAdapters(),
     ...storeOptions
@@ -67,9 +73,11 @@ export function renderScreen(
                   {DESTINATION_ROUTE_NAMES.filter(
                     name => name !== routeName,
                   ).map(name => (
-                    <Stack.Screen key={name} name={name}>
-                      {() => null}
-                    </Stack.Screen>
+                    <Stack.Screen
+                      key={name}
+                      name={name}
+                      component={destinations[name] ?? EmptyScreen}
+                    />
                   ))}
                 </Stack.Navigator>
               </NavigationContainer>

@@ -37,6 +37,15 @@ export default function CodeScanner({
     isAppInForeground,
   );
   const [isSessionRunning, setIsSessionRunning] = useState(false);
+  const isCameraActive = isActive && isInForeground;
+
+  // Stopping the session rejects a pending torch change, which is not a camera failure.
+  function reportError(error) {
+    if (isCameraActive) {
+      onError(error);
+    }
+  }
+
   const scannerOutput = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
@@ -45,14 +54,13 @@ export default function CodeScanner({
         onCodesScanned(codes);
       }
     },
-    onError,
+    onError: reportError,
   });
 
   if (!device) {
     return <View style={style} />;
   }
 
-  const isCameraActive = isActive && isInForeground;
   // Setting any torchMode fails without a torch and, on Android, without a running session.
   const canSetTorch = device.hasTorch && isCameraActive && isSessionRunning;
   const torchMode = isTorchOn ? 'on' : 'off';
@@ -63,10 +71,12 @@ export default function CodeScanner({
       device={device}
       isActive={isCameraActive}
       outputs={[scannerOutput]}
+      // Without it, iOS mutes the vibration that confirms a scan.
+      allowHapticsAndSystemSoundsPlayback
       torchMode={canSetTorch ? torchMode : undefined}
       onStarted={() => setIsSessionRunning(true)}
       onStopped={() => setIsSessionRunning(false)}
-      onError={onError}
+      onError={reportError}
     />
   );
 }

@@ -5,11 +5,12 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `hasMenu` marks a chip that opens a sheet of choices. */
+/** `hasMenu` marks a chip that opens a sheet of choices, `isRemovable` one that clears itself. */
 export default function FilterChip({
   label,
   isSelected = false,
   hasMenu = false,
+  isRemovable = false,
   disabled,
   onPress,
 }) {
@@ -26,7 +27,13 @@ export default function FilterChip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, hasMenu && styles.menuChip, colorStyle]}>
+      <View
+        style={[
+          styles.chip,
+          (hasMenu || isRemovable) && styles.iconChip,
+          colorStyle,
+        ]}
+      >
         <AppText
           variant="secondaryBold"
           tone={tone}
@@ -36,6 +43,9 @@ export default function FilterChip({
           {label}
         </AppText>
         {hasMenu && <Icon name="menu-down" size={18} tone={tone} />}
+        {isRemovable && (
+          <Icon name="close" size={16} tone={tone} style={styles.removeIcon} />
+        )}
       </View>
     </Touchable>
   );
@@ -52,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  menuChip: { paddingRight: spacing.sm },
+  iconChip: { paddingRight: spacing.sm },
+  removeIcon: { marginLeft: spacing.xs },
   label: { maxWidth: 240 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './useConfirm';
@@ -27,4 +28,13 @@ export function useLeaveForm(form) {
       onLeave();
     }
   };
+}
+
+/** Applies leaveForm to the header's back button, Android's back button and the iOS swipe. */
+export function useLeaveGuard(form) {
+  const navigation = useNavigation();
+  const leaveForm = useLeaveForm(form);
+  usePreventRemove(form.isDirty || form.isSubmitting, ({ data }) =>
+    leaveForm(() => navigation.dispatch(data.action)),
+  );
 }

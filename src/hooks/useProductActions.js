@@ -12,11 +12,12 @@ import { useFormat } from './useFormat';
 import { usePermissions } from './usePermissions';
 import { useWrite } from './useWrite';
 
-function useProductArchiving(product, onHandQty) {
+export function useProductArchiving(product) {
   const { t } = useTranslation();
   const { formatQtyWithUnit } = useFormat();
   const confirm = useConfirm();
   const { saveWrite, isSaving } = useWrite();
+  const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
 
   function saveArchived(archived) {
     return saveWrite({
@@ -71,10 +72,8 @@ export function useProductActions(product) {
   const warehouseCount = useSelector(
     state => selectActiveWarehouses(state).length,
   );
-  const { archiveProduct, restoreProduct, isSaving } = useProductArchiving(
-    product,
-    onHandQty,
-  );
+  const { archiveProduct, restoreProduct, isSaving } =
+    useProductArchiving(product);
 
   if (product.archived) {
     return {

@@ -11,10 +11,14 @@ import { useConfirm } from './useConfirm';
 import { useScreenResult } from './useScreenResult';
 
 /**
- * Returns lookUpCode(code), which calls onProduct(product). An unknown code offers the product
- * form and passes on the new product. An archived product gets a toast unless `acceptsArchived`.
+ * Returns lookUpCode(code), which calls onProduct(product). With `canAdd`, an unknown code
+ * offers the product form and passes on the new product. An archived product gets a toast
+ * unless `acceptsArchived`.
  */
-export function useProductLookup(onProduct, { acceptsArchived = false } = {}) {
+export function useProductLookup(
+  onProduct,
+  { acceptsArchived = false, canAdd = true } = {},
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useStore();
@@ -36,8 +40,10 @@ export function useProductLookup(onProduct, { acceptsArchived = false } = {}) {
 
   return async function lookUpCode(code) {
     const product = selectProductByCode(store.getState(), code);
-    if (!product) {
+    if (!product && canAdd) {
       await offerProductForm(code);
+    } else if (!product) {
+      showToast({ tone: 'warning', message: t('scan.unknown.title') });
     } else if (product.archived && !acceptsArchived) {
       showToast({
         tone: 'warning',

@@ -2,10 +2,12 @@ import { isNegative } from './decimal';
 import { canManageOrderKind } from './permissions';
 
 const BIDIRECTIONAL_SOURCE_TYPES = ['scan', 'count', 'conversion'];
+const REVERSIBLE_SOURCE_TYPES = ['scan', 'breakage'];
 
 const ORDER_KIND_BY_SOURCE_TYPE = {
   sale: 'sale',
   sale_return: 'sale',
+  breakage: 'sale',
   purchase: 'purchase',
   purchase_return: 'purchase',
 };
@@ -29,6 +31,18 @@ export function canOpenSourceOrder({ sourceType, sourceId }, permissions) {
   }
   return (
     permissions.canManageStock || canManageOrderKind(permissions, orderKind)
+  );
+}
+
+/** A breakage with a sourceId is a damaged return, which is corrected on its order. */
+export function canReverseMovement(movement, permissions) {
+  return (
+    permissions.canManageStock &&
+    REVERSIBLE_SOURCE_TYPES.includes(movement.sourceType) &&
+    !movement.sourceId &&
+    !movement.reversesId &&
+    !movement.isReversed &&
+    movement.syncStatus !== 'failed'
   );
 }
 

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useFormButtons } from '../../hooks/useFormButtons';
-import { useLeaveForm } from '../../hooks/useLeaveForm';
+import { useLeaveGuard } from '../../hooks/useLeaveForm';
 import Screen from '../Screen';
 import FormBody from './FormBody';
 import FormNotice from './FormNotice';
@@ -16,14 +15,8 @@ export default function FormScreen({
   children,
   ...screenProps
 }) {
-  const navigation = useNavigation();
   const footerButtons = useFormButtons(form, buttons);
-  const leaveForm = useLeaveForm(form);
-
-  // Covers the header's back button, Android's back button and the iOS swipe.
-  usePreventRemove(form.isDirty || form.isSubmitting, ({ data }) =>
-    leaveForm(() => navigation.dispatch(data.action)),
-  );
+  useLeaveGuard(form);
 
   return (
     <Screen

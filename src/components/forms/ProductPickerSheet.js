@@ -101,15 +101,17 @@ export default function ProductPickerSheet({
       showToast({ tone: 'info', message: t('forms.product.notSelectable') });
     }
   });
-  const lookUpCode = useProductLookup(product => {
+  const lookUpCode = useProductLookup(selectScannedProduct, { canAdd });
+  const openScanner = useCodeScan(lookUpCode);
+
+  function selectScannedProduct(product) {
     if (filterProduct(product)) {
       selectProduct(product);
     } else {
       const message = t('scan.notSelectable', { name: product.name });
       showToast({ tone: 'warning', message });
     }
-  });
-  const openScanner = useCodeScan(lookUpCode);
+  }
 
   function selectProduct(product) {
     sheetProps.onClose();

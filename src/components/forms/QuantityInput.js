@@ -26,17 +26,29 @@ function convertSheetText(sheetText, product) {
     : sheetText;
 }
 
-/** A stepper whose `value` is in the product's unit. A sized m² product can be entered in sheets. */
+/** Returns the sheet count as text if `areaText` is an area of whole sheets, and null otherwise. */
+function readSheetText(areaText, product) {
+  const sheetCount = getWholeSheetCount(readNumberInput(areaText), product);
+  return sheetCount ? String(sheetCount) : null;
+}
+
+/**
+ * A stepper whose `value` is in the product's unit. A sized m² product can be entered in sheets;
+ * `prefersSheets` starts it in sheets.
+ */
 export default function QuantityInput({
   product,
   value,
   onChangeText,
+  prefersSheets = false,
   style,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const { formatUnit, formatQtyWithUnit } = useFormat();
-  const [sheetText, setSheetText] = useState(null);
+  const [sheetText, setSheetText] = useState(() =>
+    prefersSheets ? readSheetText(value, product) : null,
+  );
   const hasUnitChoice = canEnterInSheets(product);
   // A value set from outside no longer matches sheetText, and is shown in m².
   const isInSheets =
@@ -55,8 +67,7 @@ export default function QuantityInput({
       setSheetText(null);
       return;
     }
-    const sheetCount = getWholeSheetCount(readNumberInput(value), product);
-    changeSheetText(sheetCount ? String(sheetCount) : value);
+    changeSheetText(readSheetText(value, product) ?? value);
   }
 
   return (

@@ -13,6 +13,7 @@ import CardList from '../CardList';
 import EmptyState from '../EmptyState';
 import FirstLoadGate from '../FirstLoadGate';
 import Screen from '../Screen';
+import MovementDetail from '../stock/MovementDetail';
 import MovementRow from '../stock/MovementRow';
 import TabStrip from '../TabStrip';
 import ProductAttributes from './ProductAttributes';
@@ -24,6 +25,7 @@ function ProductDetailContent({ product }) {
   const { refresh } = useSyncStatus();
   const actions = useProductActions(product);
   const [activeTab, setActiveTab] = useState('movements');
+  const [selectedMovement, setSelectedMovement] = useState(null);
   const isMovementsTab = activeTab === 'movements';
 
   const cachedRecords = useSelector(state =>
@@ -75,13 +77,21 @@ function ProductDetailContent({ product }) {
           />
         }
         records={isMovementsTab ? movements : []}
-        renderRow={movement => <MovementRow movement={movement} />}
+        renderRow={movement => (
+          <MovementRow movement={movement} onPress={setSelectedMovement} />
+        )}
         emptyContent={
           isMovementsTab ? noMovements : <ProductAttributes product={product} />
         }
         paging={isMovementsTab ? history : undefined}
         onRefresh={refresh}
       />
+      {selectedMovement && (
+        <MovementDetail
+          movement={selectedMovement}
+          onClose={() => setSelectedMovement(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,13 +16,14 @@ const VIBRATION_DURATION_MS = 60;
 
 /**
  * Fills its parent and calls onCode(code) once per scan, except while `isPaused`.
- * `header` is placed beside the torch, `successMessage` below the viewfinder, `fieldAction`
- * beside the manual field, and `panel` in place of that field.
+ * `header` is placed beside the torch and above `banner`, `successMessage` below the
+ * viewfinder, `fieldAction` beside the manual field, and `panel` in place of that field.
  */
 export default function ScannerView({
   onCode,
   isPaused = false,
   header,
+  banner,
   successMessage,
   fieldAction,
   panel,
@@ -80,6 +81,7 @@ export default function ScannerView({
           )}
         </View>
       </View>
+      {banner}
       <View style={styles.fill}>
         {hasCamera ? (
           <Viewfinder isLocked={isPaused}>

@@ -1,3 +1,9 @@
 import CodeScanScreen from '../../screens/scan/CodeScanScreen';
+import ScanScreen from '../../screens/scan/ScanScreen';
+import StockScreen from '../../screens/stock/StockScreen';
 
-export const stockRoutes = [{ name: 'CodeScan', component: CodeScanScreen }];
+export const stockRoutes = [
+  { name: 'Stock', component: StockScreen, permissions: ['canManageStock'] },
+  { name: 'Scan', component: ScanScreen, permissions: ['canManageStock'] },
+  { name: 'CodeScan', component: CodeScanScreen },
+];

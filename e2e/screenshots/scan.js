@@ -1,0 +1,103 @@
+const { createOwner } = require('../support/accounts');
+const {
+  createCustomer,
+  createOrder,
+  createProduct,
+  postStockIn,
+} = require('../support/records');
+const { defineScenarios } = require('../support/scenarios');
+
+const SKU = 'CL-6-2440';
+
+function openScanner({ device, t }, type = 'out') {
+  return device.pressButton(t(`scan.${type}.scan`));
+}
+
+function buildScanRun(code, type) {
+  return async context => {
+    await openScanner(context, type);
+    await context.device.scanCode(code);
+  };
+}
+
+function buildCameraRun(status) {
+  return async context => {
+    await context.device.setCameraStatus(status);
+    await openScanner(context);
+  };
+}
+
+async function createArchivedProductOwner(stack) {
+  const owner = await createOwner(stack);
+  const { id } = await createProduct(owner);
+  await owner.api.patch(`/products/${id}`, { archived: true });
+  return owner;
+}
+
+async function createLongContentOwner(stack) {
+  const owner = await createOwner(stack);
+  const product = await createProduct(owner, {
+    name: 'Low-iron laminated acoustic safety glass with polished edges and a solar control coating',
+    unit: 'm2',
+  });
+  await postStockIn(owner, product, { qty: '999999990.125', unitCost: '1' });
+  const customer = await createCustomer(owner, {
+    name: 'Riverside Architectural Glazing and Curtain Wall Engineering Company',
+  });
+  await createOrder(owner, customer, {
+    lines: [{ productId: product.id, qty: '1200', unitPrice: '80' }],
+  });
+  return owner;
+}
+
+defineScenarios('scan', {
+  ready: context => openScanner(context),
+  cameraUndetermined: buildCameraRun('undetermined'),
+  cameraDenied: buildCameraRun('denied'),
+  cameraUnavailable: buildCameraRun('unavailable'),
+  async cameraFailed(context) {
+    await openScanner(context);
+    await context.page.evaluate(() =>
+      window.previewCamera.setError(new Error('Camera is in use')),
+    );
+  },
+  stockOut: { role: 'warehouse', run: buildScanRun(SKU) },
+  areaStockIn: buildScanRun('CL-6-CUT', 'in'),
+  unknownCode: buildScanRun('4006381333931'),
+  archivedProduct: {
+    createAccount: createArchivedProductOwner,
+    run: buildScanRun(SKU),
+  },
+  longContent: {
+    createAccount: createLongContentOwner,
+    run: buildScanRun(SKU),
+  },
+  async refused(context) {
+    const { device, page, t } = context;
+    await buildScanRun('CL-19-3660')(context);
+    await device.fillField(t('forms.quantity'), '500');
+    await device.pressButton(t('scan.out.save'));
+    await page.getByRole('alert').waitFor();
+  },
+  async savedOffline(context) {
+    const { device, t } = context;
+    await buildScanRun(SKU)(context);
+    await device.setOffline(true);
+    await device.pressButton(t('scan.out.save'));
+    await device.getField(t('scan.manual.label')).waitFor();
+  },
+  async productPicker(context) {
+    await openScanner(context);
+    await context.device.pressButton(context.t('forms.product.title'));
+  },
+  async singleCode({ device, t }) {
+    await device.openRoute('Products');
+    await device.pressButton(t('scan.scanCode'));
+  },
+  async withoutCamera({ device, t }) {
+    await device.openRoute('Products');
+    await device.pressButton(t('scan.scanCode'));
+    await device.scanCode(SKU);
+    await device.pressButton(t('products.actions.stockIn'));
+  },
+});
