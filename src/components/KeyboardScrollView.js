@@ -7,6 +7,7 @@ const FIELD_CLEARANCE = 40;
 /** A ScrollView that keeps its focused field visible when the keyboard shrinks it. */
 export default function KeyboardScrollView({
   ref,
+  onLayout,
   onScroll,
   ...scrollViewProps
 }) {
@@ -16,6 +17,7 @@ export default function KeyboardScrollView({
   useImperativeHandle(ref, () => scrollViewRef.current);
 
   function revealFocusedField(event) {
+    onLayout?.(event);
     const viewportHeight = event.nativeEvent.layout.height;
     if (!Keyboard.isVisible()) {
       return;

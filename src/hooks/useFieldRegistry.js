@@ -27,6 +27,10 @@ export function useFieldRegistry(values) {
     };
   }
 
+  function focusInput(name) {
+    fields.get(name)?.inputRef.current.focus();
+  }
+
   /** Returns false if no input follows the field. */
   function focusNextInput(name) {
     const inputNames = listInputNames(fields);
@@ -56,6 +60,7 @@ export function useFieldRegistry(values) {
     contentRef,
     lastInputName,
     registerField,
+    focusInput,
     focusNextInput,
     focusFirstInvalidField,
   };

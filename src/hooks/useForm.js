@@ -30,6 +30,7 @@ function findFirstMessage(errors) {
  * - onCompleted(result) runs after any other result, once the unsaved-changes guard is off.
  * - getRefusedFieldName(error, values) names the field that shows the message of an error without
  *   fieldErrors, such as the line of a 409 insufficient_stock.
+ * - onInvalid(errors) lets a virtualized form scroll to a field that may not be mounted.
  */
 export function useForm({
   initialValues,
@@ -37,6 +38,7 @@ export function useForm({
   onSubmit,
   onCompleted,
   getRefusedFieldName,
+  onInvalid,
 }) {
   const { t } = useTranslation();
   const isSubmittingRef = useRef(false);
@@ -78,13 +80,20 @@ export function useForm({
     setFormError(null);
   }
 
+  function showErrors(errors, message) {
+    setFormError(registry.focusFirstInvalidField(errors) ? null : message);
+    if (message) {
+      onInvalid?.(errors);
+    }
+  }
+
   /** Returns the converted values, or shows the errors and returns null. */
   function validate() {
     const { convertedValues, errors } = runSchema(formik.values);
     const message = findFirstMessage(errors);
     formik.setErrors(errors);
     setIsValidated(true);
-    setFormError(registry.focusFirstInvalidField(errors) ? null : message);
+    showErrors(errors, message);
     return message ? null : convertedValues;
   }
 
@@ -95,7 +104,7 @@ export function useForm({
     );
     const message = findFirstMessage(errors) ?? getErrorMessage(error, t);
     setRefusal({ ...error, errors, values: formik.values });
-    setFormError(registry.focusFirstInvalidField(errors) ? null : message);
+    showErrors(errors, message);
   }
 
   /** Run send() as the form's one submission in flight, and handle its result. */

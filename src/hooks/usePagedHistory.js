@@ -25,16 +25,22 @@ function listUncachedRecords(page, table) {
  * @param {'orders' | 'movements' | 'financeEntries'} options.resource
  * @param {object} [options.filters] Query parameters of the list endpoint.
  * @param {object[]} options.cachedRecords The cached records that match `filters`, newest first.
+ * @param {boolean} [options.isEnabled] false lists `cachedRecords` only.
  */
-export function usePagedHistory({ resource, filters, cachedRecords }) {
+export function usePagedHistory({
+  resource,
+  filters,
+  cachedRecords,
+  isEnabled = true,
+}) {
   const isOnline = useSelector(selectIsOnline);
   const table = useSelector(state => selectCachedTable(state, resource));
-  const isCacheComplete = useSelector(
-    state => selectHistoryBoundary(state, resource) === null,
+  const hasOlderRecords = useSelector(
+    state => isEnabled && selectHistoryBoundary(state, resource) !== null,
   );
   const queryKey = JSON.stringify({ resource, filters });
   const [startedQueryKey, setStartedQueryKey] = useState(null);
-  const isStarted = !isCacheComplete && startedQueryKey === queryKey;
+  const isStarted = hasOlderRecords && startedQueryKey === queryKey;
   const {
     currentData,
     error,
@@ -59,7 +65,7 @@ export function usePagedHistory({ resource, filters, cachedRecords }) {
 
   /** Loads the next page, or retries after an error. */
   function loadMore() {
-    if (isCacheComplete || !isOnline || isFetching) {
+    if (!hasOlderRecords || !isOnline || isFetching) {
       return;
     }
     if (!isStarted) {

@@ -23,7 +23,7 @@ function isRefusal({ outcome, error }) {
  *   any further one.
  * - onSaved({ outcome, record, payload, intent }) runs once the write is saved or left in the
  *   queue. The default goes back.
- * - getRefusedFieldName: as in useForm.
+ * - getRefusedFieldName, onInvalid: as in useForm.
  * - isReopenable: whether the queue's Edit can open the current route to show this form again.
  *   Pass false for a FormSheet.
  */
@@ -33,6 +33,7 @@ export function useWriteForm({
   buildWrite,
   onSaved,
   getRefusedFieldName,
+  onInvalid,
   isReopenable = true,
 }) {
   const { t } = useTranslation();
@@ -64,6 +65,7 @@ export function useWriteForm({
     schema: values =>
       typeof schema === 'function' ? schema(values, { recordId }) : schema,
     getRefusedFieldName,
+    onInvalid,
     onSubmit: submitValues,
     onCompleted: onSaved ?? (() => navigation.goBack()),
   });

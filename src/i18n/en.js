@@ -12,6 +12,7 @@ import home from './en/home.json';
 import imports from './en/imports.json';
 import movements from './en/movements.json';
 import orderDetail from './en/orderDetail.json';
+import orderForm from './en/orderForm.json';
 import orders from './en/orders.json';
 import productForm from './en/productForm.json';
 import products from './en/products.json';
@@ -39,6 +40,7 @@ export const en = {
   imports,
   movements,
   orderDetail,
+  orderForm,
   orders,
   productForm,
   products,

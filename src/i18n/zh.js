@@ -12,6 +12,7 @@ import home from './zh/home.json';
 import imports from './zh/imports.json';
 import movements from './zh/movements.json';
 import orderDetail from './zh/orderDetail.json';
+import orderForm from './zh/orderForm.json';
 import orders from './zh/orders.json';
 import productForm from './zh/productForm.json';
 import products from './zh/products.json';
@@ -39,6 +40,7 @@ export const zh = {
   imports,
   movements,
   orderDetail,
+  orderForm,
   orders,
   productForm,
   products,

@@ -1,20 +1,22 @@
 import { getSheetArea } from './area';
 import { sumDecimals, sumQty, toDecimal } from './decimal';
+import { memoizeByObject } from './textSearch';
 
 const KG_PER_M2_PER_MM = '2.5';
 const KG_PER_WEIGHT_CASE = 50;
 
-function getArea({ product, qty }) {
-  return product.unit === 'm2'
+// The order form sums up to 500 items on each keystroke, of which one has changed.
+const getArea = memoizeByObject(({ product, qty }) =>
+  product.unit === 'm2'
     ? toDecimal(qty)
-    : toDecimal(qty).times(getSheetArea(product));
-}
+    : toDecimal(qty).times(getSheetArea(product)),
+);
 
-function getWeight(item) {
-  return getArea(item)
+const getWeight = memoizeByObject(item =>
+  getArea(item)
     .times(toDecimal(item.product.thicknessMm))
-    .times(KG_PER_M2_PER_MM);
-}
+    .times(KG_PER_M2_PER_MM),
+);
 
 /**
  * Sums `items` ({product, qty, pieceCount?}). sheetQty and m2Qty are the

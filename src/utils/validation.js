@@ -10,7 +10,7 @@ const MAX_NOTE_LENGTH = 2000;
 export const MAX_LINE_COUNT = 500;
 const QTY_LIMIT = 1e9;
 const PRICE_LIMIT = 1e9;
-const AMOUNT_LIMIT = 1e12;
+export const AMOUNT_LIMIT = 1e12;
 const SIZE_LIMIT_MM = 1e5;
 
 // abortEarly skips the remaining steps of one field's rule after its first error.
@@ -153,6 +153,7 @@ export function buildLinesRule(lineRules, { maxCount = MAX_LINE_COUNT } = {}) {
 /**
  * Extend rule with findMessage(value, siblingValues), which returns an error message or a falsy
  * value. It runs only on a non-empty value that passed rule, and receives the converted value.
+ * For an array, it may return the nested errors of the items in place of a message.
  */
 export function addCheck(rule, findMessage) {
   return rule.custom((value, helpers) => {

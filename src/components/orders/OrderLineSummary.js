@@ -19,9 +19,7 @@ function describeAmount(line, product, t, format) {
   const { formatMoney, formatNumber, formatQtyWithUnit } = format;
   const pricing = calculateLinePricing(line, product);
   const billedQty = formatQtyWithUnit(pricing.billedQty, pricing.priceUnit);
-  const isBilledByArea = isCutLine(line) || pricing.priceUnit !== product.unit;
   return [
-    isBilledByArea && describeQty(line, product, format),
     `${billedQty} × ${formatMoney(line.unitPrice)}`,
     pricing.isMinAreaApplied &&
       t('orders.line.minArea', { area: formatNumber(line.minBillableAreaM2) }),
@@ -35,19 +33,35 @@ function describeAmount(line, product, t, format) {
   ];
 }
 
+function describeLine(line, product, t, format) {
+  const qtyText = describeQty(line, product, format);
+  // The warehouse role receives lines without prices.
+  if (line.unitPrice === undefined) {
+    return [qtyText, line.note];
+  }
+  const isBilledByArea = isCutLine(line) || line.priceUnit !== product.unit;
+  return [
+    isBilledByArea && qtyText,
+    ...describeAmount(line, product, t, format),
+    line.note,
+  ];
+}
+
 /**
- * Shows how a line's amount arises, one term per row, and then its note. A role without prices
- * sees the quantity only.
+ * Shows a line's quantity, the terms of its amount and its note, one per row. `isCalculationOnly`
+ * suits a form, whose fields show the quantity and the note.
  */
-export default function OrderLineSummary({ line, product }) {
+export default function OrderLineSummary({
+  line,
+  product,
+  isCalculationOnly = false,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
-  const terms =
-    line.unitPrice === undefined
-      ? [describeQty(line, product, format)]
-      : describeAmount(line, product, t, format);
+  const listRows = isCalculationOnly ? describeAmount : describeLine;
+  const rows = listRows(line, product, t, format).filter(Boolean);
 
-  return [...terms, line.note].filter(Boolean).map((text, index) => (
+  return rows.map((text, index) => (
     <AppText key={index} variant="secondary" tone="secondary">
       {text}
     </AppText>

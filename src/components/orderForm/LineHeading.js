@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
+import { selectOnHandQty } from '../../store/selectors/stock';
+import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import ProductThumbnail from '../ProductThumbnail';
+import LineMenu from './LineMenu';
+
+/** The product of a line with its stock on hand, the line's `amount` and its menu. */
+export default function LineHeading({ item, amount, warehouseId, actions }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatQty, formatQtyWithUnit, formatSize } = useFormat();
+  const { isNarrow } = useLayout();
+  const { line, product } = item;
+  const onHandQty = useSelector(state =>
+    selectOnHandQty(state, line.productId, warehouseId),
+  );
+  const name = product.name || t('orderForm.deletedProduct');
+  const formatStock = product.unit === 'm2' ? formatQtyWithUnit : formatQty;
+
+  return (
+    <View style={styles.heading}>
+      {!isNarrow && <ProductThumbnail product={product} />}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyBold" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          {amount && (
+            <AppText variant="bodyBold">{formatMoney(amount)}</AppText>
+          )}
+        </View>
+        <AppText variant="secondary" tone="secondary">
+          {joinDetails([
+            !line.cutGroupId && formatSize(product),
+            t('orderForm.inStock', {
+              qty: formatStock(onHandQty, product.unit),
+            }),
+          ])}
+        </AppText>
+      </View>
+      <LineMenu title={name} actions={actions} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  // An amount that does not fit beside the name wraps below it.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import StatusChip from '../StatusChip';
+
+/** `shortStockQty` is the stock on hand if the order needs more, and undefined otherwise. */
+export default function LineWarning({ product, shortStockQty, isCounterSale }) {
+  const { t } = useTranslation();
+  const { formatQty } = useFormat();
+
+  if (product.archived) {
+    return (
+      <StatusChip
+        icon="alert-circle-outline"
+        tone="error"
+        label={t('orderForm.removeUnavailable')}
+        style={styles.chip}
+      />
+    );
+  }
+  if (shortStockQty === undefined) {
+    return null;
+  }
+  const qty = formatQty(shortStockQty, product.unit);
+  return (
+    <StatusChip
+      icon="alert-outline"
+      tone="warning"
+      label={
+        isCounterSale
+          ? t('orderForm.shortForCounterSale')
+          : t('orderForm.shortStock', { qty })
+      }
+      style={styles.chip}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,30 @@
+import { useSelector } from 'react-redux';
+
+import { selectListedOrders } from '../../store/selectors/orderList';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { usePagedHistory } from '../usePagedHistory';
+
+const SERVER_SEARCH_DELAY_MS = 350;
+
+// The cache holds every draft, confirmed and unpaid order, so only these scopes have older pages.
+const SERVER_FILTERS_BY_SCOPE = {
+  all: {},
+  completed: { status: 'completed' },
+  cancelled: { status: 'cancelled' },
+};
+
+/** Returns the usePagedHistory result for the orders of `kind` in `scope` that match `query`. */
+export function useOrderList({ kind, scope, query }) {
+  const search = query.trim();
+  const debouncedSearch = useDebouncedValue(search, SERVER_SEARCH_DELAY_MS);
+  const cachedRecords = useSelector(state =>
+    selectListedOrders(state, kind, scope, search),
+  );
+  const scopeFilters = SERVER_FILTERS_BY_SCOPE[scope];
+  return usePagedHistory({
+    resource: 'orders',
+    filters: { kind, ...scopeFilters, ...(search && { search }) },
+    cachedRecords,
+    isEnabled: Boolean(scopeFilters) && search === debouncedSearch,
+  });
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import CardList from '../../components/CardList';
+import FirstLoadGate from '../../components/FirstLoadGate';
+import OrderDetail from '../../components/orderDetail/OrderDetail';
+import OrderListEmptyState from '../../components/orders/OrderListEmptyState';
+import OrderRow from '../../components/orders/OrderRow';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import SplitView from '../../components/SplitView';
+import TabStrip from '../../components/TabStrip';
+import { useOrderList } from '../../hooks/orders/useOrderList';
+import { useListSelection } from '../../hooks/useListSelection';
+import { useParamHandler } from '../../hooks/useParamHandler';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useColors } from '../../theme';
+
+const LABEL_KEYS_BY_SCOPE = {
+  all: 'common.all',
+  draft: 'orders.status.draft',
+  confirmed: 'orders.status.confirmed',
+  unpaid: 'orders.unpaid',
+  completed: 'orders.status.completed',
+  cancelled: 'orders.status.cancelled',
+};
+
+/** The Sales and Purchases tabs. params.status selects a scope. */
+export default function OrdersScreen({ navigation, route }) {
+  const { kind } = route.params;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { refresh } = useSyncStatus();
+  const [query, setQuery] = useState('');
+  const [scope, setScope] = useState('all');
+  const paging = useOrderList({ kind, scope, query });
+  const orders = paging.records;
+  const { detailId, highlightedId, openRecord } = useListSelection({
+    records: orders,
+    routeName: 'OrderDetail',
+    paramName: 'orderId',
+  });
+
+  useParamHandler('status', status => {
+    setQuery('');
+    setScope(status);
+  });
+
+  const hasControls = orders.length > 0 || query !== '' || scope !== 'all';
+  const addOrder = () => navigation.navigate('OrderForm', { kind });
+
+  const list = (
+    <Screen
+      title={t(`orders.${kind}.title`)}
+      headerContent={
+        hasControls && (
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t(`orders.${kind}.searchPlaceholder`)}
+          />
+        )
+      }
+      primaryAction={
+        hasControls && { label: t(`orders.${kind}.add`), onPress: addOrder }
+      }
+    >
+      <FirstLoadGate>
+        {hasControls && (
+          <TabStrip
+            tabs={Object.entries(LABEL_KEYS_BY_SCOPE).map(
+              ([key, labelKey]) => ({ key, label: t(labelKey) }),
+            )}
+            activeKey={scope}
+            onChange={setScope}
+            style={{ backgroundColor: colors.card }}
+          />
+        )}
+        {orders.length > 0 ? (
+          <CardList
+            records={orders}
+            renderRow={order => (
+              <OrderRow
+                order={order}
+                isSelected={order.id === highlightedId}
+                onPress={openRecord}
+              />
+            )}
+            paging={paging}
+            onRefresh={refresh}
+            scrollResetKey={JSON.stringify([query, scope])}
+          />
+        ) : (
+          <OrderListEmptyState
+            kind={kind}
+            scope={scope}
+            query={query}
+            paging={paging}
+            onAdd={addOrder}
+            onClearQuery={() => setQuery('')}
+            onClearScope={() => setScope('all')}
+          />
+        )}
+      </FirstLoadGate>
+    </Screen>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={detailId && <OrderDetail key={detailId} orderId={detailId} />}
+      isListOnly={!hasControls}
+    />
+  );
+}

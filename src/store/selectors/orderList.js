@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { isOrderUnpaid } from '../../utils/orders';
+import { searchRecords } from '../../utils/textSearch';
+import { getRecord } from '../table';
+import { selectOrders } from './orders';
+import { selectRecords } from './records';
+
+const selectSearchTextGetter = createSelector(
+  [state => selectRecords(state).contacts],
+  contacts => order =>
+    [order.number, getRecord(contacts, order.contactId)?.name].join(' '),
+);
+
+function isInScope(order, scope) {
+  return scope === 'unpaid'
+    ? isOrderUnpaid(order)
+    : scope === 'all' || order.status === scope;
+}
+
+/** (state, kind, scope, query): cached orders, newest first. scope is 'all', 'unpaid' or a status. */
+export const selectListedOrders = createSelector(
+  [
+    selectOrders,
+    selectSearchTextGetter,
+    (state, kind, scope) => scope,
+    (state, kind, scope, query) => query,
+  ],
+  (orders, getSearchText, scope, query) =>
+    searchRecords(
+      orders.filter(order => isInScope(order, scope)),
+      query,
+      getSearchText,
+    ),
+);
