@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { selectOnHandQty } from '../store/selectors/stock';
 import { selectActiveWarehouses } from '../store/selectors/warehouses';
-import { hasSize } from '../utils/area';
 import { isPositive } from '../utils/decimal';
+import { isCuttable } from '../utils/stockOperations';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { useFormat } from './useFormat';
@@ -96,7 +96,6 @@ export function useProductActions(product) {
 
   const hasStock = isPositive(onHandQty);
   const canMoveStock = canManageStock && hasStock;
-  const isCuttable = product.unit === 'sheet' && hasSize(product);
   const lines = [{ productId }];
   const saleLink = buildLink('newSale', 'OrderForm', { kind: 'sale', lines });
   const purchaseLink = buildLink('newPurchase', 'OrderForm', {
@@ -137,7 +136,7 @@ export function useProductActions(product) {
         ...buildLink('breakage', 'Breakage'),
       },
       canMoveStock &&
-        isCuttable && {
+        isCuttable(product) && {
           icon: 'content-cut',
           ...buildLink('conversion', 'Conversion'),
         },

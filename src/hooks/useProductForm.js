@@ -21,8 +21,11 @@ import { usePermissions } from './usePermissions';
 import { useReturnResult } from './useScreenResult';
 import { useWriteForm } from './useWriteForm';
 
-/** The form that edits product `productId`, or creates one prefilled with `name` and `barcode`. */
-export function useProductForm({ productId, name, barcode }) {
+/**
+ * The form that edits product `productId`, or creates one that starts with `name`, `barcode` and
+ * any other product fields in `prefilledFields`.
+ */
+export function useProductForm({ productId, name, barcode, prefilledFields }) {
   const { t } = useTranslation();
   const { formatGlassType } = useFormat();
   const store = useStore();
@@ -71,7 +74,10 @@ export function useProductForm({ productId, name, barcode }) {
 
   const form = useWriteForm({
     initialValues: {
-      ...buildProductValues(product ?? { name, barcode }, priceNames),
+      ...buildProductValues(
+        product ?? { name, barcode, ...prefilledFields },
+        priceNames,
+      ),
       isNameSuggested: !productId && !name,
       isSkuSuggested: !productId,
     },

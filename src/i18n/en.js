@@ -21,6 +21,8 @@ import reports from './en/reports.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
 import stock from './en/stock.json';
+import stockCount from './en/stockCount.json';
+import stockOperations from './en/stockOperations.json';
 import team from './en/team.json';
 import warehouses from './en/warehouses.json';
 import writes from './en/writes.json';
@@ -49,6 +51,8 @@ export const en = {
   scan,
   settings,
   stock,
+  stockCount,
+  stockOperations,
   team,
   warehouses,
   writes,

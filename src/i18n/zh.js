@@ -21,6 +21,8 @@ import reports from './zh/reports.json';
 import scan from './zh/scan.json';
 import settings from './zh/settings.json';
 import stock from './zh/stock.json';
+import stockCount from './zh/stockCount.json';
+import stockOperations from './zh/stockOperations.json';
 import team from './zh/team.json';
 import warehouses from './zh/warehouses.json';
 import writes from './zh/writes.json';
@@ -49,6 +51,8 @@ export const zh = {
   scan,
   settings,
   stock,
+  stockCount,
+  stockOperations,
   team,
   warehouses,
   writes,

@@ -10,6 +10,7 @@ import { queueRoutes } from './routes/queue';
 import { reportsRoutes } from './routes/reports';
 import { settingsRoutes } from './routes/settings';
 import { stockRoutes } from './routes/stock';
+import { stockOperationsRoutes } from './routes/stockOperations';
 import { teamRoutes } from './routes/team';
 import { warehousesRoutes } from './routes/warehouses';
 
@@ -48,6 +49,7 @@ const MEMBER_ROUTES = [
   ...productsRoutes,
   ...ordersRoutes,
   ...stockRoutes,
+  ...stockOperationsRoutes,
   ...contactsRoutes,
   ...financeRoutes,
   ...reportsRoutes,

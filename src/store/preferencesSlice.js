@@ -10,6 +10,7 @@ const preferencesSlice = createSlice({
     areCostsMasked: false,
     firstStepsDismissedMemberIds: [],
     isContinuousScan: true,
+    addsSheetPerScan: true,
   },
   reducers: {
     preferenceChanged(state, { payload: { key, value } }) {

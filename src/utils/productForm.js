@@ -29,7 +29,7 @@ export function listPriceNames({ canViewCosts, canViewPrices }) {
 export function buildProductValues(product, priceNames) {
   const priceEntries = priceNames.flatMap(name => [
     [name, formatMoneyInput(product[name])],
-    [`${name}Unit`, product[`${name}Unit`] ?? 'sheet'],
+    [`${name}Unit`, product[`${name}Unit`] ?? product.unit ?? 'sheet'],
   ]);
   return {
     glassType: product.glassType ?? '',

@@ -1,1 +1,9 @@
-export const warehousesRoutes = [];
+import WarehousesScreen from '../../screens/warehouses/WarehousesScreen';
+
+export const warehousesRoutes = [
+  {
+    name: 'Warehouses',
+    component: WarehousesScreen,
+    permissions: ['canManageCompany'],
+  },
+];
