@@ -1,0 +1,32 @@
+const { defineScenarios } = require('../support/scenarios');
+
+function openCustomerForm({ device, t }) {
+  return device.pressButton(t('forms.customer.add'));
+}
+
+defineScenarios('contactForm', {
+  customer: { role: 'sales', run: openCustomerForm },
+
+  supplier: {
+    role: 'purchaser',
+    run: ({ device, t }) => device.pressButton(t('forms.supplier.add')),
+  },
+
+  invalid: {
+    role: 'sales',
+    async run(context) {
+      await openCustomerForm(context);
+      await context.device.pressButton(context.t('common.save'));
+    },
+  },
+
+  unsavedChanges: {
+    role: 'sales',
+    async run(context) {
+      const { device, t } = context;
+      await openCustomerForm(context);
+      await device.fillField(t('contactForm.name'), 'Riverside Glazing');
+      await device.pressButton(t('common.back'));
+    },
+  },
+});
