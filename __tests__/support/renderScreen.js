@@ -22,6 +22,7 @@ const DESTINATION_ROUTE_NAMES =
   `Previous Home ToDo Products Sales Purchases Stock Finance
   SignIn SignInCode CompanySetup ProductDetail ProductForm OrderDetail OrderForm
   Fulfillment OrderReturn Scan Transfer StockCount Breakage Conversion Revaluation
+  StockCountScan StockCountReview
   Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue
   Team Warehouses Settings Import Labels CodeScan`.split(/\s+/);
 

@@ -29,4 +29,4 @@ async function createLongContentOwner(stack) {
   return owner;
 }
 
-module.exports = { createLongContentOwner };
+module.exports = { createLongContentOwner, LONG_NAME };

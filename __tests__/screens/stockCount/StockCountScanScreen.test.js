@@ -5,6 +5,7 @@ import {
   renderStockCount,
   SHEET_QTY_LABEL,
 } from '../../support/renderStockCount';
+import { scanFrame } from '../../support/scanActions';
 
 jest.useFakeTimers();
 
@@ -12,10 +13,8 @@ const RESCAN_DELAY_MS = 2000;
 
 async function scanCodes(...codes) {
   for (const code of codes) {
-    await act(async () => {
-      jest.advanceTimersByTime(RESCAN_DELAY_MS);
-      fireEvent(screen.getByTestId('code-scanner'), 'codesScanned', [code]);
-    });
+    act(() => jest.advanceTimersByTime(RESCAN_DELAY_MS));
+    await scanFrame(code);
   }
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import TransferScreen from '../../../src/screens/stockOperations/TransferScreen';
 import { buildErrorResponse, TIMEOUT } from '../../support/fakeServer';
@@ -113,7 +113,7 @@ test('choosing the destination as the source swaps the warehouses', async () => 
   renderTransfer();
 
   await pressButton('From');
-  await pressButton('Shop floor');
+  await act(async () => fireEvent.press(screen.getByLabelText('Shop floor')));
 
   expect(screen.getByRole('button', { name: 'To' })).toHaveAccessibilityValue({
     text: 'Main warehouse',
@@ -139,6 +139,15 @@ test('offline, the transfer is queued and the screen closes', async () => {
     { type: 'createTransfer', status: 'pending' },
   ]);
   expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('offline, more than the cached stock can be reviewed', async () => {
+  renderTransfer({ isOnline: false });
+
+  await fillField(QTY_LABEL, '8');
+  await pressButton('Review transfer');
+
+  expect(screen.getByText('Transfer summary')).toBeOnTheScreen();
 });
 
 test('a failed transfer reopens with its lines', async () => {

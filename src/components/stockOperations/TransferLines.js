@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,6 +9,7 @@ import { selectStockedProductIds } from '../../store/selectors/warehouseStock';
 import { spacing } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
+import DividedRows from '../DividedRows';
 import Divider from '../Divider';
 import EmptyState from '../EmptyState';
 import ProductPickerSheet from '../forms/ProductPickerSheet';
@@ -33,16 +34,16 @@ export default function TransferLines({ form, onAdd, onRemove }) {
           message={t('stockOperations.transfer.emptyMessage')}
         />
       )}
-      {lines.map(({ productId }, index) => (
-        <Fragment key={productId}>
-          {index > 0 && <Divider isInset />}
+      <DividedRows>
+        {lines.map(({ productId }, index) => (
           <TransferLine
+            key={productId}
             form={form}
             index={index}
             onRemove={() => onRemove(productId)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
       <Divider />
       <View style={styles.buttons}>
         <Button

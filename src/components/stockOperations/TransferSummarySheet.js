@@ -9,7 +9,7 @@ import { selectWarehouseById } from '../../store/selectors/warehouses';
 import { radius, spacing, useColors } from '../../theme';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
-import Divider from '../Divider';
+import DividedRows from '../DividedRows';
 import QuantityText from '../QuantityText';
 import ProductHeading from './ProductHeading';
 import StockChangeRow from './StockChangeRow';
@@ -41,7 +41,6 @@ function SummaryLine({ form, line, fromWarehouse, toWarehouse }) {
           toWarehouseId={form.values.toWarehouseId}
         />
       </View>
-      <Divider isInset />
     </>
   );
 }
@@ -87,15 +86,17 @@ export default function TransferSummarySheet({ form, transfer, onClose }) {
           {formatGlassTotals(totals)}
         </AppText>
       </View>
-      {transfer.lines.map(line => (
-        <SummaryLine
-          key={line.productId}
-          form={form}
-          line={line}
-          fromWarehouse={fromWarehouse}
-          toWarehouse={toWarehouse}
-        />
-      ))}
+      <DividedRows>
+        {transfer.lines.map(line => (
+          <SummaryLine
+            key={line.productId}
+            form={form}
+            line={line}
+            fromWarehouse={fromWarehouse}
+            toWarehouse={toWarehouse}
+          />
+        ))}
+      </DividedRows>
     </BottomSheet>
   );
 }

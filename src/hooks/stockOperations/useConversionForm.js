@@ -74,7 +74,10 @@ export function useConversionForm() {
     navigation.push('ProductForm', {
       name: t('stockOperations.conversion.suggestedName', { name }),
       prefilledFields: {
-        sku: suggestSku({ glassType, thicknessMm }, isSkuTaken),
+        sku: suggestSku(
+          { glassType, thicknessMm: Number(thicknessMm) },
+          isSkuTaken,
+        ),
         unit: 'm2',
         category,
         glassType,

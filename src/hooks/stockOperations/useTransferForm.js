@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { selectActiveWarehouses } from '../../store/selectors/warehouses';
 import { formatNumberInput, readNumberInput } from '../../utils/numberInput';
+import { getDefaultScanQty } from '../../utils/stockEntry';
 import { addOneSheet } from '../../utils/stockOperations';
 import {
   buildChoiceRule,
@@ -15,7 +16,10 @@ import { useInitialStockLevel } from './useInitialStockLevel';
 import { useStockOutRule } from './useStockOutRule';
 
 function buildLine(product) {
-  return { productId: product.id, qty: product.unit === 'sheet' ? '1' : '' };
+  return {
+    productId: product.id,
+    qty: formatNumberInput(getDefaultScanQty(product)),
+  };
 }
 
 function findLineIndex(lines, productId) {
