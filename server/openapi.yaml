@@ -1201,6 +1201,11 @@ paths:
         schema:
           type: string
       - in: query
+        name: financeEntryId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: kind
         schema:
           type: string

@@ -26,12 +26,14 @@ function listUncachedRecords(page, table) {
  * @param {object} [options.filters] Query parameters of the list endpoint.
  * @param {object[]} options.cachedRecords The cached records that match `filters`, newest first.
  * @param {boolean} [options.isEnabled] false lists `cachedRecords` only.
+ * @param {boolean} [options.loadsAllPages] For a list that does not call loadMore() on scroll.
  */
 export function usePagedHistory({
   resource,
   filters,
   cachedRecords,
   isEnabled = true,
+  loadsAllPages = false,
 }) {
   const isOnline = useSelector(selectIsOnline);
   const table = useSelector(state => selectCachedTable(state, resource));
@@ -82,7 +84,7 @@ export function usePagedHistory({
     ? listUncachedRecords(pages[pages.length - 1], table).length === 0
     : cachedRecords.length < MIN_SCROLLABLE_RECORD_COUNT;
   useEffect(() => {
-    if (needsNextPage && !error) {
+    if ((loadsAllPages || needsNextPage) && !error) {
       loadMore();
     }
   });

@@ -5,6 +5,7 @@ import contacts from './en/contacts.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
 import finance from './en/finance.json';
+import financeEntryForm from './en/financeEntryForm.json';
 import forms from './en/forms.json';
 import fulfillment from './en/fulfillment.json';
 import glass from './en/glass.json';
@@ -20,6 +21,7 @@ import queue from './en/queue.json';
 import reports from './en/reports.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
+import statement from './en/statement.json';
 import stock from './en/stock.json';
 import stockCount from './en/stockCount.json';
 import stockOperations from './en/stockOperations.json';
@@ -35,6 +37,7 @@ export const en = {
   documents,
   errors,
   finance,
+  financeEntryForm,
   forms,
   fulfillment,
   glass,
@@ -50,6 +53,7 @@ export const en = {
   reports,
   scan,
   settings,
+  statement,
   stock,
   stockCount,
   stockOperations,

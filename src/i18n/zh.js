@@ -5,6 +5,7 @@ import contacts from './zh/contacts.json';
 import documents from './zh/documents.json';
 import errors from './zh/errors.json';
 import finance from './zh/finance.json';
+import financeEntryForm from './zh/financeEntryForm.json';
 import forms from './zh/forms.json';
 import fulfillment from './zh/fulfillment.json';
 import glass from './zh/glass.json';
@@ -20,6 +21,7 @@ import queue from './zh/queue.json';
 import reports from './zh/reports.json';
 import scan from './zh/scan.json';
 import settings from './zh/settings.json';
+import statement from './zh/statement.json';
 import stock from './zh/stock.json';
 import stockCount from './zh/stockCount.json';
 import stockOperations from './zh/stockOperations.json';
@@ -35,6 +37,7 @@ export const zh = {
   documents,
   errors,
   finance,
+  financeEntryForm,
   forms,
   fulfillment,
   glass,
@@ -50,6 +53,7 @@ export const zh = {
   reports,
   scan,
   settings,
+  statement,
   stock,
   stockCount,
   stockOperations,

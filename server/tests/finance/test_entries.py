@@ -140,3 +140,20 @@ def test_totals_include_both_ends_of_date_range(shop):
     totals = shop.owner.get("/finance-entries/totals", startDate="2026-03-01", endDate="2026-03-31")
 
     assert totals["inAmount"] == "20.00"
+
+
+def test_order_list_filters_by_paying_entry(shop, two_sales):
+    entry = shop.create_entry("receipt", "200.00", contactId=shop.customer["id"])
+
+    page = shop.owner.get("/orders", financeEntryId=entry["id"])
+
+    assert [order["total"] for order in page["results"]] == ["300.00"]
+
+
+def test_order_list_filters_by_refund(shop, two_sales):
+    shop.record_prepayment("100.00")
+    refund = shop.create_entry("refund", "100.00", orderId=two_sales[1]["id"])
+
+    page = shop.owner.get("/orders", financeEntryId=refund["id"])
+
+    assert [order["total"] for order in page["results"]] == ["450.00"]

@@ -12,39 +12,32 @@ import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
 import SyncStatusChip from '../SyncStatusChip';
 import EntryAmount from './EntryAmount';
+import { ENTRY_BADGES_BY_TYPE, VOID_BADGE } from './entryBadges';
 
-const BADGES_BY_TYPE = {
-  receipt: { icon: 'cash-plus', tone: 'success' },
-  payment: { icon: 'cash-minus', tone: 'info' },
-  refund: { icon: 'cash-refund', tone: 'warning' },
-  income: { icon: 'wallet-plus-outline', tone: 'success' },
-  expense: { icon: 'receipt-text-outline', tone: 'info' },
-};
-
-const VOID_BADGE = { icon: 'cash-remove', tone: 'brand' };
-
-/**
- * `hasContactName` titles the row with its contact, for a list of many contacts.
- * `onPress` receives `entry.id`.
- */
-function FinanceEntryRow({ entry, hasContactName = false, onPress }) {
+/** Calls onPress(entry.id). `hasContactName` suits a list of many contacts' entries. */
+function FinanceEntryRow({
+  entry,
+  hasContactName = false,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { formatMoney, formatPaymentMethod, formatRelativeDate } = useFormat();
   const contactName = useSelector(
     state => hasContactName && selectContactById(state, entry.contactId)?.name,
   );
   const kindName = t(`finance.kinds.${getEntryKind(entry)}`);
+  const date = formatRelativeDate(entry.date);
   const subtitle = joinDetails([
     contactName && kindName,
     formatPaymentMethod(entry.method),
   ]);
-  const context = joinDetails([formatRelativeDate(entry.date), entry.note]);
 
   return (
     <ListRow
       leading={
         <IconBadge
-          {...(entry.isVoid ? VOID_BADGE : BADGES_BY_TYPE[entry.type])}
+          {...(entry.isVoid ? VOID_BADGE : ENTRY_BADGES_BY_TYPE[entry.type])}
         />
       }
       title={contactName || kindName}
@@ -52,6 +45,9 @@ function FinanceEntryRow({ entry, hasContactName = false, onPress }) {
       trailing={
         <>
           <EntryAmount entry={entry} />
+          <AppText variant="secondary" tone="secondary">
+            {date}
+          </AppText>
           {entry.isVoid && (
             <StatusChip label={t('finance.void.status')} tone="error" />
           )}
@@ -62,13 +58,16 @@ function FinanceEntryRow({ entry, hasContactName = false, onPress }) {
         formatMoney(entry.amount),
         entry.isVoid && t('finance.void.status'),
         subtitle,
-        context,
+        date,
       ])}
+      isSelected={isSelected}
       onPress={onPress && (() => onPress(entry.id))}
     >
-      <AppText variant="secondary" tone="secondary" numberOfLines={1}>
-        {context}
-      </AppText>
+      {Boolean(entry.note) && (
+        <AppText variant="secondary" numberOfLines={1}>
+          {entry.note}
+        </AppText>
+      )}
     </ListRow>
   );
 }

@@ -1,4 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
 import {
+  isNegative,
   isPositive,
   subtractMoney,
   sumMoney,
@@ -51,20 +53,24 @@ export const selectActiveContacts = createContactsSelector(
   BY_NAME,
 );
 
-export const selectArchivedContacts = createContactsSelector(
-  contact => contact.archived,
-  BY_NAME,
-);
-
 /** (state, kind): the contacts with a positive balance, largest first. */
 export const selectContactsWithDebt = createContactsSelector(
   hasDebt,
   BY_LARGEST_BALANCE,
 );
 
-export const selectContactsWithCredit = createContactsSelector(
-  contact => isPositive(contact.availableCredit),
+const selectContactsInCredit = createContactsSelector(
+  contact => isNegative(contact.balance),
   BY_NAME,
+);
+
+/** (state, kind): the contacts with a debt, largest first, then those in credit. */
+export const selectContactsWithBalance = createSelector(
+  [selectContactsWithDebt, selectContactsInCredit],
+  (contactsWithDebt, contactsInCredit) => [
+    ...contactsWithDebt,
+    ...contactsInCredit,
+  ],
 );
 
 export const selectContactById = (state, contactId) =>

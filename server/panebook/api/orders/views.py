@@ -32,9 +32,10 @@ from panebook.companies.models import Member
 from panebook.companies.roles import TRADE_PERMISSIONS, Permission
 from panebook.companies.selectors import get_record
 from panebook.companies.writes import WriteContext
+from panebook.finance.models import FinanceEntry
 from panebook.finance.services.counter_sales import create_counter_sale
 from panebook.finance.services.settlements import allocate_credit
-from panebook.orders.models import Order, OrderKind, OrderLine, OrderStatus
+from panebook.orders.models import Order, OrderEvent, OrderKind, OrderLine, OrderStatus
 from panebook.orders.selectors import get_fulfillment
 from panebook.orders.services.drafts import create_order, delete_order, update_order
 from panebook.orders.services.fulfillments import fulfill_order, reverse_fulfillment
@@ -52,10 +53,19 @@ class OrderFilter(RecordFilter):
     status = filters.ChoiceFilter(choices=OrderStatus.choices)
     contactId = filters.UUIDFilter("contact_id")
     productId = filters.UUIDFilter(method="filter_by_product")
+    financeEntryId = filters.UUIDFilter(method="filter_by_finance_entry")
     search = filters.CharFilter(method="filter_by_text", max_length=MAX_NAME_LENGTH)
 
     def filter_by_product(self, orders: QuerySet[Order], name: str, value: UUID) -> QuerySet[Order]:
         return orders.filter(id__in=OrderLine.objects.filter(product_id=value).values("order_id"))
+
+    def filter_by_finance_entry(
+        self, orders: QuerySet[Order], name: str, value: UUID
+    ) -> QuerySet[Order]:
+        # An entry that paid several orders has no order_id, and a refund has no event.
+        paid_order_ids = OrderEvent.objects.filter(finance_entry_id=value).values("order_id")
+        named_order_ids = FinanceEntry.objects.filter(id=value).values("order_id")
+        return orders.filter(id__in=paid_order_ids.union(named_order_ids))
 
     def filter_by_text(self, orders: QuerySet[Order], name: str, value: str) -> QuerySet[Order]:
         for word in value.split():

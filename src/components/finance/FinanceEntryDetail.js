@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { usePermissions } from '../../hooks/usePermissions';
+import { getEntryKind } from '../../utils/financeEntries';
+import BottomSheet from '../BottomSheet';
+import CorrectionSheet from '../orderDetail/CorrectionSheet';
+import Screen from '../Screen';
+import EntryOrders from './EntryOrders';
+import EntrySummaryCard from './EntrySummaryCard';
+
+function describeVoid(entry, t, formatMoney) {
+  const amount = formatMoney(entry.amount);
+  return {
+    title: t('finance.void.title'),
+    message: entry.contactId
+      ? t('finance.void.contactMessage', { amount })
+      : t('finance.void.message', { amount }),
+    confirmLabel: t('finance.void.action'),
+    write: {
+      type: 'voidFinanceEntry',
+      payload: { entryId: entry.id },
+      successMessage: t('finance.void.done'),
+    },
+  };
+}
+
+/** An entry with its orders and Void: a sheet if `onClose` is given, and otherwise a detail pane. */
+export default function FinanceEntryDetail({ entry, onClose }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { canManageCompany } = usePermissions();
+  const [isVoiding, setIsVoiding] = useState(false);
+
+  const canVoid =
+    canManageCompany && !entry.isVoid && entry.syncStatus !== 'failed';
+  const voidButton = {
+    label: t('finance.void.action'),
+    variant: 'secondary',
+    tone: 'error',
+    onPress: () => setIsVoiding(true),
+  };
+  const frameProps = {
+    title: t(`finance.kinds.${getEntryKind(entry)}`),
+    footerButtons: canVoid ? [voidButton] : undefined,
+  };
+  const content = (
+    <>
+      <EntrySummaryCard entry={entry} />
+      {entry.contactId && !entry.isPrepayment && <EntryOrders entry={entry} />}
+    </>
+  );
+
+  return (
+    <>
+      {onClose ? (
+        <BottomSheet isVisible={!isVoiding} onClose={onClose} {...frameProps}>
+          {content}
+        </BottomSheet>
+      ) : (
+        <Screen isScrollable {...frameProps}>
+          {content}
+        </Screen>
+      )}
+      {isVoiding && (
+        <CorrectionSheet
+          correction={describeVoid(entry, t, formatMoney)}
+          onClose={() => setIsVoiding(false)}
+        />
+      )}
+    </>
+  );
+}

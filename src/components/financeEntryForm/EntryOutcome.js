@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { getEntryOutcome } from '../../utils/financeEntryForm';
+import AppText from '../AppText';
+import DetailRow from '../DetailRow';
+
+/** The debt or credit that is left once the entry is saved. */
+export default function EntryOutcome({ values, contact, preview }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { kind, amount } = getEntryOutcome(values, contact, preview);
+  return (
+    <DetailRow
+      label={t(`financeEntryForm.outcome.${kind}`)}
+      value={
+        <AppText
+          variant="heading"
+          tone={kind === 'excess' ? 'error' : 'default'}
+        >
+          {formatMoney(amount)}
+        </AppText>
+      }
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0, paddingVertical: 0 },
+});
