@@ -908,6 +908,154 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+  /imports:
+    post:
+      operationId: imports_create
+      description: Starts a job that checks the file and changes no record. Poll while
+        it is processing.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportCreate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/{id}:
+    get:
+      operationId: imports_retrieve
+      description: Only the import's author can read it, for 24 hours.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: imports_partial_update
+      description: Sets options and checks the rows again, against the current records.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedImportOptions'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/{id}/commit:
+    post:
+      operationId: imports_commit_create
+      description: Saves all rows or none. After 409 import_stale, a PATCH renews
+        the review.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Write'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /members:
     get:
       operationId: members_list
@@ -3104,6 +3252,8 @@ components:
           description: A repeated clientId returns the first response.
         type:
           enum:
+          - workbook
+          - import_template
           - sales
           - purchases
           - stock_value
@@ -3112,7 +3262,7 @@ components:
           - profit_summary
           - receivables_aging
           type: string
-          x-spec-enum-id: dec755e5e081b6cc
+          x-spec-enum-id: 5a29746d02e7d798
         parameters:
           type: object
           additionalProperties: {}
@@ -3415,6 +3565,325 @@ components:
           type: string
       required:
       - status
+    Import:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - products
+          - customers
+          - suppliers
+          type: string
+          x-spec-enum-id: b66b24966ccf0ec6
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          - completed
+          type: string
+          x-spec-enum-id: 25cd6f24321c2226
+        fileName:
+          type: string
+        warehouseId:
+          type: string
+          format: uuid
+        includesOpeningStock:
+          type: boolean
+        sheetName:
+          type: string
+          nullable: true
+        ignoredSheetNames:
+          type: array
+          items:
+            type: string
+        skippedRowNumbers:
+          type: array
+          items:
+            type: integer
+          description: Totals, footnotes and repeated headers.
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        rowCount:
+          type: integer
+        rowCounts:
+          $ref: '#/components/schemas/ImportRowCounts'
+        previewRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          description: The first 200 rows of each outcome.
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportPrice'
+        openingStock:
+          $ref: '#/components/schemas/ImportOpeningStock'
+        openingBalanceTotal:
+          type: string
+          format: decimal
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportError'
+          description: The first 200.
+      required:
+      - columns
+      - errors
+      - fileName
+      - id
+      - ignoredSheetNames
+      - includesOpeningStock
+      - openingBalanceTotal
+      - openingStock
+      - previewRows
+      - prices
+      - rowCount
+      - rowCounts
+      - sheetName
+      - skippedRowNumbers
+      - status
+      - type
+      - warehouseId
+    ImportColumn:
+      type: object
+      properties:
+        name:
+          type: string
+          description: The header in the file.
+        key:
+          type: string
+          nullable: true
+          description: Null if the column is not imported.
+      required:
+      - key
+      - name
+    ImportCreate:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        type:
+          enum:
+          - products
+          - customers
+          - suppliers
+          type: string
+          x-spec-enum-id: b66b24966ccf0ec6
+        file:
+          type: string
+          format: binary
+          description: An .xlsx or .csv file.
+        warehouseId:
+          type: string
+          format: uuid
+          description: Receives the opening stock. The default is the oldest warehouse.
+      required:
+      - clientId
+      - file
+      - type
+    ImportError:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+          nullable: true
+          description: Null for the whole file.
+        columnName:
+          type: string
+          nullable: true
+        message:
+          type: string
+      required:
+      - columnName
+      - message
+      - rowNumber
+    ImportOpeningStock:
+      type: object
+      properties:
+        productCount:
+          type: integer
+        stockValue:
+          type: string
+          format: decimal
+        skippedCount:
+          type: integer
+          description: Products whose stock is already recorded.
+      required:
+      - productCount
+      - skippedCount
+      - stockValue
+    ImportPrice:
+      type: object
+      properties:
+        key:
+          type: string
+        unit:
+          enum:
+          - sheet
+          - m2
+          - mixed
+          type: string
+          x-spec-enum-id: ff199d28d28b6ab2
+        isChangeable:
+          type: boolean
+      required:
+      - isChangeable
+      - key
+      - unit
+    ImportPriceUnits:
+      type: object
+      properties:
+        purchasePrice:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        salePrice:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        openingCost:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+    ImportRow:
+      type: object
+      description: A row's product or contact as the commit would save it.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        sku:
+          type: string
+          maxLength: 200
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 200
+        category:
+          type: string
+          nullable: true
+          maxLength: 200
+        glassType:
+          type: string
+          nullable: true
+          maxLength: 200
+        thicknessMm:
+          type: string
+          format: decimal
+        widthMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        heightMm:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        unit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        purchasePrice:
+          type: string
+          format: decimal
+        purchasePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        salePrice:
+          type: string
+          format: decimal
+        salePriceUnit:
+          enum:
+          - sheet
+          - m2
+          type: string
+          x-spec-enum-id: 18733085389f9d15
+        lowStock:
+          type: string
+          format: decimal
+        person:
+          type: string
+          nullable: true
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 200
+        address:
+          type: string
+          nullable: true
+          maxLength: 2000
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        showsPricesOnDeliveryNote:
+          type: boolean
+        openingBalance:
+          type: string
+          format: decimal
+        rowNumber:
+          type: integer
+        outcome:
+          enum:
+          - new
+          - updated
+          - unchanged
+          type: string
+          x-spec-enum-id: 10cdce3a7c1d44ae
+        archived:
+          type: boolean
+        openingQty:
+          type: string
+          format: decimal
+          nullable: true
+        replacedValues:
+          type: object
+          additionalProperties: {}
+          description: The stored values that change, by field name.
+      required:
+      - archived
+      - name
+      - openingQty
+      - outcome
+      - replacedValues
+      - rowNumber
+    ImportRowCounts:
+      type: object
+      properties:
+        new:
+          type: integer
+        updated:
+          type: integer
+        unchanged:
+          type: integer
+        invalid:
+          type: integer
+      required:
+      - invalid
+      - new
+      - unchanged
+      - updated
     Invitation:
       type: object
       properties:
@@ -4286,6 +4755,18 @@ components:
         openingBalance:
           type: string
           format: decimal
+    PatchedImportOptions:
+      type: object
+      properties:
+        warehouseId:
+          type: string
+          format: uuid
+        includesOpeningStock:
+          type: boolean
+        priceUnits:
+          allOf:
+          - $ref: '#/components/schemas/ImportPriceUnits'
+          description: Overrides the file, for products that are stocked in sheets.
     PatchedMemberUpdate:
       type: object
       properties:

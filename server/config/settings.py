@@ -103,7 +103,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_IMPORTS = ["panebook.api.exports.tasks"]
+CELERY_IMPORTS = ["panebook.api.exports.tasks", "panebook.api.imports.tasks"]
 
 # Uploads and exports. Servers and workers on different hosts need the bucket.
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))

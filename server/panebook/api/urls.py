@@ -2,6 +2,7 @@ from django.urls import path
 
 from panebook.api import auth, companies, contacts, finance, health, members, products, warehouses
 from panebook.api.exports import views as exports
+from panebook.api.imports import views as imports
 from panebook.api.orders import views as orders
 from panebook.api.reports import views as reports
 from panebook.api.stock import views as stock
@@ -58,4 +59,7 @@ urlpatterns = [
     path("exports", exports.ExportCreateView.as_view()),
     path("exports/<uuid:id>", exports.ExportView.as_view()),
     path("exports/<uuid:id>/file", exports.ExportFileView.as_view()),
+    path("imports", imports.ImportCreateView.as_view()),
+    path("imports/<uuid:id>", imports.ImportView.as_view()),
+    path("imports/<uuid:id>/commit", imports.ImportCommitView.as_view()),
 ]

@@ -8,6 +8,7 @@ from panebook.companies.master_records import (
     cap_updated_at,
     delete_or_archive_record,
 )
+from panebook.companies.models import Member
 from panebook.companies.records import assign_fields, save_record
 from panebook.companies.roles import Permission
 from panebook.companies.writes import WriteContext
@@ -28,7 +29,7 @@ def create_contact(
 ) -> Contact:
     contact = Contact(updated_at=cap_updated_at(write_context, updated_at), **values)
     write_context.member.require_permission(CONTACT_PERMISSIONS[contact.kind])
-    set_opening_balance(write_context, contact, opening_balance)
+    _set_opening_balance(write_context.member, contact, opening_balance)
     save_record(write_context, contact)
     return contact
 
@@ -38,19 +39,26 @@ def update_contact(
     contact: Contact,
     *,
     updated_at: datetime | None = None,
-    opening_balance: Decimal | None = None,
     **changes: Any,
 ) -> Contact:
     write_context.member.require_permission(CONTACT_PERMISSIONS[contact.kind])
     if not advance_updated_at(write_context, contact, updated_at):
         return contact
+    apply_contact_changes(write_context.member, contact, **changes)
+    save_record(write_context, contact)
+    return contact
+
+
+def apply_contact_changes(
+    member: Member, contact: Contact, *, opening_balance: Decimal | None = None, **changes: Any
+) -> None:
+    """Check changes and assign them to contact, without saving it."""
     if opening_balance is not None:
-        set_opening_balance(write_context, contact, opening_balance)
+        _set_opening_balance(member, contact, opening_balance)
     if changes.get("archived"):
         _check_archivable(contact)
     assign_fields(contact, changes)
-    save_contact(write_context, contact)
-    return contact
+    _restore_if_unsettled(contact)
 
 
 def remove_contact(write_context: WriteContext, contact: Contact) -> bool:
@@ -61,20 +69,22 @@ def remove_contact(write_context: WriteContext, contact: Contact) -> bool:
 
 
 def save_contact(write_context: WriteContext, contact: Contact) -> None:
-    """Save contact. An archived contact that gains a balance is restored, so no debt is hidden."""
-    if contact.balance != 0:
-        contact.archived = False
+    _restore_if_unsettled(contact)
     save_record(write_context, contact)
 
 
-def set_opening_balance(
-    write_context: WriteContext, contact: Contact, opening_balance: Decimal
-) -> None:
+def _restore_if_unsettled(contact: Contact) -> None:
+    """An archived contact that gains a balance is restored, so that no debt is hidden."""
+    if contact.balance != 0:
+        contact.archived = False
+
+
+def _set_opening_balance(member: Member, contact: Contact, opening_balance: Decimal) -> None:
     """Set opening_balance and the figures that follow from it, without saving contact."""
     difference = opening_balance - contact.opening_balance
     if difference == 0:
         return
-    write_context.member.require_permission(Permission.MANAGE_COMPANY)
+    member.require_permission(Permission.MANAGE_COMPANY)
     # A round-off is not cash, so it must not turn into refundable credit.
     if contact.opening_discount_amount > max(opening_balance, ZERO):
         raise OpeningBelowDiscountError(discount_amount=contact.opening_discount_amount)

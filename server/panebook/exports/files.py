@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from typing import IO
 
 # Three bytes per Chinese character keep a name below the 255 bytes of a phone's file system.
 MAX_NAME_PART_LENGTH = 40
@@ -8,7 +9,8 @@ MAX_NAME_PART_LENGTH = 40
 class ExportFile:
     name: str
     mime_type: str
-    content: bytes
+    # An open file, which complete_export closes, suits content that is too large for memory.
+    content: bytes | IO[bytes]
 
 
 def build_file_name(*parts: object, extension: str) -> str:

@@ -3,7 +3,7 @@ from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID
 
-from django.core.files.base import ContentFile
+from django.core.files.base import ContentFile, File
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
@@ -38,7 +38,8 @@ def complete_export(export: Export, build_file: Callable[[Export], ExportFile]) 
         try:
             with open_read_transaction():
                 file = build_file(export)
-            export.file.save(str(export.id), ContentFile(file.content), save=False)
+            with _open_content(file) as content:
+                export.file.save(str(export.id), content, save=False)
         except PanebookError as error:
             export.error_message = error.message
         except Exception:
@@ -56,3 +57,7 @@ def delete_expired_exports() -> None:
     for export in Export.objects.filter(created_at__lte=timezone.now() - EXPORT_LIFETIME):
         export.file.delete(save=False)
         export.delete()
+
+
+def _open_content(file: ExportFile) -> "File[bytes]":
+    return ContentFile(file.content) if isinstance(file.content, bytes) else File(file.content)

@@ -40,15 +40,20 @@ def update_product(
 ) -> Product:
     if not advance_updated_at(write_context, product, updated_at):
         return product
-    if changes.get("archived"):
+    apply_product_changes(product, changes)
+    _save_product(write_context, product)
+    return product
+
+
+def apply_product_changes(product: Product, changes: dict[str, Any]) -> None:
+    """Check changes against the stored product and assign them, without saving it."""
+    if changes.get("archived") and not product.archived:
         _check_archivable(product)
     if changes.get("unit", product.unit) != product.unit:
         if product.movements.exists() or product.order_lines.exists():
             raise UnitFixedError
         changes = dict.fromkeys(PRICE_UNIT_FIELD_NAMES, changes["unit"]) | changes
     assign_fields(product, changes)
-    _save_product(write_context, product)
-    return product
 
 
 def remove_product(write_context: WriteContext, product: Product) -> bool:

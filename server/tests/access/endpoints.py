@@ -44,6 +44,7 @@ CONVERSION = {
     "warehouseId": "{warehouse}",
     "qty": "1",
 }
+UPLOAD = {"type": "products", "file": "Name\nMirror", "warehouseId": "{warehouse}"}
 CASH = {"amount": "1.00", "method": "cash"}
 NAME = {"name": "New name"}
 DATES = {"startDate": "2027-01-01", "endDate": "2027-01-31"}
@@ -56,6 +57,14 @@ ENDPOINTS = [
     Endpoint("GET /sync", ALL_ROLES),
     Endpoint("POST /companies", ALL_ROLES, NAME | {"warehouseName": "Yard"}),
     Endpoint("PATCH /companies/{company}", OWNER, NAME),
+    Endpoint("POST /imports", OWNER, UPLOAD),
+    Endpoint("GET /imports/{import}", OWNER),
+    Endpoint("PATCH /imports/{import}", OWNER, {"warehouseId": "{unused_warehouse}"}),
+    Endpoint("POST /imports/{import}/commit", OWNER),
+    Endpoint("POST /exports", OWNER, {"type": "workbook"}),
+    Endpoint(
+        "POST /exports", OWNER, {"type": "import_template", "parameters": {"type": "products"}}
+    ),
     Endpoint("GET /members", OWNER),
     Endpoint("POST /members/invite", OWNER, {"email": "new@example.com", "role": "sales"}),
     Endpoint("PATCH /members/{member}", OWNER, {"role": "purchaser"}),

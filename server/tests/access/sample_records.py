@@ -1,9 +1,13 @@
+from tests.support.imports import PRODUCTS_CSV, review_file
+
+
 def create_sample_records(shop):
     """Return the ids of the records that the role table refers to, by name."""
     purchase = shop.fulfill_order(shop.create_order("purchase", "20"), "10")
     sale = shop.fulfill_order(shop.create_order("sale", "4"), "2")
     records = {
         "company": shop.company,
+        "import": review_file(shop, PRODUCTS_CSV),
         "member": shop.add_member("sales").member,
         "warehouse": shop.warehouse,
         "unused_warehouse": shop.create_warehouse(),

@@ -1,6 +1,8 @@
 from uuid import uuid4
 
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.test import Client
+from django.utils.encoding import force_bytes
 
 
 class ApiClient:
@@ -12,12 +14,15 @@ class ApiClient:
         self.client = Client(headers=authorization | headers)
 
     def send(self, method, path, /, **values):
-        """Return the HTTP response, whatever its status."""
+        """Return the HTTP response, whatever its status. values["file"] is sent as an upload."""
         if method == "get":
             return self.client.get(path, values)
         values = {"clientId": str(uuid4())} | values
         if method == "delete":
             return self.client.delete(path, query_params=values)
+        if "file" in values:
+            file = SimpleUploadedFile("list.csv", force_bytes(values["file"]))
+            return self.client.post(path, values | {"file": file})
         return getattr(self.client, method)(path, values, content_type="application/json")
 
     def get(self, path, **query):

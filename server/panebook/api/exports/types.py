@@ -6,11 +6,14 @@ from typing import Any
 
 from panebook.api.core.json import JsonObject
 from panebook.api.core.serializers import CamelCaseSerializer, validate_input
+from panebook.api.imports.serializers import ImportTypeSerializer
 from panebook.api.reports.types import REPORT_TYPES
 from panebook.companies.models import Member
 from panebook.companies.roles import Permission
 from panebook.exports.files import ExportFile
 from panebook.exports.report_csv import build_report_csv
+from panebook.exports.workbook.company import build_company_workbook
+from panebook.imports.template import build_template
 
 
 @dataclass(frozen=True)
@@ -47,5 +50,9 @@ def _define_report_export(report_name: str) -> ExportType:
 
 
 EXPORT_TYPES = {
+    "workbook": ExportType(build_company_workbook, permissions=[Permission.MANAGE_COMPANY]),
+    "import_template": ExportType(
+        build_template, ImportTypeSerializer, [Permission.MANAGE_COMPANY]
+    ),
     **{report_name: _define_report_export(report_name) for report_name in REPORT_TYPES},
 }
