@@ -102,3 +102,6 @@ export function selectPendingCount(state) {
   return selectWrites(state).filter(({ status }) => status === 'pending')
     .length;
 }
+
+export const selectUnsyncedCount = state =>
+  selectPendingCount(state) + selectFailedCount(state);

@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 
 import AuthScreen from '../../components/auth/AuthScreen';
 import Button from '../../components/Button';
-import SelectField from '../../components/forms/SelectField';
+import CurrencyField from '../../components/forms/CurrencyField';
 import TextField from '../../components/forms/TextField';
 import { useForm } from '../../hooks/useForm';
 import { useServerAction } from '../../hooks/useServerAction';
@@ -42,10 +42,6 @@ export default function CompanySetupScreen() {
     onSubmit: values =>
       dispatch(createCompany({ clientId, timeZone, ...values })),
   });
-
-  const currencyOptions = Object.entries(
-    t('auth.currencies', { returnObjects: true }),
-  ).map(([value, name]) => ({ value, label: `${name} (${value})` }));
 
   const invitationCheck = useServerAction(async () => {
     const members = await dispatch(refreshMemberships());
@@ -92,13 +88,7 @@ export default function CompanySetupScreen() {
         autoComplete="name"
       />
       <TextField name="warehouseName" label={t('auth.setup.warehouseName')} />
-      <SelectField
-        name="currency"
-        label={t('auth.setup.currency')}
-        variant="box"
-        options={currencyOptions}
-        hint={t('auth.setup.timeZone', { timeZone })}
-      />
+      <CurrencyField hint={t('auth.setup.timeZone', { timeZone })} />
     </AuthScreen>
   );
 }

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import Avatar from '../Avatar';
+import ListRow from '../ListRow';
+import StatusChip from '../StatusChip';
+
+export default function MemberRow({ member, isSelf, onPress }) {
+  const { t } = useTranslation();
+  const { name, email, role, active } = member;
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={44} />}
+      title={isSelf ? t('team.self', { name }) : name}
+      titleTone={active ? 'default' : 'inactive'}
+      subtitle={email}
+      trailing={
+        <StatusChip
+          label={t(`common.roles.${role}`)}
+          tone={role === 'owner' ? 'info' : 'brand'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
