@@ -24,7 +24,7 @@ const DESTINATION_ROUTE_NAMES =
   Fulfillment OrderReturn Scan Transfer StockCount Breakage Conversion Revaluation
   StockCountScan StockCountReview
   Contacts ContactDetail ContactForm Statement FinanceEntryForm Reports Report Queue
-  Team Warehouses Settings Import Labels CodeScan`.split(/\s+/);
+  Team Member Warehouses Settings Import Labels CodeScan`.split(/\s+/);
 
 function EmptyScreen() {
   return null;

@@ -23,6 +23,7 @@ export default function Screen({
   headerActions,
   menuActions,
   headerContent,
+  offlineMessage,
   primaryAction,
   footerButtons = [],
   footerContent,
@@ -66,7 +67,7 @@ export default function Screen({
       </ScreenHeader>
       {!isDetailPane && (
         <View style={columnStyle}>
-          <SyncBanner />
+          <SyncBanner offlineMessage={offlineMessage} />
         </View>
       )}
       <View style={[styles.fill, !hasFooter && { marginBottom: bottomInset }]}>

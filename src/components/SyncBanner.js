@@ -35,19 +35,27 @@ function getFailureNotice({ failedCount, hasUnreadableWrites }, t) {
   return { tone: 'error', icon: 'alert-circle-outline', message };
 }
 
-function getConnectionNotice({ isOnline, syncError, pendingCount }, t) {
+function getConnectionNotice(
+  { isOnline, syncError, pendingCount },
+  t,
+  offlineMessage,
+) {
   if (!isOnline) {
     const message =
       pendingCount > 0
         ? t('common.sync.offlinePending', { count: pendingCount })
         : t('common.sync.offline');
-    return { tone: 'warning', icon: 'cloud-off-outline', message };
+    return {
+      tone: 'warning',
+      icon: 'cloud-off-outline',
+      message: offlineMessage ?? message,
+    };
   }
   if (syncError) {
     return {
       tone: 'warning',
       icon: 'cloud-alert-outline',
-      message: t('common.sync.unreachable'),
+      message: offlineMessage ?? t('common.sync.unreachable'),
     };
   }
   return null;
@@ -61,8 +69,11 @@ function getPendingNotice({ pendingCount }, t) {
   };
 }
 
-/** Reports offline, pending and failed work, and opens the queue. */
-export default function SyncBanner({ style }) {
+/**
+ * Reports offline, pending and failed work, and opens the queue. A screen whose changes are not
+ * queued passes `offlineMessage` in place of "Your work is saved on this device".
+ */
+export default function SyncBanner({ offlineMessage, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isQueueScreen = useRoute().name === 'Queue';
@@ -70,7 +81,7 @@ export default function SyncBanner({ style }) {
   const syncStatus = useSyncStatus();
   const isQueueDelayed = useIsQueueDelayed(syncStatus.pendingCount > 0);
 
-  const connectionNotice = getConnectionNotice(syncStatus, t);
+  const connectionNotice = getConnectionNotice(syncStatus, t, offlineMessage);
   const notices = isQueueScreen
     ? [connectionNotice]
     : [

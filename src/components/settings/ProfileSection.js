@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
 import { updateMember } from '../../store/companyThunks';
 import { buildTextRule } from '../../utils/validation';
-import ConnectionNotice from '../ConnectionNotice';
 import FormSheet from '../forms/FormSheet';
 import TextField from '../forms/TextField';
 import IconButton from '../IconButton';
@@ -25,7 +24,6 @@ function NameSheet({ member, onClose }) {
 
   return (
     <FormSheet form={form} title={t('settings.editName')} onClose={onClose}>
-      <ConnectionNotice message={t('settings.offline')} />
       <TextField
         name="name"
         label={t('auth.setup.memberName')}

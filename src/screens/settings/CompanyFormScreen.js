@@ -3,7 +3,6 @@ import { getTimeZone } from 'react-native-localize';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
-import ConnectionNotice from '../../components/ConnectionNotice';
 import CurrencyField from '../../components/forms/CurrencyField';
 import FormScreen from '../../components/forms/FormScreen';
 import MoneyField from '../../components/forms/MoneyField';
@@ -65,8 +64,11 @@ export default function CompanyFormScreen({ navigation }) {
   });
 
   return (
-    <FormScreen form={form} title={t('settings.companyForm.title')}>
-      <ConnectionNotice message={t('settings.offline')} />
+    <FormScreen
+      form={form}
+      title={t('settings.companyForm.title')}
+      offlineMessage={t('settings.offline')}
+    >
       <SectionTitle title={t('settings.companyForm.documents')} />
       <Card isPadded>
         <TextField

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Card from '../../components/Card';
-import ConnectionNotice from '../../components/ConnectionNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import RoleField from '../../components/team/RoleField';
@@ -36,9 +35,9 @@ export default function InvitationScreen({ navigation }) {
     <FormScreen
       form={form}
       title={t('team.invite.title')}
+      offlineMessage={t('team.offline')}
       buttons={[{ label: t('team.invite.submit') }]}
     >
-      <ConnectionNotice message={t('team.offline')} />
       <Card isPadded>
         <TextField
           name="email"

@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import ConnectionNotice from '../../components/ConnectionNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import MemberCard from '../../components/team/MemberCard';
@@ -52,8 +51,11 @@ export default function MemberScreen({ navigation, route }) {
   });
 
   return (
-    <FormScreen form={form} title={t('team.memberTitle')}>
-      <ConnectionNotice message={t('team.offline')} />
+    <FormScreen
+      form={form}
+      title={t('team.memberTitle')}
+      offlineMessage={t('team.offline')}
+    >
       <MemberCard member={member} />
       <Card isPadded>
         <TextField name="name" label={t('team.name')} autoCapitalize="words" />
