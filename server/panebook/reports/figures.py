@@ -20,6 +20,7 @@ Row = dict[str, Any]
 class Report(TypedDict):
     rows: list[Row]
     totals: dict[str, Any]
+    previous_range: NotRequired[dict[str, Any]]
     previous_totals: NotRequired[dict[str, Any]]
     # Rows that are listed for information and are no part of totals.
     excluded_rows: NotRequired[list[Row]]

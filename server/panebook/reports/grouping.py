@@ -38,7 +38,8 @@ def build_grouped_report(
 ) -> Report:
     """Return a report whose totals are figure_names. Rows other than periods sort by the first."""
     figures_by_key = sum_by_key(build_sources(member, date_range, group_by))
-    previous_figures = sum_by_key(build_sources(member, date_range.get_previous(), "day"))
+    previous_range = date_range.get_previous()
+    previous_figures = sum_by_key(build_sources(member, previous_range, "day"))
     if group_by in PERIOD_GROUPINGS:
         rows = [
             _build_period_row(period, figures_by_key, figure_names)
@@ -49,6 +50,7 @@ def build_grouped_report(
     return {
         "rows": rows,
         "totals": sum_figures(rows, figure_names),
+        "previous_range": previous_range._asdict(),
         "previous_totals": sum_figures(previous_figures.values(), figure_names),
     }
 

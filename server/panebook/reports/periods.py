@@ -22,9 +22,17 @@ class DateRange(NamedTuple):
         return [self.start_date + offset * ONE_DAY for offset in range(day_count)]
 
     def get_previous(self) -> "DateRange":
-        """Return the range of the same length that ends on the day before start_date."""
+        """Return the range that ends on the day before start_date and is as long as this one.
+
+        The length of whole calendar months is counted in months, and any other in days.
+        """
         end_date = self.start_date - ONE_DAY
-        return DateRange(end_date - (self.end_date - self.start_date), end_date)
+        next_date = self.end_date + ONE_DAY
+        if self.start_date.day != 1 or next_date.day != 1:
+            return DateRange(end_date - (self.end_date - self.start_date), end_date)
+        month_count = _get_month_index(next_date) - _get_month_index(self.start_date)
+        year, month_offset = divmod(_get_month_index(self.start_date) - month_count, 12)
+        return DateRange(datetime.date(year, month_offset + 1, 1), end_date)
 
 
 def split_into_periods(date_range: DateRange, group_by: str) -> list[DateRange]:
@@ -40,3 +48,7 @@ def _get_period_start(date: datetime.date, group_by: str) -> datetime.date:
     if group_by == "week":
         return date - date.weekday() * ONE_DAY
     return date
+
+
+def _get_month_index(date: datetime.date) -> int:
+    return date.year * 12 + date.month - 1

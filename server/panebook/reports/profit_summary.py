@@ -9,7 +9,7 @@
 from collections.abc import Mapping
 from decimal import Decimal
 
-from django.db.models import Q, Sum
+from django.db.models import F, Q, Sum
 from django.utils.translation import gettext_lazy as _
 
 from panebook.companies.models import Member
@@ -44,17 +44,21 @@ IS_OUTSIDE_GROSS_PROFIT = Q(source_type__in=["scan", "count", "breakage", "reval
 IS_SCAN = Q(source_type=SourceType.SCAN)
 # A reversal counts with the movement that it undoes.
 IS_STOCK_OUT = Q(qty__lt=0, reverses__isnull=True) | Q(qty__gt=0, reverses__isnull=False)
+# A stock-in's reversal can leave at average cost; with its variance, it cancels the stock-in.
+BOOKED_AMOUNT = F("cost_amount") + F("variance_amount")
 IS_PURCHASE = Q(order__kind=OrderKind.PURCHASE)
 IS_PRICE_ADJUSTMENT = Q(type=OrderEventType.PRICE_ADJUSTMENT)
 
 
 def get_profit_summary(member: Member, *, date_range: DateRange) -> Report:
     amounts = _sum_amounts(member, date_range)
-    previous_amounts = _sum_amounts(member, date_range.get_previous())
+    previous_range = date_range.get_previous()
+    previous_amounts = _sum_amounts(member, previous_range)
     rows = _build_rows(RESULT_LABELS, amounts)
     return {
         "rows": rows,
         "totals": sum_figures(rows, ["amount"]),
+        "previous_range": previous_range._asdict(),
         "previous_totals": sum_figures(_build_rows(RESULT_LABELS, previous_amounts), ["amount"]),
         "excluded_rows": _build_rows(EXCLUDED_LABELS, amounts),
     }
@@ -79,7 +83,7 @@ def _sum_movements(member: Member, date_range: DateRange) -> dict[str, Decimal |
         losses=Sum("cost_amount", filter=IS_LOSS),
         count_gains=Sum("cost_amount", filter=Q(source_type=SourceType.COUNT, qty__gt=0)),
         scan_stock_outs=Sum("cost_amount", filter=IS_SCAN & IS_STOCK_OUT),
-        scan_stock_ins=Sum("cost_amount", filter=IS_SCAN & ~IS_STOCK_OUT),
+        scan_stock_ins=Sum(BOOKED_AMOUNT, filter=IS_SCAN & ~IS_STOCK_OUT),
         cost_corrections=Sum("cost_amount", filter=Q(source_type=SourceType.REVALUATION)),
         cost_variance=-Sum("variance_amount"),
     )

@@ -99,9 +99,9 @@ def test_suppliers_are_listed_largest_first(shop, get_report):
     ]
 
 
-def test_previous_totals_cover_as_many_days_before_the_range(shop, get_report):
-    shop.create_order("sale", "1", "100.00", date="2027-01-03")
-    shop.create_order("sale", "2", "100.00", date="2027-01-04")
+def test_previous_totals_of_a_month_cover_the_month_before(shop, get_report):
+    shop.create_order("sale", "1", "100.00", date="2026-12-31")
+    shop.create_order("sale", "2", "100.00", date="2027-01-01")
 
     assert get_report("sales", **FEBRUARY)["previousTotals"] == {"amount": "200.00"}
 

@@ -107,3 +107,13 @@ def test_scan_stock_in_and_cost_correction_are_excluded_rows(shop, get_amounts):
         "scan_stock_ins": "5000.00",
         "cost_corrections": "1000.00",
     }
+
+
+def test_scan_stock_in_reversed_at_average_cost_leaves_no_excluded_row(shop, get_amounts):
+    scan = shop.scan_in("10", "200.00")
+    shop.receive_purchase("10", "100.00")
+    shop.scan_out("10")
+
+    shop.owner.post(f"/movements/{scan['id']}/reverse")
+
+    assert get_amounts("excludedRows") == {}

@@ -22,6 +22,13 @@ class GroupRowSerializer(RowSerializer):
     unit = serializers.ChoiceField(Unit.values, required=False, help_text="On a product row.")
 
 
+class PreviousRangeSerializer(CamelCaseSerializer):
+    """As many days, or whole calendar months, as the report has, ending before its startDate."""
+
+    start_date = serializers.DateField()
+    end_date = serializers.DateField()
+
+
 class AmountFiguresSerializer(CamelCaseSerializer):
     amount = AmountField()
 
@@ -33,7 +40,8 @@ class AmountRowSerializer(GroupRowSerializer, AmountFiguresSerializer):
 class AmountReportSerializer(CamelCaseSerializer):
     rows = AmountRowSerializer(many=True)
     totals = AmountFiguresSerializer()
-    previous_totals = AmountFiguresSerializer(help_text="Of as many days before startDate.")
+    previous_range = PreviousRangeSerializer()
+    previous_totals = AmountFiguresSerializer()
 
 
 class ProfitSummarySerializer(AmountReportSerializer):
@@ -58,6 +66,7 @@ class GrossProfitRowSerializer(GroupRowSerializer, GrossProfitFiguresSerializer)
 class GrossProfitReportSerializer(CamelCaseSerializer):
     rows = GrossProfitRowSerializer(many=True)
     totals = GrossProfitFiguresSerializer()
+    previous_range = PreviousRangeSerializer()
     previous_totals = GrossProfitFiguresSerializer()
 
 
