@@ -74,6 +74,14 @@ test.each([
   expect(onChange).not.toHaveBeenCalled();
 });
 
+test('labels a whole calendar month by its name', () => {
+  renderFilter({
+    value: { preset: 'custom', startDate: '2026-12-01', endDate: '2026-12-31' },
+  });
+
+  expect(screen.getByRole('button', { name: 'Dec 2026' })).toBeSelected();
+});
+
 test.each([
   ['2027-02-01', '1 Feb 2027'],
   ['2027-01-10', '10 Jan – 1 Feb 2027'],

@@ -4,6 +4,10 @@ const BAR_WIDTH_RATIO = 0.68;
 const MIN_LABELLED_SLOT_WIDTH = 40;
 const LABEL_WIDTH = 56;
 
+export function getBarEnd({ value, base = 0 }) {
+  return base + value;
+}
+
 /** Returns the distance of `value` from the top of a plot that spans `domain`. */
 export function getValueY(value, { min, max }, plotHeight) {
   return ((max - value) / (max - min)) * plotHeight;

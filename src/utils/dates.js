@@ -47,6 +47,11 @@ export function countDaysBetween(startDate, endDate) {
   return dayjs(endDate).diff(startDate, 'day');
 }
 
+export function isCalendarMonth({ startDate, endDate }) {
+  const day = dayjs(startDate);
+  return day.date() === 1 && day.endOf('month').format(DATE_FORMAT) === endDate;
+}
+
 function getPreviousPeriod(day, unit) {
   const previousDay = day.subtract(1, unit);
   return [previousDay.startOf(unit), previousDay.endOf(unit)];

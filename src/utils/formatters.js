@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { hasSize } from './area';
-import { addDays, getToday, getZonedDateTime } from './dates';
+import { addDays, getToday, getZonedDateTime, isCalendarMonth } from './dates';
 import { isPositive, toDecimal } from './decimal';
 import {
   EMPTY_VALUE,
@@ -105,6 +105,9 @@ function createDateFormatters({ t, timeZone }) {
   function formatDateRange({ startDate, endDate }) {
     if (startDate === endDate) {
       return formatDate(startDate);
+    }
+    if (isCalendarMonth({ startDate, endDate })) {
+      return createFormatter('month')(startDate);
     }
     const isOneYear = dayjs(startDate).isSame(endDate, 'year');
     const formatStart = createFormatter(isOneYear ? 'rangeStart' : 'date');

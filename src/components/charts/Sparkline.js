@@ -1,28 +1,28 @@
 import Svg, { Rect } from 'react-native-svg';
 
 import { useColors } from '../../theme';
-import { getBarExtent } from '../../utils/chartLayout';
+import { getBarEnd, getBarExtent } from '../../utils/chartLayout';
 import { calculateDomain } from '../../utils/chartScale';
 
 const GAP_RATIO = 0.3;
 
-/** Bars without axes that fill their parent's width. The last bar is emphasized. */
-export default function Sparkline({ values, tone, height }) {
+/** Draws `bars` ({value, base?}) without axes across its parent. The last is emphasized. */
+export default function Sparkline({ bars, tone, height }) {
   const colors = useColors();
-  const domain = calculateDomain(values);
-  const slotPercent = 100 / (values.length - GAP_RATIO);
+  const domain = calculateDomain(bars.map(getBarEnd));
+  const slotPercent = 100 / (bars.length - GAP_RATIO);
 
   return (
     <Svg aria-hidden width="100%" height={height}>
-      {values.map((value, index) => (
+      {bars.map((bar, index) => (
         <Rect
           key={index}
           x={`${index * slotPercent}%`}
           width={`${(1 - GAP_RATIO) * slotPercent}%`}
-          {...getBarExtent({ value }, domain, height)}
-          rx={value === 0 ? 1 : 3}
-          fill={colors.text[value < 0 ? 'error' : tone]}
-          fillOpacity={index === values.length - 1 ? 1 : 0.28}
+          {...getBarExtent(bar, domain, height)}
+          rx={bar.value === 0 ? 1 : 3}
+          fill={colors.text[bar.value < 0 ? 'error' : tone]}
+          fillOpacity={index === bars.length - 1 ? 1 : 0.28}
         />
       ))}
     </Svg>

@@ -16,7 +16,7 @@ import { listHomeActions } from './homeActions';
 /** Two slanted panes along the bottom of a card. */
 function CardPanes() {
   const colors = useColors();
-  const paneProps = { fill: colors.tint.brand, fillOpacity: 0.7 };
+  const paneProps = { fill: colors.activeTab, fillOpacity: 0.5 };
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg

@@ -33,7 +33,7 @@ export default function DailyTotalTile({
           </AppText>
         </View>
         <Sparkline
-          values={dailyValues}
+          bars={dailyValues.map(value => ({ value }))}
           tone={tone}
           height={isLarge ? 64 : 30}
         />

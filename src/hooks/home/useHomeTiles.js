@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { selectHomeFigures } from '../../store/selectors/home';
+import { useCostMask } from '../useCostMask';
 import { useFormat } from '../useFormat';
 import { usePermissions } from '../usePermissions';
 
@@ -12,7 +13,7 @@ export function useHomeTiles() {
   const { navigate } = useNavigation();
   const { formatCost, formatMoney } = useFormat();
   const { canManagePurchases, canManageSales } = usePermissions();
-  const areCostsMasked = useSelector(state => state.preferences.areCostsMasked);
+  const { areCostsMasked } = useCostMask();
   const figures = useSelector(selectHomeFigures, shallowEqual);
   const { dailyTotals, todayTotals, lowStockCount } = figures;
   const hasOrderTab = canManageSales || canManagePurchases;

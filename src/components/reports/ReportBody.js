@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
+import { selectIsOnline } from '../../store/connectionSlice';
+import { spacing } from '../../theme';
+import Banner from '../Banner';
+import SkeletonRows from '../SkeletonRows';
+import ReportError from './ReportError';
+import ReportSummaryCard from './ReportSummaryCard';
+import ReportTable from './ReportTable';
+
+/** The summary above the table, or beside it where both fit. Takes the queries of useReport. */
+export default function ReportBody({
+  type,
+  filters,
+  summary,
+  chart,
+  table,
+  refresh,
+}) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { hasDetailPane } = useLayout();
+  const isOnline = useSelector(selectIsOnline);
+  const error = summary.error ?? chart.error;
+
+  if (!summary.report || !chart.report) {
+    return error ? (
+      <ReportError error={error} onRetry={refresh} />
+    ) : (
+      <SkeletonRows style={styles.skeleton} />
+    );
+  }
+
+  const isStale = !isOnline || Boolean(error ?? (table.report && table.error));
+  const overview = (
+    <>
+      {isStale && (
+        <Banner
+          icon="history"
+          message={t('reports.stale', { time: formatTime(summary.loadedAt) })}
+        />
+      )}
+      <ReportSummaryCard
+        type={type}
+        dateRange={filters.dateRange}
+        report={summary.report}
+        chartReport={chart.report}
+      />
+    </>
+  );
+
+  return (
+    <View style={styles.columns}>
+      {hasDetailPane && (
+        <View style={styles.column}>
+          <ScrollView contentContainerStyle={styles.overview}>
+            {overview}
+          </ScrollView>
+        </View>
+      )}
+      <View style={styles.column}>
+        <ReportTable
+          type={type}
+          filters={filters}
+          query={table}
+          header={!hasDetailPane && overview}
+          onRefresh={refresh}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flexShrink: 1, marginHorizontal: spacing.lg },
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  overview: {
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,119 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
+import { isNegative } from '../../utils/decimal';
+import { buildReportBars, formatCompactNumber } from '../../utils/reportBars';
+import { choosePeriodUnit } from '../../utils/reportParameters';
+import { REPORT_TYPES } from '../../utils/reportTypes';
+import AppText from '../AppText';
+import Card from '../Card';
+import BarChart from '../charts/BarChart';
+import Divider from '../Divider';
+import StatRow from '../StatRow';
+import ChangeChip from './ChangeChip';
+
+function findLargestBar(bars) {
+  return bars.reduce((largest, bar) =>
+    Math.abs(bar.value) >= Math.abs(largest.value) ? bar : largest,
+  );
+}
+
+function Headline({ type, report }) {
+  const { t } = useTranslation();
+  const { formatDateRange, formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
+  const { figureName } = REPORT_TYPES[type];
+  const total = report.totals[figureName];
+
+  return (
+    <View accessible>
+      <AppText variant="secondary" tone="secondary">
+        {t(`reports.types.${type}.total`)}
+      </AppText>
+      <View style={styles.figureLine}>
+        <AppText
+          variant={isNarrow ? 'title' : 'figure'}
+          tone={isNegative(total) ? 'error' : 'default'}
+        >
+          {formatMoney(total)}
+        </AppText>
+        <ChangeChip type={type} report={report} />
+      </View>
+      {report.previousTotals && (
+        <AppText variant="secondary" tone="secondary">
+          {t('reports.comparison', {
+            amount: formatMoney(report.previousTotals[figureName]),
+            period: formatDateRange(report.previousRange),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function MarginStats({ totals }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormat();
+  return (
+    <>
+      <Divider />
+      <StatRow
+        stats={[
+          { label: t('reports.revenue'), value: formatMoney(totals.revenue) },
+          { label: t('reports.cost'), value: formatMoney(totals.cost) },
+          {
+            label: t('reports.margin'),
+            value: formatPercent(totals.marginPercent),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+/** The total of `report` above a chart of `chartReport`, which may start earlier. */
+function ReportSummaryCard({ type, dateRange, report, chartReport }) {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const { hasDetailPane } = useLayout();
+  const bars = buildReportBars(chartReport, {
+    type,
+    periodUnit: choosePeriodUnit(dateRange),
+    t,
+    format,
+  });
+  const isLastBarTotal = type === 'profit_summary' || chartReport !== report;
+  const defaultBar = isLastBarTotal ? bars.at(-1) : findLargestBar(bars);
+
+  return (
+    <Card>
+      <View style={styles.content}>
+        <Headline type={type} report={report} />
+        <BarChart
+          bars={bars}
+          defaultKey={defaultBar.key}
+          plotHeight={hasDetailPane ? 320 : 140}
+          formatTick={tick => formatCompactNumber(tick, i18n.language)}
+          formatBarValue={bar => format.formatMoney(bar.amount)}
+        />
+      </View>
+      {type === 'gross_profit' && <MarginStats totals={report.totals} />}
+    </Card>
+  );
+}
+
+export default memo(ReportSummaryCard);
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 0 },
+  figureLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { getReport } from '../../store/endpoints/reports';
+
+/**
+ * Loads a report. `report` survives a failed refresh, and a failed request is repeated
+ * after the next successful sync. With `isPaused`, only the cached result is read.
+ */
+export function useReportQuery(type, parameters, { isPaused = false } = {}) {
+  const { i18n } = useTranslation();
+  const lastSyncedAt = useSelector(state => state.connection.lastSyncedAt);
+  const query = { type, parameters, language: i18n.language };
+  const { refetch } = getReport.useQuerySubscription(query, { skip: isPaused });
+  const { currentData, error, isError, fulfilledTimeStamp } =
+    getReport.useQueryState(query);
+
+  const retryFailedRequest = useEffectEvent(() => {
+    if (isError && !isPaused) {
+      refetch();
+    }
+  });
+  useEffect(() => retryFailedRequest(), [lastSyncedAt]);
+
+  return {
+    report: currentData,
+    error: isError ? error : undefined,
+    loadedAt: fulfilledTimeStamp,
+    refetch,
+  };
+}
