@@ -2734,11 +2734,12 @@ components:
             $ref: '#/components/schemas/AmountRow'
         totals:
           $ref: '#/components/schemas/AmountFigures'
+        previousRange:
+          $ref: '#/components/schemas/PreviousRange'
         previousTotals:
-          allOf:
-          - $ref: '#/components/schemas/AmountFigures'
-          description: Of as many days before startDate.
+          $ref: '#/components/schemas/AmountFigures'
       required:
+      - previousRange
       - previousTotals
       - rows
       - totals
@@ -3502,9 +3503,12 @@ components:
             $ref: '#/components/schemas/GrossProfitRow'
         totals:
           $ref: '#/components/schemas/GrossProfitFigures'
+        previousRange:
+          $ref: '#/components/schemas/PreviousRange'
         previousTotals:
           $ref: '#/components/schemas/GrossProfitFigures'
       required:
+      - previousRange
       - previousTotals
       - rows
       - totals
@@ -4904,6 +4908,20 @@ components:
         name:
           type: string
           maxLength: 200
+    PreviousRange:
+      type: object
+      description: As many days, or whole calendar months, as the report has, ending
+        before its startDate.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
     PriceAdjustment:
       type: object
       properties:
@@ -5101,10 +5119,10 @@ components:
             $ref: '#/components/schemas/AmountRow'
         totals:
           $ref: '#/components/schemas/AmountFigures'
+        previousRange:
+          $ref: '#/components/schemas/PreviousRange'
         previousTotals:
-          allOf:
-          - $ref: '#/components/schemas/AmountFigures'
-          description: Of as many days before startDate.
+          $ref: '#/components/schemas/AmountFigures'
         excludedRows:
           type: array
           items:
@@ -5112,6 +5130,7 @@ components:
           description: Changes of stock value that are no part of the result.
       required:
       - excludedRows
+      - previousRange
       - previousTotals
       - rows
       - totals
