@@ -3262,14 +3262,18 @@ components:
           - losses
           - profit_summary
           - receivables_aging
+          - order
+          - delivery_note
+          - statement
+          - labels
           type: string
-          x-spec-enum-id: 5a29746d02e7d798
+          x-spec-enum-id: 77caf7802f8b809f
         parameters:
           type: object
           additionalProperties: {}
           description: 'A report takes the query of its endpoint. order: {orderId}.
-            delivery_note: {fulfillmentId}. statement: {contactId, startDate, endDate}.
-            labels: {format: a4 or 60x40, lines: [{productId, copyCount}]}.'
+            delivery_note: {fulfillmentId, hidesPrices?}. statement: {contactId, startDate,
+            endDate}. labels: {format: a4 or 60x40, lines: [{productId, copyCount}]}.'
         language:
           enum:
           - en

@@ -58,6 +58,13 @@ def build_order_line(
     return line
 
 
+def calculate_edge_length(line: OrderLine, piece_count: int) -> Decimal:
+    """Return the perimeter in metres of piece_count pieces of a cut-size line."""
+    assert line.width_mm is not None, "line must have a cut size"
+    assert line.height_mm is not None, "line must have a cut size"
+    return Decimal(2 * (line.width_mm + line.height_mm) * piece_count) / MM_PER_M
+
+
 def _measure_plain_line(line: OrderLine, product: Product) -> None:
     if line.qty == 0:
         raise QtyRequiredError(field_name=_get_field_path(line, "qty"))
@@ -78,8 +85,8 @@ def _measure_cut_line(line: OrderLine, product: Product) -> None:
         raise CutSizeTooSmallError(field_name=field_name)
     line.qty = round_qty(piece_area * line.piece_count)
     line.billed_qty = round_qty(max(piece_area, line.min_billable_area_m2) * line.piece_count)
-    edge_length_mm = 2 * (line.width_mm + line.height_mm) * line.piece_count
-    line.edging_amount = round_money(edge_length_mm * line.edging_price_per_m / MM_PER_M)
+    edge_length_m = calculate_edge_length(line, line.piece_count)
+    line.edging_amount = round_money(edge_length_m * line.edging_price_per_m)
 
 
 def _get_field_path(line: OrderLine, field_name: str) -> str:

@@ -6,10 +6,15 @@ from typing import Any
 
 from panebook.api.core.json import JsonObject
 from panebook.api.core.serializers import CamelCaseSerializer, validate_input
+from panebook.api.exports import documents
 from panebook.api.imports.serializers import ImportTypeSerializer
 from panebook.api.reports.types import REPORT_TYPES
 from panebook.companies.models import Member
-from panebook.companies.roles import Permission
+from panebook.companies.roles import TRADE_PERMISSIONS, Permission
+from panebook.exports.documents.delivery_note import build_delivery_note_pdf
+from panebook.exports.documents.labels import build_labels_pdf
+from panebook.exports.documents.order import build_order_pdf
+from panebook.exports.documents.statement import build_statement_pdf
 from panebook.exports.files import ExportFile
 from panebook.exports.report_csv import build_report_csv
 from panebook.exports.workbook.company import build_company_workbook
@@ -55,4 +60,23 @@ EXPORT_TYPES = {
         build_template, ImportTypeSerializer, [Permission.MANAGE_COMPANY]
     ),
     **{report_name: _define_report_export(report_name) for report_name in REPORT_TYPES},
+    "order": ExportType(
+        build_order_pdf, documents.OrderParametersSerializer, load_records=documents.load_order
+    ),
+    "delivery_note": ExportType(
+        build_delivery_note_pdf,
+        documents.DeliveryNoteParametersSerializer,
+        load_records=documents.load_shipment,
+    ),
+    "statement": ExportType(
+        build_statement_pdf,
+        documents.StatementParametersSerializer,
+        TRADE_PERMISSIONS,
+        load_records=documents.load_contact,
+    ),
+    "labels": ExportType(
+        build_labels_pdf,
+        documents.LabelParametersSerializer,
+        load_records=documents.load_label_products,
+    ),
 }

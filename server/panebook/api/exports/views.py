@@ -35,8 +35,8 @@ class ExportCreateSerializer(WriteSerializer):
         default=dict,
         help_text=(
             "A report takes the query of its endpoint. order: {orderId}. delivery_note:"
-            " {fulfillmentId}. statement: {contactId, startDate, endDate}. labels: {format: a4 or"
-            " 60x40, lines: [{productId, copyCount}]}."
+            " {fulfillmentId, hidesPrices?}. statement: {contactId, startDate, endDate}. labels:"
+            " {format: a4 or 60x40, lines: [{productId, copyCount}]}."
         ),
     )
     language = serializers.ChoiceField(
