@@ -10,6 +10,7 @@ import SkeletonRows from './SkeletonRows';
 export default function ServerQueryFallback({
   query,
   offlineMessage,
+  isCompact,
   skeletonStyle,
 }) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export default function ServerQueryFallback({
   if (!isOnline) {
     return (
       <ErrorState
+        isCompact={isCompact}
         icon="cloud-off-outline"
         tone="warning"
         message={offlineMessage}
@@ -26,7 +28,13 @@ export default function ServerQueryFallback({
     );
   }
   if (error) {
-    return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+    return (
+      <ErrorState
+        isCompact={isCompact}
+        message={getErrorMessage(error, t)}
+        onRetry={refetch}
+      />
+    );
   }
   return <SkeletonRows style={[styles.skeleton, skeletonStyle]} />;
 }

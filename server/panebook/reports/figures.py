@@ -6,8 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any, NotRequired, TypedDict
 
-from django.db.models import QuerySet
-from django.db.models.expressions import Combinable
+from django.db.models import Expression, QuerySet
 
 ZERO_MONEY = Decimal("0.00")
 
@@ -32,7 +31,7 @@ class FigureSource:
 
     records: QuerySet[Any]
     key_field: str
-    aggregates: Mapping[str, Combinable]
+    aggregates: Mapping[str, Expression]
 
 
 def sum_by_key(sources: Iterable[FigureSource]) -> dict[Any, Figures]:

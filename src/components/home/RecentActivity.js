@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -12,6 +13,7 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import DividedRows from '../DividedRows';
 import EmptyState from '../EmptyState';
+import FinanceEntryDetail from '../finance/FinanceEntryDetail';
 import FinanceEntryRow from '../finance/FinanceEntryRow';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
@@ -70,13 +72,21 @@ function MovementActivity({ record: movement }) {
 }
 
 function EntryActivity({ record: entry }) {
-  const navigation = useNavigation();
+  const [isDetailVisible, setIsDetailVisible] = useState(false);
   return (
-    <FinanceEntryRow
-      hasContactName
-      entry={entry}
-      onPress={() => navigation.navigate('Finance', { tab: 'entries' })}
-    />
+    <>
+      <FinanceEntryRow
+        hasContactName
+        entry={entry}
+        onPress={() => setIsDetailVisible(true)}
+      />
+      {isDetailVisible && (
+        <FinanceEntryDetail
+          entry={entry}
+          onClose={() => setIsDetailVisible(false)}
+        />
+      )}
+    </>
   );
 }
 

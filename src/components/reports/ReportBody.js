@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
-import { selectIsOnline } from '../../store/connectionSlice';
 import { spacing } from '../../theme';
 import Banner from '../Banner';
-import SkeletonRows from '../SkeletonRows';
-import ReportError from './ReportError';
+import ServerQueryFallback from '../ServerQueryFallback';
 import ReportSummaryCard from './ReportSummaryCard';
 import ReportTable from './ReportTable';
 
@@ -24,14 +21,16 @@ export default function ReportBody({
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { hasDetailPane } = useLayout();
-  const isOnline = useSelector(selectIsOnline);
+  const { isOnline } = summary;
   const error = summary.error ?? chart.error;
 
   if (!summary.report || !chart.report) {
-    return error ? (
-      <ReportError error={error} onRetry={refresh} />
-    ) : (
-      <SkeletonRows style={styles.skeleton} />
+    return (
+      <ServerQueryFallback
+        query={{ isOnline, error, refetch: refresh }}
+        offlineMessage={t('reports.offline')}
+        skeletonStyle={styles.skeleton}
+      />
     );
   }
 
@@ -76,7 +75,7 @@ export default function ReportBody({
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexShrink: 1, marginHorizontal: spacing.lg },
+  skeleton: { marginTop: 0 },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   overview: {

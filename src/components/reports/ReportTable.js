@@ -7,9 +7,8 @@ import { REPORT_TYPES } from '../../utils/reportTypes';
 import AppText from '../AppText';
 import CardList from '../CardList';
 import EmptyState from '../EmptyState';
-import SkeletonRows from '../SkeletonRows';
+import ServerQueryFallback from '../ServerQueryFallback';
 import ExcludedRowsCard from './ExcludedRowsCard';
-import ReportError from './ReportError';
 import ReportRow from './ReportRow';
 import ReportTableHeader from './ReportTableHeader';
 
@@ -49,10 +48,13 @@ function TablePlaceholder({ type, query }) {
       />
     );
   }
-  return query.error ? (
-    <ReportError isCompact error={query.error} onRetry={query.refetch} />
-  ) : (
-    <SkeletonRows style={styles.skeleton} />
+  return (
+    <ServerQueryFallback
+      isCompact
+      query={query}
+      offlineMessage={t('reports.offline')}
+      skeletonStyle={styles.skeleton}
+    />
   );
 }
 

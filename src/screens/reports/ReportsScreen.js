@@ -52,6 +52,7 @@ export default function ReportsScreen() {
       isScrollable
       title={t('common.routes.Reports')}
       headerActions={[toggleAction]}
+      offlineMessage={t('reports.offlineBanner')}
       maxWidth={sizes.pageMaxWidth}
     >
       <ReportSection

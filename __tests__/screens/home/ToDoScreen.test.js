@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import ToDoScreen from '../../../src/screens/home/ToDoScreen';
+import {
+  buildContact,
+  buildOrder,
+  buildProduct,
+} from '../../support/factories';
+import { fillField } from '../../support/formActions';
+import { renderScreen } from '../../support/renderScreen';
+
+function renderToDos(params) {
+  renderScreen(<ToDoScreen />, {
+    role: 'warehouse',
+    params,
+    records: {
+      products: [buildProduct()],
+      contacts: [
+        buildContact(),
+        buildContact({
+          id: 'contact-2',
+          kind: 'supplier',
+          name: 'Northern Float',
+        }),
+      ],
+      orders: [
+        buildOrder(),
+        buildOrder({
+          id: 'order-2',
+          kind: 'purchase',
+          number: 'PO-20260302-007',
+          contactId: 'contact-2',
+        }),
+      ],
+    },
+  });
+}
+
+function listToDoTexts() {
+  return screen
+    .getAllByText(/^(Ship|Receive) /)
+    .map(text => text.props.children);
+}
+
+test('the type param selects its to-dos', () => {
+  renderToDos({ type: 'receive' });
+
+  expect(listToDoTexts()).toEqual(['Receive PO-20260302-007']);
+});
+
+test('a type without to-dos lists every type', () => {
+  renderToDos({ type: 'recount' });
+
+  expect(listToDoTexts()).toEqual([
+    'Ship SO-20260302-001',
+    'Receive PO-20260302-007',
+  ]);
+});
+
+test.each(['northern', '007'])('the query "%s" finds an order', async query => {
+  renderToDos();
+
+  await fillField('Name or order number', query);
+
+  expect(listToDoTexts()).toEqual(['Receive PO-20260302-007']);
+});
+
+test('says so when nothing is waiting', () => {
+  renderScreen(<ToDoScreen />);
+
+  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+});
