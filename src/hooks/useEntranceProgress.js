@@ -11,7 +11,11 @@ export function useEntranceProgress() {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.select({ native: true, default: false }),
+      useNativeDriver: Platform.select({
+        ios: true,
+        android: true,
+        default: false,
+      }),
     });
     animation.start();
     return () => animation.stop();
