@@ -20,6 +20,8 @@ VARIANTS = {
     "empty rows": PRODUCTS_CSV.replace("\n", "\n\n,,,\n"),
     "totals row": PRODUCTS_CSV + "Total,,,,,,,,,1473.26",
     "chinese totals row": PRODUCTS_CSV + "合  计：,,,,,,,,,1473.26",
+    "ruled line": "\n".join([HEADER, "-----,-----", *ROWS]),
+    "no-break spaces": PRODUCTS_CSV.replace(" ", "\xa0"),
     "footnote": PRODUCTS_CSV + "制表人：王芳,,,审核：李强",
     "repeated header": "\n".join([HEADER, ROWS[0], HEADER, *ROWS[1:]]),
     "upper-case header": "\n".join([HEADER.upper(), *ROWS]),

@@ -11,9 +11,10 @@ from panebook.imports.errors import CellError
 from panebook.imports.reading.text import fold_text
 
 NUMBER_PATTERN = re.compile(
-    r"(?P<sign>[+-]?) ?(?P<prefix>[^\d+\-., ]*) ?(?P<inner_sign>-?)"
+    r"(?P<sign>[+-]?) ?(?P<prefix>[^\d+\-., ]{0,3}) ?(?P<inner_sign>-?)"
     r"(?P<digits>\.?[0-9](?:[0-9.,' ]*[0-9])?) ?(?P<suffix>(?:m2|[^\d+\-,])*)"
 )
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 # By decimal separator. The groups are the integer part and the fraction.
 DIGIT_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d+))?"),
@@ -30,6 +31,7 @@ class Number(NamedTuple):
 
 def read_number(text: str, decimal_separator: str | None) -> Number:
     """A decimal_separator of None accepts a number only if it has one possible value."""
+    check_not_scientific(text)
     match = _match_number(text)
     if not match or (match["sign"] and match["inner_sign"]):
         raise CellError(_("“%(text)s” is not a number.") % {"text": text})
@@ -42,6 +44,15 @@ def read_number(text: str, decimal_separator: str | None) -> Number:
     value = accepted_values.pop()
     is_negative = "-" in (match["sign"], match["inner_sign"])
     return Number(-value if is_negative else value, match["prefix"], match["suffix"])
+
+
+def check_not_scientific(text: str) -> None:
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        message = _(
+            "Excel has shortened this to %(text)s (scientific notation), and its last digits are"
+            " lost. Format the column as Text and type it again."
+        )
+        raise CellError(message % {"text": text})
 
 
 def build_ambiguous_number_error(text: str) -> CellError:

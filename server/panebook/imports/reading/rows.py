@@ -22,8 +22,8 @@ from panebook.imports.reading.table import Table
 ValueValidator = Callable[[str, Any], Any]
 CellReader = Callable[[str], dict[str, Any]]
 
-# str.strip() leaves these zero-width and direction marks, which pasted text often has.
-INVISIBLE_CHARACTERS = "\u200b\u200e\u200f\u202a\u202c\u202d\ufeff"
+# Pasted text often has no-break spaces, zero-width spaces and direction marks.
+INVISIBLE_CHARACTERS = str.maketrans("\xa0", " ", "\u200b\u200e\u200f\u202a\u202c\u202d\ufeff")
 # Stands for an empty cell, except in the columns of VERBATIM_KEYS.
 PLACEHOLDER_PATTERN = re.compile(r"[¥￥$]? *[-–—/]+|n/a|null|无", re.IGNORECASE)
 VERBATIM_KEYS = {"name", "sku", "category"}
@@ -75,7 +75,7 @@ def _build_cell_reader(
     # Most columns repeat a few values. typed=True keeps DateText and MergedText apart from str.
     @lru_cache(maxsize=None, typed=True)
     def read_cell(cell: str) -> dict[str, Any]:
-        text = type(cell)(cell.strip().strip(INVISIBLE_CHARACTERS).strip())
+        text = type(cell)(cell.translate(INVISIBLE_CHARACTERS).strip())
         if len(text) > MAX_NOTE_LENGTH:
             message = _("This cell has more than %(limit)s characters.")
             raise CellError(message % {"limit": f"{MAX_NOTE_LENGTH:,}"})

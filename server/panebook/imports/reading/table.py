@@ -21,7 +21,8 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 HEADER_SEARCH_ROW_COUNT = 30
 
-# Both match the folded text of a row's first cell, without spaces.
+RULED_LINE_PATTERN = re.compile(r"[-=_*~`—…\s]+")
+# These two match the folded text of a row's first cell, without spaces.
 TOTALS_PATTERN = re.compile(r"((本页)?[合总小共]计|汇总|(grand|sub)?totals?)([:(].*)?")
 FOOTNOTE_PATTERN = re.compile(
     r"((制表|制单|审核|打印|导出)(人|时间|日期)?|备注|说明|注|notes?|source):.*"
@@ -37,7 +38,7 @@ class Table:
     ignored_sheet_names: list[str]
     # By row number. A row has at least as many cells as the header.
     rows: dict[int, list[str]] = field(default_factory=dict)
-    # Totals, footnotes and repeated headers.
+    # Totals, footnotes, ruled lines and repeated headers.
     skipped_row_numbers: list[int] = field(default_factory=list)
 
 
@@ -110,6 +111,8 @@ def _read_filled_rows(table: Table) -> Iterator[tuple[int, list[str]]]:
 
 def _is_data_row(cells: Sequence[str], header: Header) -> bool:
     if all(cells[cell.index].split() == cell.text.split() for cell in header.cells if cell.column):
+        return False
+    if RULED_LINE_PATTERN.fullmatch("".join(cells)):
         return False
     first_text, *other_texts = (
         text for text in cells if text.strip() and not isinstance(text, MergedText)

@@ -10,10 +10,10 @@ from django.utils.translation import gettext as _
 from panebook.imports.errors import CellError
 from panebook.imports.reading.cells import CellContext, DateText
 from panebook.imports.reading.number_cells import read_unit
+from panebook.imports.reading.numbers import check_not_scientific
 from panebook.imports.reading.text import build_text_key, fold_text, list_translations
 from panebook.products.models import GlassType
 
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 # ="0123" and '0123 are how a CSV file keeps Excel from dropping leading zeros.
 DIGITS_PATTERN = re.compile(r"""="(\d+)"|'?(\d+)|(\d{8,})\.0+""")
 BOOLEAN_VALUES = {
@@ -38,12 +38,7 @@ def parse_text(text: str, context: CellContext) -> dict[str, Any]:
 
 def parse_identifier(text: str, context: CellContext) -> dict[str, Any]:
     """Parse a SKU, barcode or phone number, of which every digit matters."""
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
-        message = _(
-            "Excel has shortened this to %(text)s (scientific notation), and its last digits are"
-            " lost. Format the column as Text and type it again."
-        )
-        raise CellError(message % {"text": text})
+    check_not_scientific(text)
     if match := DIGITS_PATTERN.fullmatch(text):
         return {context.column_key: unicodedata.normalize("NFKC", "".join(match.groups("")))}
     return parse_text(text, context)
