@@ -2,7 +2,7 @@ export function pickDocument() {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = '.csv,.xlsx';
+    input.accept = '.csv,.xlsx,.xls';
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const [file] = input.files;

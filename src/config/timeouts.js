@@ -5,7 +5,7 @@ export const LONG_REQUEST_TIMEOUT_MS = 120000;
 
 export const SYNC_INTERVAL_MS = 60000;
 
-export const EXPORT_POLL_INTERVAL_MS = 400;
+export const JOB_POLL_INTERVAL_MS = 400;
 
 /** The delay after each consecutive failure; the last value repeats. */
 export const RETRY_DELAYS_MS = [1000, 2000, 5000, 10000, 30000];

@@ -1,1 +1,10 @@
-export const importsRoutes = [];
+import ImportScreen from '../../screens/imports/ImportScreen';
+
+export const importsRoutes = [
+  {
+    name: 'Import',
+    component: ImportScreen,
+    permissions: ['canManageCompany'],
+    initialParams: { type: 'products' },
+  },
+];
