@@ -1,6 +1,8 @@
 import { getIn } from 'formik';
 import { createContext, useContext, useEffect, useRef } from 'react';
 
+import { useStableCallback } from './useStableCallback';
+
 export const FormContext = createContext(null);
 
 function getVisibleError({ formik, isValidated, refusal }, name) {
@@ -29,25 +31,26 @@ export function useFormField(name, onValueChange) {
     [registry, name],
   );
 
-  function setValue(nextValue) {
+  // Every field renders on each keystroke; stable handlers let a memoized input skip that.
+  const setValue = useStableCallback(nextValue => {
     if (!form.isSubmitting && !form.isLocked) {
       formik.setFieldValue(name, nextValue);
       onValueChange?.(nextValue);
     }
-  }
+  });
 
-  function handleBlur() {
+  const handleBlur = useStableCallback(() => {
     // An empty field is reported on submit, not when the focus passes through it.
     if (value) {
       formik.setFieldTouched(name, true, false);
     }
-  }
+  });
 
-  function handleSubmitEditing() {
+  const handleSubmitEditing = useStableCallback(() => {
     if (!registry.focusNextInput(name) && !defaultButton.disabled) {
       defaultButton.onPress();
     }
-  }
+  });
 
   const error = getVisibleError(form, name);
   return {

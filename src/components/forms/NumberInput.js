@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { fonts } from '../../theme';
@@ -12,12 +13,7 @@ function getKeyboardType({ isInteger, isSigned }) {
 }
 
 /** Holds the text as typed; src/utils/numberInput.js converts it. */
-export default function NumberInput({
-  isInteger,
-  isSigned,
-  inputStyle,
-  ...inputProps
-}) {
+function NumberInput({ isInteger, isSigned, inputStyle, ...inputProps }) {
   return (
     <BoxInput
       keyboardType={getKeyboardType({ isInteger, isSigned })}
@@ -29,6 +25,8 @@ export default function NumberInput({
     />
   );
 }
+
+export default memo(NumberInput);
 
 const styles = StyleSheet.create({
   input: { fontFamily: fonts.bold },

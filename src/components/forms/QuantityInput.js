@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +36,7 @@ function readSheetText(areaText, product) {
  * A stepper whose `value` is in the product's unit. A sized m² product can be entered in sheets;
  * `prefersSheets` starts it in sheets.
  */
-export default function QuantityInput({
+function QuantityInput({
   product,
   value,
   onChangeText,
@@ -97,6 +97,8 @@ export default function QuantityInput({
     </View>
   );
 }
+
+export default memo(QuantityInput);
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormContext } from '../../hooks/useFormField';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { spacing } from '../../theme';
 import { isBlankCutRow } from '../../utils/orderFormLines';
 import AppText from '../AppText';
@@ -29,13 +30,13 @@ export default function CutSizeFields({
   const { form } = useContext(FormContext);
   const isUnusedRow = !isGroupStart && isBlankCutRow(line);
 
-  function moveToNextRow() {
+  const moveToNextRow = useStableCallback(() => {
     if (isGroupEnd) {
       editor.addCutRow(line);
     } else {
       form.registry.focusInput(`lines.${index + 1}.widthMm`);
     }
-  }
+  });
 
   const getFieldProps = fieldName => ({
     name: `lines.${index}.${fieldName}`,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { isPositive } from '../../utils/decimal';
 import StatusChip from '../StatusChip';
 
 /** `shortStockQty` is the stock on hand if the order needs more, and undefined otherwise. */
@@ -22,15 +23,15 @@ export default function LineWarning({ product, shortStockQty, isCounterSale }) {
   if (shortStockQty === undefined) {
     return null;
   }
-  const qty = formatQty(shortStockQty, product.unit);
+  const backorderLabel = isPositive(shortStockQty)
+    ? t('orderForm.shortStock', { qty: formatQty(shortStockQty, product.unit) })
+    : t('orderForm.outOfStock');
   return (
     <StatusChip
       icon="alert-outline"
       tone="warning"
       label={
-        isCounterSale
-          ? t('orderForm.shortForCounterSale')
-          : t('orderForm.shortStock', { qty })
+        isCounterSale ? t('orderForm.shortForCounterSale') : backorderLabel
       }
       style={styles.chip}
     />

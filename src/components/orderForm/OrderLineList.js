@@ -88,6 +88,11 @@ export default function OrderLineList({
     const { line } = item;
     const Line = line.cutGroupId ? CutLine : PlainLine;
     const isGroupEnd = !isSameCutGroup(line, lines[index + 1]);
+    // A counter sale's shortage is an error, which a validated field shows itself.
+    const isShortageError =
+      isCounterSale &&
+      (form.isValidated || form.formik.touched.lines?.[index]?.qty);
+    const shortage = isShortageError ? null : shortages?.get(line.productId);
     return (
       <CardSegment isFirst={index === 0}>
         <Line
@@ -96,7 +101,7 @@ export default function OrderLineList({
           editor={editor}
           warehouseId={warehouseId}
           lastPrice={lastPrices.get(line.productId)}
-          shortStockQty={shortages?.get(line.productId)?.onHandQty}
+          shortStockQty={shortage?.onHandQty}
           isCounterSale={isCounterSale}
           isGroupStart={!isSameCutGroup(line, lines[index - 1])}
           isGroupEnd={isGroupEnd}
