@@ -1,7 +1,13 @@
 const which = require('which');
 const { exitWithError } = require('../../scripts/support/commands');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens a context without loading the browser's own UI.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromiumPath() {
   const { CHROMIUM_PATH } = process.env;
