@@ -7,7 +7,7 @@ from django.core.files.base import ContentFile, File
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
-from panebook.common.errors import PanebookError, RecordNotFoundError
+from panebook.common.errors import PanebookError, RecordNotFoundError, RoleDeniedError
 from panebook.common.transactions import open_read_transaction
 from panebook.companies.models import Member
 from panebook.exports.files import ExportFile
@@ -19,16 +19,18 @@ EXPORT_LIFETIME = timedelta(hours=1)
 
 
 def get_export(member: Member, export_id: UUID) -> Export:
-    """Raises RecordNotFoundError unless member requested it and it has not expired."""
+    """Return an unexpired export. Raises RoleDeniedError unless member requested it."""
     try:
-        return Export.objects.get(
+        export = Export.objects.get(
             id=export_id,
-            member=member,
-            role=member.role,
+            member__company=member.company,
             created_at__gt=timezone.now() - EXPORT_LIFETIME,
         )
     except Export.DoesNotExist as error:
         raise RecordNotFoundError from error
+    if export.member_id != member.id or export.role != member.role:
+        raise RoleDeniedError
+    return export
 
 
 def complete_export(export: Export, build_file: Callable[[Export], ExportFile]) -> None:

@@ -19,6 +19,10 @@ class Endpoint(NamedTuple):
     values: dict = {}
 
 
+def define_export(export_type, roles, **parameters):
+    return Endpoint("POST /exports", roles, {"type": export_type, "parameters": parameters})
+
+
 LEVEL = {"productId": "{product}", "warehouseId": "{warehouse}"}
 PRODUCT = {"name": "Mirror 4 mm", "sku": "MIR-4", "thicknessMm": "4", "unit": "sheet"}
 ORDER = {
@@ -61,10 +65,24 @@ ENDPOINTS = [
     Endpoint("GET /imports/{import}", OWNER),
     Endpoint("PATCH /imports/{import}", OWNER, {"warehouseId": "{unused_warehouse}"}),
     Endpoint("POST /imports/{import}/commit", OWNER),
-    Endpoint("POST /exports", OWNER, {"type": "workbook"}),
-    Endpoint(
-        "POST /exports", OWNER, {"type": "import_template", "parameters": {"type": "products"}}
-    ),
+    define_export("workbook", OWNER),
+    define_export("import_template", OWNER, type="products"),
+    define_export("sales", SALES, **DATES),
+    define_export("receivables_aging", SALES),
+    define_export("purchases", PURCHASING, **DATES),
+    define_export("stock_value", PURCHASING),
+    define_export("gross_profit", OWNER, **DATES),
+    define_export("losses", OWNER, **DATES),
+    define_export("profit_summary", OWNER, **DATES),
+    define_export("order", SALES | STOCK, orderId="{sale}"),
+    define_export("order", PURCHASING | STOCK, orderId="{purchase}"),
+    define_export("order", SALES, orderId="{draft_sale}"),
+    define_export("delivery_note", SALES | STOCK, fulfillmentId="{shipment}"),
+    define_export("statement", SALES, contactId="{customer}", **DATES),
+    define_export("statement", PURCHASING, contactId="{supplier}", **DATES),
+    define_export("labels", ALL_ROLES, lines=[{"productId": "{product}"}]),
+    Endpoint("GET /exports/{owner_export}", OWNER),
+    Endpoint("GET /exports/{owner_export}/file", OWNER),
     Endpoint("GET /members", OWNER),
     Endpoint("POST /members/invite", OWNER, {"email": "new@example.com", "role": "sales"}),
     Endpoint("PATCH /members/{member}", OWNER, {"role": "purchaser"}),

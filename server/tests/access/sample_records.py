@@ -8,6 +8,7 @@ def create_sample_records(shop):
     records = {
         "company": shop.company,
         "import": review_file(shop, PRODUCTS_CSV),
+        "owner_export": shop.owner.post("/exports", type="stock_value"),
         "member": shop.add_member("sales").member,
         "warehouse": shop.warehouse,
         "unused_warehouse": shop.create_warehouse(),

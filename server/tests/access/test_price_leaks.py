@@ -1,12 +1,16 @@
 """Posts distinctive prices, then searches everything that each role can receive for them."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 import pytest
 from asgiref.sync import sync_to_async
 from django.utils import timezone
 
+from panebook.api.reports.types import REPORT_TYPES
 from tests.access.endpoints import ENDPOINTS
+from tests.support.api_client import ApiError
+from tests.support.exports import download_export, download_pdf_text
 from tests.support.socket_client import join_company
 
 PURCHASE_PRICE = "731.19"
@@ -58,19 +62,44 @@ def list_read_paths(shop, orders):
             yield f"/contacts/{order['contactId']}{suffix}"
 
 
+def build_date_query():
+    today = timezone.localdate()
+    return {"startDate": today - timedelta(days=2), "endDate": today + timedelta(days=2)}
+
+
 def collect_responses(shop, role):
     """Return the text of every response to role, refusals included."""
     client = shop.add_member(role)
     cursor = client.get("/sync")["cursor"]
     orders = record_trade(shop)
-    today = timezone.localdate()
-    dates = {"startDate": today - timedelta(days=2), "endDate": today + timedelta(days=2)}
+    dates = build_date_query()
     responses = [
         *(client.send("get", path, **dates) for path in list_read_paths(shop, orders)),
         *(client.send("post", path, **body) for path, body in list_writes(shop, orders)),
         client.send("get", "/sync", since=cursor),
     ]
     return "\n".join(response.text for response in responses)
+
+
+def collect_file_texts(shop, role):
+    """Return the text of every CSV and PDF file that role can export."""
+    client = shop.add_member(role)
+    shop.owner.patch(f"/contacts/{shop.customer['id']}", showsPricesOnDeliveryNote=True)
+    texts = []
+    for order in record_trade(shop):
+        parameters = build_date_query() | {
+            "orderId": order["id"],
+            "fulfillmentId": order["events"][-1]["id"],
+            "contactId": order["contactId"],
+            "lines": [{"productId": shop.product["id"]}],
+        }
+        for report_name in REPORT_TYPES:
+            with suppress(ApiError):
+                texts.append(download_export(client, report_name, **parameters).text)
+        for document_type in ["order", "delivery_note", "statement", "labels"]:
+            with suppress(ApiError):
+                texts.append(download_pdf_text(client, document_type, **parameters))
+    return "\n".join(texts)
 
 
 def find_figures(text):
@@ -90,6 +119,19 @@ def find_figures(text):
 )
 def test_responses_hold_only_the_figures_of_the_role(shop, role, expected_figures):
     assert find_figures(collect_responses(shop, role)) == expected_figures
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_figures"),
+    [
+        ("owner", PURCHASE_FIGURES + SALE_FIGURES),
+        ("sales", SALE_FIGURES),
+        ("purchaser", PURCHASE_FIGURES),
+        ("warehouse", []),
+    ],
+)
+def test_files_hold_only_the_figures_of_the_role(shop, role, expected_figures):
+    assert find_figures(collect_file_texts(shop, role)) == expected_figures
 
 
 async def test_socket_frames_hold_only_a_cursor(committed_shop):
