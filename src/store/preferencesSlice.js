@@ -7,6 +7,7 @@ const preferencesSlice = createSlice({
     language: null,
     lastWarehouseId: null,
     lastPaymentMethod: null,
+    labelFormat: 'a4',
     areCostsMasked: false,
     firstStepsDismissedMemberIds: [],
     isContinuousScan: true,

@@ -1,5 +1,7 @@
 const sharedColors = {
   onBrandTint: 'rgba(255, 255, 255, 0.18)',
+  paper: '#FFFFFF',
+  ink: '#000000',
   camera: '#111A22',
   cameraScrim: 'rgba(10, 15, 20, 0.7)',
   scanSuccess: '#5EE08F',

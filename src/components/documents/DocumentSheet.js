@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useExport } from '../../hooks/useExport';
+import { usePermissions } from '../../hooks/usePermissions';
 import { LANGUAGES } from '../../i18n';
 import { selectIsOnline } from '../../store/connectionSlice';
+import { selectContactById } from '../../store/selectors/contacts';
 import { selectDocumentOrder } from '../../store/selectors/documents';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
@@ -16,6 +18,7 @@ import DocumentSummary from './DocumentSummary';
 function OpenDocumentSheet({ document, onClose }) {
   const { type, parameters } = document;
   const { t, i18n } = useTranslation();
+  const { canManageSales } = usePermissions();
   const isOnline = useSelector(selectIsOnline);
   const order = useSelector(state => selectDocumentOrder(state, parameters));
   const [language, setLanguage] = useState(i18n.language);
@@ -24,13 +27,25 @@ function OpenDocumentSheet({ document, onClose }) {
 
   const contactId =
     document.contactId ?? parameters.contactId ?? order?.contactId;
+  const contact = useSelector(state => selectContactById(state, contactId));
+  const hasPricesSwitch =
+    type === 'delivery_note' && canManageSales && Boolean(contact);
+  // Holds even while the write that turns the customer's prices off is still queued.
+  const priceParameters = hasPricesSwitch && {
+    hidesPrices: !contact.showsPricesOnDeliveryNote,
+  };
   const isQuotation = order?.kind === 'sale' && order.status === 'draft';
   const shareButton = {
     label: t('documents.sharePdf'),
     icon: 'share-variant-outline',
     isLoading: isExporting,
     disabled: !isOnline,
-    onPress: () => shareExport({ type, parameters, language }),
+    onPress: () =>
+      shareExport({
+        type,
+        parameters: { ...parameters, ...priceParameters },
+        language,
+      }),
   };
 
   return (
@@ -40,12 +55,13 @@ function OpenDocumentSheet({ document, onClose }) {
       footerButtons={[shareButton]}
       onClose={onClose}
     >
-      <DocumentSummary
-        contactId={contactId}
-        orderNumber={order?.number}
-        startDate={parameters.startDate}
-        endDate={parameters.endDate}
-      />
+      {contact && (
+        <DocumentSummary
+          contact={contact}
+          orderNumber={order?.number}
+          dateRange={type === 'statement' && parameters}
+        />
+      )}
       <FieldFrame label={t('documents.language')}>
         <SegmentedControl
           label={t('documents.language')}
@@ -58,9 +74,7 @@ function OpenDocumentSheet({ document, onClose }) {
           onChange={setLanguage}
         />
       </FieldFrame>
-      {type === 'delivery_note' && (
-        <DeliveryPricesSwitch contactId={contactId} />
-      )}
+      {hasPricesSwitch && <DeliveryPricesSwitch contact={contact} />}
       {!isOnline && (
         <Banner
           tone="warning"

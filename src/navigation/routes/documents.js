@@ -1,1 +1,3 @@
-export const documentsRoutes = [];
+import LabelsScreen from '../../screens/labels/LabelsScreen';
+
+export const documentsRoutes = [{ name: 'Labels', component: LabelsScreen }];

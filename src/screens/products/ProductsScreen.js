@@ -74,6 +74,14 @@ export default function ProductsScreen({ navigation }) {
     <Screen
       title={t('products.title')}
       headerActions={[
+        products.length > 0 && {
+          icon: 'printer-outline',
+          label: t('products.actions.labels'),
+          onPress: () =>
+            navigation.navigate('Labels', {
+              productIds: products.map(product => product.id),
+            }),
+        },
         hasProducts && {
           icon: 'sort-variant',
           label: t('products.sort.title'),
