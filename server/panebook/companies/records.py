@@ -3,10 +3,13 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from django.db import connection
 from django.db.models import Model
 
 from panebook.companies.models import CompanyRecord, Tombstone
 from panebook.companies.writes import WriteContext
+
+MIN_COPY_RECORD_COUNT = 100
 
 
 def assign_fields(record: Model, values: Mapping[str, Any]) -> None:
@@ -26,7 +29,10 @@ def insert_records(write_context: WriteContext, records: Sequence[CompanyRecord]
         return
     for record in records:
         _stamp_record(write_context, record)
-    type(records[0])._default_manager.bulk_create(records)
+    if len(records) < MIN_COPY_RECORD_COUNT:
+        type(records[0])._default_manager.bulk_create(records)
+    else:
+        _copy_records(records)
 
 
 def upsert_records(write_context: WriteContext, records: Sequence[CompanyRecord]) -> None:
@@ -34,7 +40,8 @@ def upsert_records(write_context: WriteContext, records: Sequence[CompanyRecord]
 
     A new record's id must be server-generated, because a matching id overwrites the stored row.
     """
-    if not records:
+    if all(record._state.adding for record in records):
+        insert_records(write_context, records)
         return
     for record in records:
         _stamp_record(write_context, record)
@@ -51,6 +58,20 @@ def delete_record(write_context: WriteContext, record: CompanyRecord) -> None:
     tombstone = Tombstone(record_type=type(record).__name__.lower(), record_id=record.id)
     save_record(write_context, tombstone)
     record.delete()
+
+
+def _copy_records(records: Sequence[CompanyRecord]) -> None:
+    """Insert records with COPY, which holds the company lock for far less time than bulk_create."""
+    options = records[0]._meta
+    columns = ", ".join(f'"{field.column}"' for field in options.fields)
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(f'COPY "{options.db_table}" ({columns}) FROM STDIN') as copy,
+    ):
+        for record in records:
+            copy.write_row([getattr(record, field.attname) for field in options.fields])
+            record._state.adding = False
 
 
 def _stamp_record(write_context: WriteContext, record: CompanyRecord) -> None:

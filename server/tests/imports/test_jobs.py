@@ -119,6 +119,16 @@ def test_query_count_does_not_grow_with_the_row_count(shop):
     assert count_queries(range(100)) == count_queries(["A"])
 
 
+def test_large_batch_stores_every_value_exactly(shop):
+    rows = (f'"a\tb\\N",{sku},2,0.35' for sku in range(100))
+
+    import_file(shop, "\n".join(["Name,SKU,Quantity,Opening cost", *rows]))
+
+    assert list_fields(shop, "products", "name", "barcode") == [("a\tb\\N", None)] * 100
+    assert list_fields(shop, "stockLevels", "qty", "stockValue") == [("2.000", "0.70")] * 100
+    assert list_fields(shop, "movements", "type", "sourceType") == [("in", "opening")] * 100
+
+
 def test_other_owner_cannot_read_the_import(shop):
     review = review_file(shop, PRODUCTS_CSV)
 

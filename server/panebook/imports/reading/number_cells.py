@@ -95,7 +95,7 @@ def _read_money(text: str, context: CellContext) -> tuple[Decimal, str]:
 
 def _split_price_suffix(suffix: str) -> tuple[str, str]:
     currency_name, *unit_names = PRICE_SUFFIX_PATTERN.split(suffix, maxsplit=1)
-    if not unit_names and units.find_unit(suffix):
+    if suffix and not unit_names and units.find_unit(suffix):
         return "", suffix
     return currency_name.strip(), "".join(unit_names).strip()
 

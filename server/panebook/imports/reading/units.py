@@ -7,6 +7,7 @@ UNIT_NAMES = {
     Unit.SHEET: "sheet sheets pc pcs piece pieces each ea 片 张 块",
     Unit.M2: "m2 sqm squaremetre squaremetres squaremeter squaremeters 平方 平方米 平米 平",
 }
+UNITS_BY_NAME = {name: unit for unit, names in UNIT_NAMES.items() for name in names.split()}
 MILLIMETRE_NAMES = ["", "mm", "毫米"]
 # The trade calls a millimetre of thickness 厘.
 THICKNESS_UNIT_NAMES = [*MILLIMETRE_NAMES, "厘"]
@@ -39,8 +40,7 @@ CURRENCY_NAMES = {
 
 def find_unit(text: str) -> Unit | None:
     """Return the unit that text names, also as "per sheet", "/m²", "按片" or "元/片"."""
-    name = build_text_key(text).removeprefix("per").lstrip("按每元")
-    return next((unit for unit, names in UNIT_NAMES.items() if name in names.split()), None)
+    return UNITS_BY_NAME.get(build_text_key(text).removeprefix("per").lstrip("按每元"))
 
 
 def is_currency_name(name: str, currency: str) -> bool:
