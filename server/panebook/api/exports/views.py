@@ -56,7 +56,7 @@ class ExportCreateView(APIView):
         values = validate_input(ExportCreateSerializer, request.data)
         # Refuses at once what the job would refuse.
         EXPORT_TYPES[values["type"]].load_arguments(member, values["parameters"])
-        language = values.get("language", translation.get_language())
+        language = values.get("language", request.LANGUAGE_CODE)
         export, is_created = Export.objects.get_or_create(
             member=member,
             client_id=values["client_id"],

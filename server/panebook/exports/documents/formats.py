@@ -5,6 +5,7 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from babel.numbers import format_currency
 from cn2an import an2cn
+from django.conf import settings
 from django.db.models import TextChoices
 from django.utils import dateformat, translation
 from django.utils.translation import pgettext
@@ -41,7 +42,7 @@ def format_amount(amount: Decimal) -> str:
 
 
 def format_money(amount: Decimal, currency: str) -> str:
-    locale = translation.to_locale(translation.get_language())
+    locale = translation.to_locale(translation.get_language() or settings.LANGUAGE_CODE)
     return format_currency(amount, currency, locale=locale, currency_digits=False).replace("-", "−")
 
 
