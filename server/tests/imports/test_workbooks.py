@@ -46,6 +46,21 @@ def test_code_that_excel_has_changed_is_an_error(shop, value, expected_message):
     assert error["message"].startswith(expected_message)
 
 
+def test_formula_without_a_result_is_an_error_except_in_a_totals_row(shop):
+    workbook = build_workbook(["Name", "Quantity"], ["Clear", "=5*10"], ["Total", "=SUM(B2:B2)"])
+
+    [error] = review_workbook(shop, workbook)["errors"]
+
+    assert error["rowNumber"] == 2
+    assert error["message"].startswith("This formula has never been calculated.")
+
+
+def test_escaped_nul_character_is_dropped(shop):
+    workbook = build_workbook(["Name", "Origin_x0000_"], ["Clear_x0000_"])
+
+    assert review_workbook(shop, workbook)["previewRows"][0]["name"] == "Clear"
+
+
 def test_merged_cell_applies_to_each_of_its_rows(shop):
     workbook = build_workbook(["品名", "厚度"], ["白玻", 6], ["灰玻"], ["茶玻"])
     workbook.active.merge_cells("B2:B3")

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from typing import Any
 
 MAX_COLUMN_COUNT = 256
+# The text of a workbook cell whose formula has no stored result.
+UNCALCULATED_FORMULA = "#UNCALCULATED!"
 
 
 class DateText(str):

@@ -14,7 +14,7 @@ from django.utils.translation import gettext as _
 from panebook.common.limits import MAX_NOTE_LENGTH
 from panebook.imports.columns import LABELS, Column
 from panebook.imports.errors import CellError
-from panebook.imports.reading.cells import CellContext
+from panebook.imports.reading.cells import UNCALCULATED_FORMULA, CellContext
 from panebook.imports.reading.numbers import infer_decimal_separator
 from panebook.imports.reading.table import Table
 
@@ -81,12 +81,20 @@ def _build_cell_reader(
             raise CellError(message % {"limit": f"{MAX_NOTE_LENGTH:,}"})
         if not text or (column.key not in VERBATIM_KEYS and PLACEHOLDER_PATTERN.fullmatch(text)):
             return {}
-        if FORMULA_ERROR_PATTERN.fullmatch(text):
-            raise CellError(_("This cell holds the formula error %(text)s.") % {"text": text})
+        _check_formula_result(text)
         values = column.parse_cell(text, context)
         return {name: validate_value(name, value) for name, value in values.items()}
 
     return read_cell
+
+
+def _check_formula_result(text: str) -> None:
+    if FORMULA_ERROR_PATTERN.fullmatch(text):
+        raise CellError(_("This cell holds the formula error %(text)s.") % {"text": text})
+    if text == UNCALCULATED_FORMULA:
+        raise CellError(
+            _("This formula has never been calculated. Open the file in Excel or WPS and save it.")
+        )
 
 
 def _parse_row(table: Table, row_number: int, readers: Mapping[tuple[int, str], CellReader]) -> Row:

@@ -19,13 +19,25 @@ from panebook.common.limits import (
     MAX_UNCOMPRESSED_UPLOAD_BYTES,
 )
 from panebook.imports.errors import FileError
-from panebook.imports.reading.cells import MAX_COLUMN_COUNT, DateText, MergedText, Sheet
+from panebook.imports.reading.cells import (
+    MAX_COLUMN_COUNT,
+    UNCALCULATED_FORMULA,
+    DateText,
+    MergedText,
+    Sheet,
+)
 
 # Of a number with 12 digits or more, Excel shows and writes to CSV only the first 6.
 SCIENTIFIC_MIN_DIGIT_COUNT = 12
 SCIENTIFIC_DIGIT_COUNT = 6
 
+# When streaming, openpyxl omits merged ranges and reads uncalculated formulas as empty.
+UNCALCULATED_CELL_PATTERN = re.compile(
+    rb'<c r="([A-Z]+\d+)"(?: s="\d+")?(?: t="n")?><f>[^<]*</f>(?:<v ?/>|<v></v>)?</c>'
+)
 MERGED_RANGE_PATTERN = re.compile(rb'mergeCell ref="([A-Z]{1,3})(\d+):[A-Z]{1,3}(\d+)"')
+# An _xHHHH_ escape can name a character that PostgreSQL cannot store.
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
 def open_workbook_sheets(content: bytes) -> list[Sheet]:
@@ -64,13 +76,15 @@ def _check_uncompressed_size(content: bytes) -> None:
 
 def _read_rows(worksheet: Any, archive: ZipFile, path: str) -> Iterator[list[str]]:
     with _refuse_damaged_workbook():
-        merged_ranges = _find_merged_ranges(archive.read(path))
+        sheet_xml = archive.read(path)
+        merged_ranges = _find_merged_ranges(sheet_xml)
+        uncalculated_cells = set(map(bytes.decode, UNCALCULATED_CELL_PATTERN.findall(sheet_xml)))
         # (column_index, last_row_number, text) of the merged cells that began in an earlier row.
         open_ranges: list[tuple[int, int, str]] = []
         # Some programs declare a smaller range than they write.
         worksheet.reset_dimensions()
         for row_number, cells in enumerate(islice(worksheet.rows, MAX_SHEET_ROW_COUNT), start=1):
-            texts = [_format_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+            texts = [_format_cell(cell, uncalculated_cells) for cell in cells[:MAX_COLUMN_COUNT]]
             open_ranges = [item for item in open_ranges if item[1] >= row_number]
             for column_index, _last_row_number, text in open_ranges:
                 texts += [""] * (column_index + 1 - len(texts))
@@ -82,10 +96,7 @@ def _read_rows(worksheet: Any, archive: ZipFile, path: str) -> Iterator[list[str
 
 
 def _find_merged_ranges(sheet_xml: bytes) -> dict[int, dict[int, int]]:
-    """Return each range's last row number by its first row number and column index.
-
-    openpyxl reports merged ranges only if it loads the whole sheet into memory.
-    """
+    """Return each range's last row number by its first row number and column index."""
     ranges: dict[int, dict[int, int]] = {}
     for column_letters, first_row, last_row in MERGED_RANGE_PATTERN.findall(sheet_xml):
         column_index = column_index_from_string(column_letters.decode()) - 1
@@ -93,12 +104,15 @@ def _find_merged_ranges(sheet_xml: bytes) -> dict[int, dict[int, int]]:
     return ranges
 
 
-def _format_cell(cell: Any) -> str:
+def _format_cell(cell: Any, uncalculated_cells: set[str]) -> str:
     match cell.value:
         case None:
-            return ""
+            is_uncalculated = (
+                uncalculated_cells and getattr(cell, "coordinate", "") in uncalculated_cells
+            )
+            return UNCALCULATED_FORMULA if is_uncalculated else ""
         case str(text):
-            return unescape(text) if "_x" in text else text
+            return UNSTORABLE_CHARACTER_PATTERN.sub("", unescape(text)) if "_x" in text else text
         case bool(flag):
             return str(flag).upper()
         case int(number) | float(number):
