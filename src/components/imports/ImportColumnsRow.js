@@ -42,7 +42,6 @@ export default function ImportColumnsRow({ columns }) {
           ignoredNames.length > 0 &&
           t('imports.columns.ignoredNames', { names: ignoredNames.join(', ') })
         }
-        isDense
         hasChevron
         onPress={() => setIsOpen(true)}
       />

@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
+import DividedRows from '../DividedRows';
 import PaneIllustration from '../PaneIllustration';
 import Screen from '../Screen';
 
@@ -42,28 +43,30 @@ export default function ImportDone({ job, onRestart }) {
           {t(`imports.${type}.done`, { count: changedCount })}
         </AppText>
       </View>
-      <Card isPadded>
-        {Object.entries(rowCounts)
-          .filter(([, count]) => count > 0)
-          .map(([outcome, count]) => (
+      <Card>
+        <DividedRows>
+          {Object.entries(rowCounts)
+            .filter(([, count]) => count > 0)
+            .map(([outcome, count]) => (
+              <DetailRow
+                key={outcome}
+                label={t(`imports.outcomes.${outcome}`)}
+                value={formatNumber(count)}
+              />
+            ))}
+          {openingStock.productCount > 0 && (
             <DetailRow
-              key={outcome}
-              label={t(`imports.outcomes.${outcome}`)}
-              value={formatNumber(count)}
+              label={t('imports.stock.value')}
+              value={formatCost(openingStock.stockValue)}
             />
-          ))}
-        {openingStock.productCount > 0 && (
-          <DetailRow
-            label={t('imports.stock.value')}
-            value={formatCost(openingStock.stockValue)}
-          />
-        )}
-        {job.columns.some(({ key }) => key === 'openingBalance') && (
-          <DetailRow
-            label={t('imports.openingBalanceTotal')}
-            value={formatMoney(job.openingBalanceTotal)}
-          />
-        )}
+          )}
+          {job.columns.some(({ key }) => key === 'openingBalance') && (
+            <DetailRow
+              label={t('imports.openingBalanceTotal')}
+              value={formatMoney(job.openingBalanceTotal)}
+            />
+          )}
+        </DividedRows>
       </Card>
     </Screen>
   );

@@ -66,14 +66,13 @@ export default function ImportFileCard({ job, fileName }) {
           </AppText>
         ))}
       </ListRow>
-      <Banner {...getVerdictProps(job, t)} />
+      <Banner {...getVerdictProps(job, t)} style={styles.verdict} />
       <DividedRows>
         <ImportColumnsRow columns={job.columns} />
         {hasBalances && job.status === 'ready' && (
           <DetailRow
             label={t('imports.openingBalanceTotal')}
             value={formatMoney(job.openingBalanceTotal)}
-            style={styles.total}
           />
         )}
       </DividedRows>
@@ -82,5 +81,5 @@ export default function ImportFileCard({ job, fileName }) {
 }
 
 const styles = StyleSheet.create({
-  total: { padding: spacing.lg },
+  verdict: { marginHorizontal: spacing.lg },
 });

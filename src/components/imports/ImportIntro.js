@@ -6,7 +6,6 @@ import AppText from '../AppText';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
 import TabStrip from '../TabStrip';
-import ImportOfflineNotice from './ImportOfflineNotice';
 import SampleSheet from './SampleSheet';
 
 const IMPORT_TYPES = ['products', 'customers', 'suppliers'];
@@ -26,7 +25,6 @@ export default function ImportIntro({ type, onTypeChange }) {
   const { t } = useTranslation();
   return (
     <>
-      <ImportOfflineNotice />
       <Card>
         <TabStrip
           tabs={IMPORT_TYPES.map(key => ({

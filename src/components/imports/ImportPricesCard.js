@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
+import AppText from '../AppText';
 import Card from '../Card';
-import DetailRow from '../DetailRow';
 import SegmentedControl from '../forms/SegmentedControl';
 
 const PRICE_UNITS = ['sheet', 'm2'];
-const CONTROL_WIDTH = 184;
+const CONTROL_WIDTH = 172;
 
 /** Says whether each price column is read per sheet or per m². */
 export default function ImportPricesCard({ job, pendingOptions, onChange }) {
@@ -35,16 +35,18 @@ export default function ImportPricesCard({ job, pendingOptions, onChange }) {
   return (
     <Card style={styles.card}>
       {job.prices.map(price => (
-        <DetailRow
-          key={price.key}
-          label={t(`imports.fields.${price.key}`)}
-          value={
-            price.isChangeable
-              ? renderControl(price)
-              : t(`imports.priceUnits.${price.unit}`)
-          }
-          style={styles.row}
-        />
+        <View key={price.key} style={styles.row}>
+          <AppText style={styles.label}>
+            {t(`imports.fields.${price.key}`)}
+          </AppText>
+          {price.isChangeable ? (
+            renderControl(price)
+          ) : (
+            <AppText variant="bodyBold">
+              {t(`imports.priceUnits.${price.unit}`)}
+            </AppText>
+          )}
+        </View>
       ))}
     </Card>
   );
@@ -56,6 +58,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  row: { alignItems: 'center', minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flex: 1 },
   control: { width: CONTROL_WIDTH },
 });

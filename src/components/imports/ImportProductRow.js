@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
 import { isPositive } from '../../utils/decimal';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -13,7 +15,7 @@ import ReplacedValues from './ReplacedValues';
 function ImportProductRow({ row }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const prices = joinDetails([
+  const prices = [
     isPositive(row.purchasePrice) &&
       t('imports.buyAt', {
         price: format.formatUnitCost(row.purchasePrice, row.purchasePriceUnit),
@@ -22,7 +24,7 @@ function ImportProductRow({ row }) {
       t('imports.sellAt', {
         price: format.formatUnitPrice(row.salePrice, row.salePriceUnit),
       }),
-  ]);
+  ].filter(Boolean);
 
   return (
     <ListRow
@@ -45,10 +47,14 @@ function ImportProductRow({ row }) {
         )
       }
     >
-      {row.outcome === 'new' && prices !== '' && (
-        <AppText variant="secondary" tone="secondary">
-          {prices}
-        </AppText>
+      {row.outcome === 'new' && (
+        <View style={styles.prices}>
+          {prices.map(price => (
+            <AppText key={price} variant="secondary" tone="secondary">
+              {price}
+            </AppText>
+          ))}
+        </View>
       )}
       <ReplacedValues row={row} />
     </ListRow>
@@ -56,3 +62,7 @@ function ImportProductRow({ row }) {
 }
 
 export default memo(ImportProductRow);
+
+const styles = StyleSheet.create({
+  prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

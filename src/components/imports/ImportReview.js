@@ -9,7 +9,6 @@ import { sizes, spacing } from '../../theme';
 import Screen from '../Screen';
 import ImportDone from './ImportDone';
 import ImportFileCard from './ImportFileCard';
-import ImportOfflineNotice from './ImportOfflineNotice';
 import ImportPricesCard from './ImportPricesCard';
 import ImportRowList from './ImportRowList';
 import ImportStockCard from './ImportStockCard';
@@ -51,7 +50,6 @@ export default function ImportReview({
   const optionProps = { job, pendingOptions, onChange: changeOptions };
   const summary = (
     <>
-      <ImportOfflineNotice />
       <ImportFileCard job={job} fileName={fileName} />
       <ImportPricesCard {...optionProps} />
       <ImportStockCard {...optionProps} />
@@ -61,6 +59,7 @@ export default function ImportReview({
   return (
     <Screen
       title={t(`imports.${job.type}.title`)}
+      offlineMessage={t('imports.offline')}
       maxWidth={hasDetailPane ? sizes.pageMaxWidth : sizes.formMaxWidth}
       footerButtons={footerButtons}
     >

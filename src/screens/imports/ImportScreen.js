@@ -17,7 +17,10 @@ export default function ImportScreen({ navigation, route }) {
   const { upload, chooseFile, retryUpload, clearUpload } =
     useImportUpload(type);
 
-  const title = t(`imports.${type}.title`);
+  const screenProps = {
+    title: t(`imports.${type}.title`),
+    offlineMessage: t('imports.offline'),
+  };
   const templateButton = {
     label: t('imports.shareTemplate'),
     isLoading: isExporting,
@@ -34,6 +37,7 @@ export default function ImportScreen({ navigation, route }) {
   if (!upload) {
     return (
       <Screen
+        {...screenProps}
         title={t('imports.title')}
         isScrollable
         footerButtons={[templateButton, chooseButton]}
@@ -54,7 +58,7 @@ export default function ImportScreen({ navigation, route }) {
       onPress: clearUpload,
     };
     return (
-      <Screen title={title} isScrollable footerButtons={[cancelButton]}>
+      <Screen {...screenProps} isScrollable footerButtons={[cancelButton]}>
         <ImportProgress fileName={file.name} {...progress} />
       </Screen>
     );
@@ -76,7 +80,7 @@ export default function ImportScreen({ navigation, route }) {
     label: t('imports.chooseAnotherFile'),
   };
   return (
-    <Screen title={title} subtitle={file.name}>
+    <Screen {...screenProps} subtitle={file.name}>
       {fileError ? (
         <ErrorState
           icon="file-alert-outline"
