@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { discardWrite } from '../../../src/store/queueThunks';
 import { requestSync } from '../../../src/store/syncThunks';
 import { buildProduct, buildStockLevel } from '../../support/factories';
 import { buildErrorResponse, TIMEOUT } from '../../support/fakeServer';
@@ -163,4 +164,13 @@ test('the quantities of a failed count can be edited', async () => {
   await pressButton('Edit count');
 
   expect(screen.getByLabelText(SHEET_QTY_LABEL)).toHaveDisplayValue('8');
+});
+
+test('discarding a failed count clears its draft', async () => {
+  const { store, getCurrentRoute } = reopenFailedCount();
+  await pressButton('Keep the difference, 5', 'radio');
+
+  await act(() => store.dispatch(discardWrite(getCurrentRoute().params.failedClientId)));
+
+  expect(store.getState().drafts).toEqual({});
 });

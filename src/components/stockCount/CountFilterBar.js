@@ -42,9 +42,7 @@ export default function CountFilterBar({
 }) {
   const { t } = useTranslation();
   const warehouses = useSelector(selectActiveWarehouses);
-  const filterNames = scope.productId
-    ? []
-    : [...new Set([...FILTER_NAMES, filterName])];
+  const filterNames = filterName === 'invalid' ? ['all', 'invalid'] : FILTER_NAMES;
 
   return (
     <FilterBar>
@@ -55,7 +53,7 @@ export default function CountFilterBar({
           onChange={onWarehouseChange}
         />
       )}
-      {filterNames.map(name => (
+      {!scope.productId && filterNames.map(name => (
         <FilterChip
           key={name}
           label={t(`stockCount.filters.${name}`)}

@@ -19,7 +19,7 @@ export default function TransferLines({ form, onAdd, onRemove }) {
   const { t } = useTranslation();
   const { fromWarehouseId, lines } = form.values;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const openScanner = useCodeScan(useProductLookup(onAdd));
+  const openScanner = useCodeScan(useProductLookup(onAdd, { canAdd: false }));
   const stockedIds = useSelector(state =>
     selectStockedProductIds(state, fromWarehouseId),
   );
