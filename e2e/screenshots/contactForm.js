@@ -12,6 +12,16 @@ defineScenarios('contactForm', {
     run: ({ device, t }) => device.pressButton(t('forms.supplier.add')),
   },
 
+  editAsOwner: {
+    height: 900,
+    async run({ device, page, t }) {
+      await device.openRoute('Contacts');
+      await page.getByRole('searchbox').fill('Eastside');
+      await device.pressButton('Eastside Windows');
+      await device.pressButton(t('common.edit'));
+    },
+  },
+
   invalid: {
     role: 'sales',
     async run(context) {

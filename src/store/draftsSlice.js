@@ -26,8 +26,12 @@ const draftsSlice = createSlice({
     builder
       .addCase(sessionStarted, (state, { payload }) => payload.drafts ?? {})
       .addCase(sessionEnded, () => ({}))
-      .addCase(writeRemoved, (state, { payload: clientId }) => deleteWriteDrafts(state, [clientId]))
-      .addCase(syncReceived, (state, { payload }) => deleteWriteDrafts(state, payload.committedClientIds)),
+      .addCase(writeRemoved, (state, { payload: clientId }) =>
+        deleteWriteDrafts(state, [clientId]),
+      )
+      .addCase(syncReceived, (state, { payload }) =>
+        deleteWriteDrafts(state, payload.committedClientIds),
+      ),
 });
 
 export const { draftChanged, draftCleared } = draftsSlice.actions;

@@ -170,7 +170,9 @@ test('discarding a failed count clears its draft', async () => {
   const { store, getCurrentRoute } = reopenFailedCount();
   await pressButton('Keep the difference, 5', 'radio');
 
-  await act(() => store.dispatch(discardWrite(getCurrentRoute().params.failedClientId)));
+  await act(() =>
+    store.dispatch(discardWrite(getCurrentRoute().params.failedClientId)),
+  );
 
   expect(store.getState().drafts).toEqual({});
 });

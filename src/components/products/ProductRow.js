@@ -18,7 +18,8 @@ function ProductRow({ product, isSelected, onPress }) {
   const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
   const dimensions = joinDetails([
     formatThickness(product.thicknessMm),
-    formatSize(product),
+    // No-break spaces keep the size on one line beside a wide quantity.
+    formatSize(product).replace(/ /g, '\u00a0'),
   ]);
 
   return (
@@ -58,5 +59,5 @@ function ProductRow({ product, isSelected, onPress }) {
 export default memo(ProductRow);
 
 const styles = StyleSheet.create({
-  chip: { alignItems: 'flex-start' },
+  chip: { alignItems: 'flex-start', marginTop: 2 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { usePermissions } from '../../hooks/usePermissions';
 import {
   selectOnHandQty,
@@ -94,12 +95,13 @@ function ProductStats({ product }) {
 
 export default function ProductSummaryCard({ product }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
 
   return (
     <Card>
       <View style={styles.summary}>
-        <ProductThumbnail product={product} size={84} />
+        <ProductThumbnail product={product} size={isNarrow ? 56 : 84} />
         <View style={styles.figures}>
           <AppText variant="secondary" tone="secondary">
             {t('products.onHand')}

@@ -42,7 +42,8 @@ export default function CountFilterBar({
 }) {
   const { t } = useTranslation();
   const warehouses = useSelector(selectActiveWarehouses);
-  const filterNames = filterName === 'invalid' ? ['all', 'invalid'] : FILTER_NAMES;
+  const filterNames =
+    filterName === 'invalid' ? ['all', 'invalid'] : FILTER_NAMES;
 
   return (
     <FilterBar>
@@ -53,14 +54,15 @@ export default function CountFilterBar({
           onChange={onWarehouseChange}
         />
       )}
-      {!scope.productId && filterNames.map(name => (
-        <FilterChip
-          key={name}
-          label={t(`stockCount.filters.${name}`)}
-          isSelected={name === filterName}
-          onPress={() => onFilterChange(name)}
-        />
-      ))}
+      {!scope.productId &&
+        filterNames.map(name => (
+          <FilterChip
+            key={name}
+            label={t(`stockCount.filters.${name}`)}
+            isSelected={name === filterName}
+            onPress={() => onFilterChange(name)}
+          />
+        ))}
     </FilterBar>
   );
 }

@@ -19,6 +19,7 @@ function CountReviewRow({ scope, line }) {
     <>
       <ProductHeading
         product={product}
+        isThumbnailOptional
         trailing={
           isResolved && <CountStatusChip entry={line} unit={product.unit} />
         }

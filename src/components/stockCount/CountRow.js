@@ -69,6 +69,7 @@ function CountRow({ scope, product }) {
     <View style={isSingleLine && styles.singleLine}>
       <ProductHeading
         product={product}
+        isThumbnailOptional
         trailing={
           bookQty === currentQty ? (
             <CountStatusChip entry={entry} unit={product.unit} />

@@ -1,14 +1,21 @@
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
 
-/** A ListRow that identifies `product`. */
-export default function ProductHeading({ product, ...rowProps }) {
+/** A ListRow that identifies `product`. A narrow screen omits an optional thumbnail. */
+export default function ProductHeading({
+  product,
+  isThumbnailOptional = false,
+  ...rowProps
+}) {
   const { formatSize } = useFormat();
+  const { isNarrow } = useLayout();
+  const hasThumbnail = !(isNarrow && isThumbnailOptional);
   return (
     <ListRow
-      leading={<ProductThumbnail product={product} />}
+      leading={hasThumbnail && <ProductThumbnail product={product} />}
       title={product.name}
       subtitle={joinDetails([formatSize(product), product.sku])}
       {...rowProps}

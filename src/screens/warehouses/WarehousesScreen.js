@@ -10,6 +10,7 @@ import SectionTitle from '../../components/SectionTitle';
 import ArchiveRefusalSheet from '../../components/warehouses/ArchiveRefusalSheet';
 import WarehouseGrid from '../../components/warehouses/WarehouseGrid';
 import WarehouseNameSheet from '../../components/warehouses/WarehouseNameSheet';
+import { useLayout } from '../../hooks/useLayout';
 import { useWarehouseArchiving } from '../../hooks/warehouses/useWarehouseArchiving';
 import {
   selectActiveWarehouses,
@@ -21,6 +22,7 @@ const NEW_WAREHOUSE = { name: '' };
 
 export default function WarehousesScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const activeWarehouses = useSelector(selectActiveWarehouses);
   const archivedWarehouses = useSelector(selectWarehouses).filter(
     warehouse => warehouse.archived,
@@ -69,18 +71,19 @@ export default function WarehousesScreen({ navigation, route }) {
     ];
   }
 
+  const addButton = {
+    icon: 'plus',
+    label: t('warehouses.add'),
+    onPress: () => setEditedWarehouse(NEW_WAREHOUSE),
+  };
+
   return (
     <Screen
       title={t('common.routes.Warehouses')}
       isScrollable
       maxWidth={sizes.pageMaxWidth}
-      footerButtons={[
-        {
-          icon: 'plus',
-          label: t('warehouses.add'),
-          onPress: () => setEditedWarehouse(NEW_WAREHOUSE),
-        },
-      ]}
+      primaryAction={isWide && addButton}
+      footerButtons={[!isWide && addButton]}
     >
       <FirstLoadGate>
         <SectionTitle
