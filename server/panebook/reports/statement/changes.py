@@ -12,8 +12,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, F, OuterRef, QuerySet, Subquery, Sum, Value, When
-from django.db.models.expressions import Combinable
+from django.db.models import Case, Expression, F, OuterRef, QuerySet, Subquery, Sum, Value, When
 from django.db.models.functions import Coalesce
 from django.utils.translation import gettext_lazy as _
 
@@ -66,13 +65,13 @@ class ChangeSource:
     """Records of one table, with the expression for each BalanceChange field that differs."""
 
     records: QuerySet[Any]
-    amount: Combinable
-    type: Combinable | str = "type"
+    amount: Expression | F
+    type: Expression | str = "type"
     order_id: str = "order_id"
     order_number: str = "order__number"
-    method: Combinable | str = NO_TEXT
-    note: Combinable | str = "note"
-    created_at: Combinable | str = "created_at"
+    method: Expression | str = NO_TEXT
+    note: Expression | str = "note"
+    created_at: Subquery | str = "created_at"
 
 
 def get_balance_before(contact: Contact, date: datetime.date) -> Decimal:
