@@ -94,8 +94,8 @@ test('the steps of the profit summary lead from gross profit to the result', () 
   ).toMatchObject([
     { key: 'grossProfit', base: 0, value: 1500 },
     { key: 'losses', base: 1500, value: -260 },
-    { key: 'expenses', base: 1240, value: -400 },
-    { key: 'other', base: 840, value: 60 },
+    { key: 'other', base: 1240, value: 60 },
+    { key: 'expenses', base: 1300, value: -400 },
     { key: 'result', value: 900 },
   ]);
 });

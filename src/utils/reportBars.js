@@ -66,7 +66,7 @@ function buildResultBars({ rows, totals }, { t }) {
     totals.amount,
     sumMoney([grossProfit, losses, expenses]),
   );
-  const steps = { grossProfit, losses, expenses, other };
+  const steps = { grossProfit, losses, other, expenses };
   return [
     ...Object.entries(steps).map(([key, amount], index) =>
       buildBar(key, t(`reports.resultSteps.${key}`), amount, {

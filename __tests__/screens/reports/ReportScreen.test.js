@@ -216,6 +216,8 @@ test('a loaded report stays readable offline, with its time', async () => {
   server.isReachable = false;
   await act(() => store.dispatch(requestSync()));
 
-  expect(screen.getByText(/These figures are from 14:05/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/These figures are from 8 Jan 2027 14:05/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Total, ¥1,200.00')).toBeOnTheScreen();
 });

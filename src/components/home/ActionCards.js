@@ -57,7 +57,11 @@ function ActionCard({ action }) {
             </AppText>
           </View>
         ) : (
-          <AppText variant={isNarrow ? 'secondaryBold' : 'bodyBold'}>
+          <AppText
+            adjustsFontSizeToFit
+            numberOfLines={2}
+            variant={isNarrow ? 'secondaryBold' : 'bodyBold'}
+          >
             {title}
           </AppText>
         )}

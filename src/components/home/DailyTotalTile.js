@@ -28,7 +28,11 @@ export default function DailyTotalTile({
           <AppText variant="secondary" tone="secondary">
             {label}
           </AppText>
-          <AppText variant={isLarge ? 'figure' : phoneVariant}>
+          <AppText
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant={isLarge ? 'figure' : phoneVariant}
+          >
             {figure}
           </AppText>
         </View>

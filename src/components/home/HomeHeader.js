@@ -112,7 +112,7 @@ export default function HomeHeader({ columnStyle }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { overflow: 'hidden' },
-  pattern: { right: 56 },
+  pattern: { right: spacing.xs },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useScreenPlacement } from '../../hooks/useScreenPlacement';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -12,6 +13,7 @@ import Touchable from '../Touchable';
 export default function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useLayout();
   const { menuRoutes } = useScreenPlacement();
 
   return (
@@ -26,7 +28,10 @@ export default function Shortcuts() {
               style={styles.content}
             >
               <Icon name={icon} />
-              <AppText variant="bodyBold" style={styles.label}>
+              <AppText
+                variant={isNarrow ? 'secondaryBold' : 'bodyBold'}
+                style={styles.label}
+              >
                 {label}
               </AppText>
             </Touchable>

@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useLayout } from '../../hooks/useLayout';
 import { selectContactById } from '../../store/selectors/contacts';
 import { selectLineTotals } from '../../store/selectors/orders';
 import { selectProductById } from '../../store/selectors/products';
@@ -51,11 +52,15 @@ function OrderToDoRow({ type, order }) {
   const contactName = useSelector(
     state => selectContactById(state, order.contactId)?.name,
   );
+  // On a narrow screen, the number would otherwise wrap at a hyphen.
+  const separator = useLayout().isNarrow ? '\n' : ' ';
   return (
     <ListRow
       leading={<IconBadge {...BADGES_BY_TYPE[type]} />}
       title={contactName}
-      subtitle={[t(`home.toDo.verbs.${type}`), order.number].join(' ').trim()}
+      subtitle={[t(`home.toDo.verbs.${type}`), order.number]
+        .filter(Boolean)
+        .join(separator)}
       trailing={
         <>
           <RemainingQuantities order={order} />

@@ -19,7 +19,7 @@ export default function ReportBody({
   refresh,
 }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { formatDateTime } = useFormat();
   const { hasDetailPane } = useLayout();
   const { isOnline } = summary;
   const error = summary.error ?? chart.error;
@@ -40,7 +40,9 @@ export default function ReportBody({
       {isStale && (
         <Banner
           icon="history"
-          message={t('reports.stale', { time: formatTime(summary.loadedAt) })}
+          message={t('reports.stale', {
+            time: formatDateTime(summary.loadedAt),
+          })}
         />
       )}
       <ReportSummaryCard

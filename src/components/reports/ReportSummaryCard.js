@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { isNegative } from '../../utils/decimal';
 import { buildReportBars, formatCompactNumber } from '../../utils/reportBars';
+import { hasFigures } from '../../utils/reportFigures';
 import { choosePeriodUnit } from '../../utils/reportParameters';
 import { REPORT_TYPES } from '../../utils/reportTypes';
 import AppText from '../AppText';
@@ -36,6 +37,8 @@ function Headline({ type, report }) {
       </AppText>
       <View style={styles.figureLine}>
         <AppText
+          adjustsFontSizeToFit
+          numberOfLines={1}
           variant={isNarrow ? 'title' : 'figure'}
           tone={isNegative(total) ? 'error' : 'default'}
         >
@@ -86,20 +89,23 @@ function ReportSummaryCard({ type, dateRange, report, chartReport }) {
     t,
     format,
   });
+  const hasChart = hasFigures(chartReport, REPORT_TYPES[type].figureName);
   const isLastBarTotal = type === 'profit_summary' || chartReport !== report;
   const defaultBar = isLastBarTotal ? bars.at(-1) : findLargestBar(bars);
 
   return (
     <Card>
-      <View style={styles.content}>
+      <View style={[styles.content, hasChart && styles.chartContent]}>
         <Headline type={type} report={report} />
-        <BarChart
-          bars={bars}
-          defaultKey={defaultBar.key}
-          plotHeight={hasDetailPane ? 320 : 140}
-          formatTick={tick => formatCompactNumber(tick, i18n.language)}
-          formatBarValue={bar => format.formatMoney(bar.amount)}
-        />
+        {hasChart && (
+          <BarChart
+            bars={bars}
+            defaultKey={defaultBar.key}
+            plotHeight={hasDetailPane ? 320 : 140}
+            formatTick={tick => formatCompactNumber(tick, i18n.language)}
+            formatBarValue={bar => format.formatMoney(bar.amount)}
+          />
+        )}
       </View>
       {type === 'gross_profit' && <MarginStats totals={report.totals} />}
     </Card>
@@ -109,7 +115,8 @@ function ReportSummaryCard({ type, dateRange, report, chartReport }) {
 export default memo(ReportSummaryCard);
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 0 },
+  content: { gap: spacing.md, padding: spacing.lg },
+  chartContent: { paddingBottom: 0 },
   figureLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,7 +31,7 @@ export function useReportQuery(type, parameters, { isPaused = false } = {}) {
     report: currentData,
     error: isError ? error : undefined,
     isOnline,
-    loadedAt: fulfilledTimeStamp,
+    loadedAt: fulfilledTimeStamp && new Date(fulfilledTimeStamp).toISOString(),
     refetch,
   };
 }

@@ -59,7 +59,7 @@ function Report({ type, preset }) {
           icon="eye-off-outline"
           title={t('reports.masked.title')}
           message={t('reports.masked.message')}
-          action={toggleAction && { ...toggleAction, icon: 'eye-outline' }}
+          action={{ ...toggleAction, icon: 'eye-outline' }}
         />
       ) : (
         <ReportBody type={type} filters={filters} {...queries} />
