@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { spacing, useColors } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -7,10 +8,16 @@ import Touchable from './Touchable';
 /** `tabs` holds `{ key, label }`; falsy entries are skipped. */
 export default function TabStrip({ tabs, activeKey, onChange, style }) {
   const colors = useColors();
+  // When wide, the header has the page's colour, and a strip below it continues it.
+  const backgroundColor = useLayout().isWide ? undefined : colors.card;
   return (
     <View
       role="tablist"
-      style={[styles.strip, { borderColor: colors.border }, style]}
+      style={[
+        styles.strip,
+        { backgroundColor, borderColor: colors.border },
+        style,
+      ]}
     >
       <ScrollView
         horizontal

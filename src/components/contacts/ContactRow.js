@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { getBalanceStatus } from '../../utils/contacts';
 import { toDecimal } from '../../utils/decimal';
 import { joinDetails } from '../../utils/text';
@@ -14,18 +15,19 @@ import SyncStatusChip from '../SyncStatusChip';
 function ContactRow({ contact, isSelected, onPress }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
   const status = getBalanceStatus(contact);
   const balance = status !== 'settled' && {
     amount: formatMoney(toDecimal(contact.balance).abs()),
     label: t(`forms.${contact.kind}.${status}`),
   };
-  const subtitle = joinDetails([contact.person, contact.phone]);
+  const subtitle = contact.person || contact.phone;
 
   return (
     <ListRow
-      leading={<Avatar name={contact.name} />}
+      leading={!isNarrow && <Avatar name={contact.name} />}
       title={contact.name}
-      subtitle={contact.person ?? contact.phone ?? ''}
+      subtitle={subtitle}
       trailing={
         <>
           {balance && (

@@ -38,7 +38,7 @@ export default function EntryOrders({ entry }) {
     <>
       {settlements.length > 0 && (
         <>
-          <SectionTitle title={t('finance.appliedTo')} />
+          <SectionTitle title={t('contacts.orders')} />
           <Card>
             <SettlementList
               settlements={settlements}

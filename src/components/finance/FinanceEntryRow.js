@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { selectContactById } from '../../store/selectors/contacts';
 import { getEntryKind } from '../../utils/financeEntries';
 import { joinDetails } from '../../utils/text';
@@ -23,6 +24,7 @@ function FinanceEntryRow({
 }) {
   const { t } = useTranslation();
   const { formatMoney, formatPaymentMethod, formatRelativeDate } = useFormat();
+  const { isNarrow } = useLayout();
   const contactName = useSelector(
     state => hasContactName && selectContactById(state, entry.contactId)?.name,
   );
@@ -36,9 +38,11 @@ function FinanceEntryRow({
   return (
     <ListRow
       leading={
-        <IconBadge
-          {...(entry.isVoid ? VOID_BADGE : ENTRY_BADGES_BY_TYPE[entry.type])}
-        />
+        !isNarrow && (
+          <IconBadge
+            {...(entry.isVoid ? VOID_BADGE : ENTRY_BADGES_BY_TYPE[entry.type])}
+          />
+        )
       }
       title={contactName || kindName}
       subtitle={subtitle}

@@ -11,17 +11,17 @@ import TabStrip from '../TabStrip';
 import { ENTRY_BADGES_BY_TYPE } from './entryBadges';
 
 /** The header, tabs and Record money button that the lists of the Finance tab share. */
-export default function FinanceFrame({ activeTab, onTabChange, children }) {
+export default function FinanceFrame({
+  tabs,
+  activeTab,
+  onTabChange,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const permissions = usePermissions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const tabs = [
-    'entries',
-    permissions.canManageSales && 'receivables',
-    permissions.canManagePurchases && 'payables',
-  ].map(key => key && { key, label: t(`finance.tabs.${key}`) });
   const recordActions = listRecordableTypes(permissions).map(type => ({
     ...ENTRY_BADGES_BY_TYPE[type],
     label: t(`finance.record.${type}`),
@@ -41,7 +41,11 @@ export default function FinanceFrame({ activeTab, onTabChange, children }) {
       title={t('common.routes.Finance')}
       primaryAction={{ label, onPress }}
     >
-      <TabStrip tabs={tabs} activeKey={activeTab} onChange={onTabChange} />
+      <TabStrip
+        tabs={tabs.map(key => ({ key, label: t(`finance.tabs.${key}`) }))}
+        activeKey={activeTab}
+        onChange={onTabChange}
+      />
       <FirstLoadGate>{children}</FirstLoadGate>
       <ActionSheet
         isVisible={isSheetVisible}

@@ -1,11 +1,11 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { isPositive, isZero } from '../../utils/decimal';
 import AppText from '../AppText';
 import Button from '../Button';
-import Divider from '../Divider';
+import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
 
@@ -57,12 +57,15 @@ export default function SettlementList({ settlements, onOrderPress }) {
   const hiddenCount = settlements.length - visibleCount;
   return (
     <>
-      {settlements.slice(0, visibleCount).map((settlement, index) => (
-        <Fragment key={settlement.order?.id ?? 'opening'}>
-          {index > 0 && <Divider isInset />}
-          <SettlementRow settlement={settlement} onOrderPress={onOrderPress} />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {settlements.slice(0, visibleCount).map(settlement => (
+          <SettlementRow
+            key={settlement.order?.id ?? 'opening'}
+            settlement={settlement}
+            onOrderPress={onOrderPress}
+          />
+        ))}
+      </DividedRows>
       {hiddenCount > 0 && (
         <Button
           variant="link"

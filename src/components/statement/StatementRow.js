@@ -42,7 +42,6 @@ function StatementRow({ row }) {
   const navigation = useNavigation();
   const { formatMoney, formatPaymentMethod, formatShortDate } = useFormat();
   const { type, orderId, orderNumber } = row;
-  const isOrder = type === 'order';
   const amount =
     type !== 'delivery' && formatMoney(row.amount, { isSigned: true });
   const balance = t('statement.runningBalance', {
@@ -56,7 +55,7 @@ function StatementRow({ row }) {
   return (
     <>
       <ListRow
-        title={isOrder ? orderNumber : row.label}
+        title={row.label}
         subtitle={subtitle}
         trailing={
           <>
@@ -73,17 +72,22 @@ function StatementRow({ row }) {
             </AppText>
           </>
         }
-        accessibilityHint={joinDetails([amount, subtitle, balance])}
+        accessibilityHint={joinDetails([
+          orderNumber,
+          amount,
+          subtitle,
+          balance,
+        ])}
         onPress={
           orderId && (() => navigation.navigate('OrderDetail', { orderId }))
         }
       >
-        {!isOrder && orderNumber && (
+        {orderNumber && (
           <AppText variant="secondary" tone="secondary">
             {orderNumber}
           </AppText>
         )}
-        {!isOrder && Boolean(row.note) && (
+        {Boolean(row.note) && (
           <AppText variant="secondary" numberOfLines={2}>
             {row.note}
           </AppText>

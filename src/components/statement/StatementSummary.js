@@ -10,7 +10,7 @@ import MoneyFigure from '../finance/MoneyFigure';
 import StatRow from '../StatRow';
 
 /** The closing balance with its two parts, and how it follows from the opening balance. */
-export default function StatementSummary({ statement, kind, period }) {
+export default function StatementSummary({ statement, period }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   return (
@@ -54,7 +54,7 @@ export default function StatementSummary({ statement, kind, period }) {
               value: formatMoney(statement.billedAmount, { isSigned: true }),
             },
             {
-              label: t(`statement.settled.${kind}`),
+              label: t('statement.settled'),
               value: formatMoney(negateMoney(statement.settledAmount), {
                 isSigned: true,
               }),

@@ -67,7 +67,6 @@ export default function StatementScreen({ route }) {
               )}
               <StatementSummary
                 statement={statement}
-                kind={contact.kind}
                 period={formatDateRange(dateRange)}
               />
             </>
