@@ -41,6 +41,7 @@ const resolveQty = weakMapMemoize((line, product, stage, qty) => {
     getRemainingPortion(line, stage),
     product,
   );
+  const portion = calculateNextPortion(line, stage, request, product);
   return {
     line,
     product,
@@ -48,7 +49,8 @@ const resolveQty = weakMapMemoize((line, product, stage, qty) => {
     qty,
     unit: remaining.unit,
     remainingQty: remaining.qty,
-    portion: calculateNextPortion(line, stage, request, product),
+    portion,
+    stockItem: { product, qty: portion?.qty },
     isWholeSheets: isWholeSheetRequest(line, request, product, stage),
   };
 });

@@ -36,12 +36,12 @@ test('shows how much is shipped and how much remains', () => {
   expect(screen.getByText('3 to ship')).toBeOnTheScreen();
 });
 
-test('counts the progress of mixed units in lines', () => {
+test('shows the progress of mixed units as a percentage', () => {
   const { lines } = buildCompletedOrder();
 
   renderDetail(buildOrder({ lines: [...lines, buildCutLine()] }));
 
-  expect(screen.getByText('1 of 2 lines')).toBeOnTheScreen();
+  expect(screen.getByText('50%')).toBeOnTheScreen();
 });
 
 test('shows the sheets, area and weight', () => {

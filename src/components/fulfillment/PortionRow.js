@@ -49,14 +49,16 @@ export default function PortionRow({ name, item, stage, children }) {
             <QuantityField product={product} {...fieldProps} />
           )}
           <View style={styles.stock}>
-            <StockChange
-              qtyBefore={item.stockBefore}
-              qtyAfter={item.stockAfter}
-              unit={product.unit}
-              caption={t('fulfillment.inStock', {
-                unit: formatUnit(product.unit),
-              })}
-            />
+            {item.portion && (
+              <StockChange
+                qtyBefore={item.stockBefore}
+                qtyAfter={item.stockAfter}
+                unit={product.unit}
+                caption={t('fulfillment.inStock', {
+                  unit: formatUnit(product.unit),
+                })}
+              />
+            )}
           </View>
         </View>
         {children}

@@ -16,12 +16,16 @@ import StatusChip from '../StatusChip';
 function OrderLineRow({ line, product, kind, isConfirmed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatQty, formatQtyWithUnit } = useFormat();
+  const { formatMoney, formatNumber, formatQtyWithUnit } = useFormat();
 
   function buildChip(labelKey, tone, portion) {
-    const { qty, unit } = measurePortion(line, portion, product);
-    const text = unit === 'm2' ? formatQtyWithUnit(qty, unit) : formatQty(qty);
-    return isPositive(qty) && { tone, label: t(labelKey, { qty: text }) };
+    const { qty } = measurePortion(line, portion, product);
+    return (
+      isPositive(qty) && {
+        tone,
+        label: t(labelKey, { qty: formatNumber(qty) }),
+      }
+    );
   }
 
   const chips = [

@@ -8,23 +8,19 @@ import { measureOrder } from '../../utils/measures';
 import {
   getAdjustedTotal,
   getOrderProgress,
-  hasRemainingQty,
   isOrderUnpaid,
 } from '../../utils/orders';
 import { getMaxPortion, getPortion } from '../../utils/portions';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 
-/** Quantities of different units cannot be summed, so a mixed order counts its lines. */
+/** Quantities of different units cannot be summed, so a mixed order shows a percentage. */
 function describeFulfillment(order, products, t, { formatQty }) {
   const measureStage = getStagePortion =>
     measureOrder(order, products, line => getStagePortion(line, 'fulfilled'));
   const totals = measureStage(getMaxPortion);
   if (totals.length > 1) {
-    return t('orderDetail.lineProgress', {
-      done: order.lines.filter(line => !hasRemainingQty(line)).length,
-      total: order.lines.length,
-    });
+    return `${Math.floor(getOrderProgress(order) * 100)}%`;
   }
   const [{ qty, unit }] = totals;
   const [fulfilled] = measureStage(getPortion);

@@ -16,18 +16,20 @@ import { formatMeasures, sumMeasures } from '../../utils/measures';
 
 function FulfillmentSummary({ items }) {
   const format = useFormat();
-  const validItems = items.filter(item => item.portion);
-  const measures = sumMeasures(validItems);
+  const measures = sumMeasures(items);
+  if (measures.length === 0 || items.some(item => !item.portion)) {
+    return null;
+  }
   const { areaM2, weightKg } = calculateGlassTotals(
-    validItems.map(({ product, portion }) => ({ product, qty: portion.qty })),
+    items.map(item => item.stockItem),
   );
 
-  return measures.length > 0 ? (
+  return (
     <FooterSummary
       caption={format.formatGlassTotals({ areaM2, weightKg })}
       figure={formatMeasures(measures, format)}
     />
-  ) : null;
+  );
 }
 
 function FulfillmentForm({ context, rows }) {
