@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
@@ -56,6 +56,14 @@ export function useWriteForm({
   );
   const [unconfirmedWrite, setUnconfirmedWrite] = useState(null);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   // Ids derive from clientId, so an edited write keeps the ids that later writes refer to.
   const getRecordId = name => deriveUuid(name, clientId);
   const recordId = getRecordId('record');
@@ -95,7 +103,9 @@ export function useWriteForm({
       submitWrite({ type, payload, clientId, form: storedForm }),
     );
     setUnconfirmedWrite(result.outcome === 'unconfirmed' ? write : null);
-    if (isRefusal(result)) {
+    // The queued write can remove its record from a filtered list, which unmounts the detail pane
+    // and this form. The refusal is then shown in a toast.
+    if (isRefusal(result) && isMountedRef.current) {
       return { error: result.error };
     }
     // With a resultKey, a toast would cover the field that shows the new record.

@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import OrderDetailScreen from '../../../src/screens/orders/OrderDetailScreen';
 import {
   buildContact,
+  buildFinanceEntry,
   buildOrder,
   buildOrderEvent,
 } from '../../support/factories';
+import { buildErrorResponse } from '../../support/fakeServer';
 import { fillField, pressButton } from '../../support/formActions';
 import {
   buildCompletedOrder,
@@ -13,6 +15,7 @@ import {
   buildPartlyFulfilledOrder,
   renderOrderScreen,
 } from '../../support/orderRecords';
+import { holdRequest } from '../../support/queueHelpers';
 
 const CONTACT_WITH_CREDIT = {
   records: { contacts: [buildContact({ availableCredit: '1200.00' })] },
@@ -199,4 +202,29 @@ test('an order with a queued change is not shared', async () => {
   expect(
     screen.getByText('You can share this once it has synced.'),
   ).toBeOnTheScreen();
+});
+
+test('a receipt in the history can be opened to void it', async () => {
+  const events = [
+    buildOrderEvent({ type: 'payment', financeEntryId: 'entry-1' }),
+  ];
+  renderDetail(buildOrder({ events }), {
+    records: { financeEntries: [buildFinanceEntry()] },
+  });
+
+  await pressButton('Receipt');
+
+  expect(screen.getByRole('button', { name: /^Void/ })).toBeOnTheScreen();
+});
+
+test('a refusal that arrives after its sheet has unmounted is shown in a toast', async () => {
+  const { server, navigation } = renderDetail(buildOrder());
+  const request = holdRequest(server, 'POST /orders/order-1/cancel');
+  await pressMenuAction('Cancel order');
+  await pressButton('Cancel order');
+  act(() => navigation.goBack());
+
+  await act(async () => request.release(buildErrorResponse(409)));
+
+  expect(await screen.findByText('Refused')).toBeOnTheScreen();
 });

@@ -71,18 +71,18 @@ function EventFigures({ event, measures }) {
   );
 }
 
-/** An event that concerns goods calls onPress(event). */
+/** An event that has goods or a cached finance entry calls onPress(event). */
 function OrderEventRow({ order, event, products, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const memberName = useSelector(
     state => selectMemberById(state, event.memberId)?.name,
   );
-  const paymentMethod = useSelector(
-    state => selectFinanceEntryById(state, event.financeEntryId)?.method,
+  const entry = useSelector(state =>
+    selectFinanceEntryById(state, event.financeEntryId),
   );
   const measures = sumMeasures(listEventItems(order, event, products));
-  const hasGoods = measures.length > 0;
+  const hasSheet = measures.length > 0 || Boolean(entry);
   const entryDate = format.formatRelativeDate(event.createdAt);
   const isBackdated = format.formatRelativeDate(event.date) !== entryDate;
   const subtitle = joinDetails([
@@ -90,7 +90,7 @@ function OrderEventRow({ order, event, products, onPress }) {
     `${entryDate} ${format.formatTime(event.createdAt)}`,
   ]);
   const details = joinDetails([
-    format.formatPaymentMethod(paymentMethod),
+    format.formatPaymentMethod(entry?.method),
     isBackdated &&
       t('orderDetail.dated', { date: format.formatDate(event.date) }),
     event.note,
@@ -106,8 +106,8 @@ function OrderEventRow({ order, event, products, onPress }) {
         formatMeasures(measures, format),
         subtitle,
       ])}
-      hasChevron={hasGoods}
-      onPress={hasGoods ? () => onPress(event) : undefined}
+      hasChevron={hasSheet}
+      onPress={hasSheet ? () => onPress(event) : undefined}
     >
       {details !== '' && (
         <AppText variant="secondary" tone="secondary">

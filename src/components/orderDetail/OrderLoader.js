@@ -1,37 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { useOrder } from '../../hooks/orderDetail/useOrder';
-import { spacing } from '../../theme';
+import { selectIsOnline } from '../../store/connectionSlice';
 import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
 import FirstLoadGate from '../FirstLoadGate';
 import Screen from '../Screen';
-import SkeletonRows from '../SkeletonRows';
-
-function LoadState({ isLoading, error, refetch }) {
-  const { t } = useTranslation();
-
-  if (isLoading) {
-    return <SkeletonRows style={styles.skeleton} />;
-  }
-  if (error) {
-    return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
-  }
-  return (
-    <EmptyState
-      icon="help"
-      title={t('orderDetail.missing.title')}
-      message={t('orderDetail.missing.message')}
-    />
-  );
-}
+import ServerQueryFallback from '../ServerQueryFallback';
 
 /** Renders <Content order products /> once the order has loaded, and its load state until then. */
 export default function OrderLoader({ orderId, Content }) {
   const { t } = useTranslation();
-  const { order, products, ...loadState } = useOrder(orderId);
+  const isOnline = useSelector(selectIsOnline);
+  const { order, products, isLoading, error, refetch } = useOrder(orderId);
 
   if (order) {
     return <Content key={orderId} order={order} products={products} />;
@@ -39,12 +20,19 @@ export default function OrderLoader({ orderId, Content }) {
   return (
     <Screen title={t('orderDetail.order')}>
       <FirstLoadGate>
-        <LoadState {...loadState} />
+        {isLoading || error ? (
+          <ServerQueryFallback
+            query={{ isOnline, error, refetch }}
+            offlineMessage={t('orderDetail.offline')}
+          />
+        ) : (
+          <EmptyState
+            icon="help"
+            title={t('orderDetail.missing.title')}
+            message={t('orderDetail.missing.message')}
+          />
+        )}
       </FirstLoadGate>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { margin: spacing.lg },
-});

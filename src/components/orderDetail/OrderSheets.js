@@ -1,4 +1,8 @@
+import { useSelector } from 'react-redux';
+
+import { selectFinanceEntryById } from '../../store/selectors/finance';
 import DocumentSheet from '../documents/DocumentSheet';
+import FinanceEntryDetail from '../finance/FinanceEntryDetail';
 import ApplyCreditSheet from './ApplyCreditSheet';
 import CorrectionSheet from './CorrectionSheet';
 import OrderEventSheet from './OrderEventSheet';
@@ -7,6 +11,9 @@ import PriceCorrectionSheet from './PriceCorrectionSheet';
 /** Renders the active sheet of `sheets`, the result of useOrderSheets. */
 export default function OrderSheets({ order, products, contact, sheets }) {
   const { activeSheet, closeSheet } = sheets;
+  const entry = useSelector(state =>
+    selectFinanceEntryById(state, activeSheet?.event?.financeEntryId),
+  );
 
   switch (activeSheet?.type) {
     case 'correction':
@@ -28,6 +35,8 @@ export default function OrderSheets({ order, products, contact, sheets }) {
       return (
         <DocumentSheet document={activeSheet.document} onClose={closeSheet} />
       );
+    case 'entry':
+      return entry && <FinanceEntryDetail entry={entry} onClose={closeSheet} />;
     case 'event':
       return (
         <OrderEventSheet

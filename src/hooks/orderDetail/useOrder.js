@@ -54,7 +54,7 @@ export function useOrder(orderId) {
     order: hasProducts ? order : undefined,
     products,
     isLoading: isFetching || !hasProducts,
-    error: isDeleted ? undefined : error,
+    error: isDeleted || isFetching ? undefined : error,
     refetch,
   };
 }

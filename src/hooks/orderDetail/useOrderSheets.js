@@ -19,7 +19,8 @@ export function useOrderSheets(order) {
   }
 
   const openEvent = useCallback(
-    event => setActiveSheet({ type: 'event', event }),
+    event =>
+      setActiveSheet({ type: event.financeEntryId ? 'entry' : 'event', event }),
     [],
   );
 
