@@ -34,21 +34,26 @@ const indexLines = weakMapMemoize(
 );
 
 // Memoized because each keystroke reads all rows, of which there can be 500.
-const resolveQty = weakMapMemoize((line, product, stage, qty) => {
-  const request = isCutLine(line) ? { pieceCount: Number(qty) } : { qty };
-  const remaining = measurePortion(
+const readRowQty = weakMapMemoize(row =>
+  roundQty(Decimal.max(0, readNumberInput(row.qty))),
+);
+
+const measureRemainder = weakMapMemoize((line, product, stage) => {
+  const { qty, unit } = measurePortion(
     line,
     getRemainingPortion(line, stage),
     product,
   );
+  return { line, product, unit, remainingQty: qty };
+});
+
+const resolveQty = weakMapMemoize((line, product, stage, qty) => {
+  const request = isCutLine(line) ? { pieceCount: Number(qty) } : { qty };
   const portion = calculateNextPortion(line, stage, request, product);
   return {
-    line,
-    product,
+    ...measureRemainder(line, product, stage),
     request,
     qty,
-    unit: remaining.unit,
-    remainingQty: remaining.qty,
     portion,
     stockItem: { product, qty: portion?.qty },
     isWholeSheets: isWholeSheetRequest(line, request, product, stage),
@@ -58,13 +63,13 @@ const resolveQty = weakMapMemoize((line, product, stage, qty) => {
 /** Returns the item of a line for `qty`. Its `portion` is null if qty exceeds remainingQty. */
 function getItem({ order, products, stage }, lineId, qty) {
   const line = indexLines(order).get(lineId);
-  return resolveQty(line, products[line.productId], stage, roundQty(qty));
+  return resolveQty(line, products[line.productId], stage, qty);
 }
 
-/** Lists an item for each line that has a remaining quantity in context.stage. */
-export function listOpenItems(context) {
-  return context.order.lines
-    .map(line => getItem(context, line.id, 0))
+/** Lists {line, product, unit, remainingQty} for each line that is open in `stage`. */
+export function listOpenItems({ order, products, stage }) {
+  return order.lines
+    .map(line => measureRemainder(line, products[line.productId], stage))
     .filter(item => isPositive(item.remainingQty));
 }
 
@@ -92,8 +97,7 @@ function calculateStockAfter({ order, stage }, item, stockBefore) {
 export function previewRows(context, rows, stockByProductId) {
   const runningStock = { ...stockByProductId };
   return rows.map(row => {
-    const qty = Decimal.max(0, readNumberInput(row.qty));
-    const item = { ...row, ...getItem(context, row.lineId, qty) };
+    const item = { ...row, ...getItem(context, row.lineId, readRowQty(row)) };
     const stockBefore = runningStock[item.product.id];
     const stockAfter = calculateStockAfter(context, item, stockBefore);
     runningStock[item.product.id] = stockAfter;
@@ -142,10 +146,10 @@ export function buildRequestLines(context, rows) {
 
 /** Returns the qty field of the line, or the product, that the server's `error` names. */
 export function findRefusedFieldName(context, { details = {} }, rows) {
-  const index = rows.findIndex(({ lineId, qty }) => {
-    const item = getItem(context, lineId, readNumberInput(qty));
+  const index = rows.findIndex(row => {
+    const item = getItem(context, row.lineId, readRowQty(row));
     const isNamed =
-      lineId === details.lineId || item.product.id === details.productId;
+      row.lineId === details.lineId || item.product.id === details.productId;
     return isNamed && isPositive(item.qty);
   });
   return index >= 0 ? `rows.${index}.qty` : undefined;
