@@ -3,6 +3,8 @@ const { createOwner } = require('../support/accounts');
 const { createProduct, postStockIn } = require('../support/records');
 const { defineScenarios } = require('../support/scenarios');
 
+const TODAY = new Date().toISOString().slice(0, 10);
+
 // Runs in the page. In a browser, AsyncStorage keeps its entries in IndexedDB.
 function saveStorageEntries(entries) {
   return new Promise(resolve => {
@@ -50,7 +52,7 @@ function buildCreateWrite(type, payload, routeName) {
 function buildMovementWrite({ warehouse }, fields) {
   return buildCreateWrite(
     'createMovement',
-    { warehouseId: warehouse.id, ...fields },
+    { warehouseId: warehouse.id, date: TODAY, ...fields },
     'Scan',
   );
 }
@@ -71,7 +73,7 @@ function buildSaleChain(account, sku) {
     status: 'confirmed',
     contactId: customer.payload.id,
     warehouseId: account.warehouse.id,
-    date: new Date().toISOString().slice(0, 10),
+    date: TODAY,
     lines: [{ id: randomUUID(), productId, qty: '5', unitPrice: '180.00' }],
   });
   return [
