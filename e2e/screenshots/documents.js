@@ -40,7 +40,10 @@ defineScenarios('documents', {
     await device.getText(t('errors.server')).waitFor();
   }),
 
-  sheetOffline: buildSheetScenario(({ device }) => device.setOffline(true)),
+  sheetOffline: buildSheetScenario(async ({ device, t }) => {
+    await device.setOffline(true);
+    await device.getText(t('documents.offline')).waitFor();
+  }),
 
   labels: ({ device }) => openLabels(device),
 
@@ -61,5 +64,6 @@ defineScenarios('documents', {
     await openLabels(device);
     await device.pressButton(t('documents.labels.removeAll'));
     await device.setOffline(true);
+    await device.getText(t('documents.labels.offline')).waitFor();
   },
 });

@@ -19,6 +19,8 @@ function LabelLineRow({ line, onChangeCopies, onRemove }) {
   const controls = (
     <View style={styles.controls}>
       <StepperInput
+        // A recycled row must not keep the focus for another product.
+        key={id}
         isInteger
         label={t('documents.labels.copiesOf', { name })}
         value={line.copyText}

@@ -99,6 +99,7 @@ export default function LabelsScreen({ route }) {
         <View style={styles.columns}>
           <View style={styles.list}>
             <CardList
+              hasInputs
               header={listHeader}
               records={lines}
               getKey={line => line.productId}
