@@ -70,3 +70,10 @@ textarea {
   min-height: 36px;
   font: inherit;
 }
+
+/* A covered screen keeps its layout on a phone. With the web stack's display: none, a
+   virtualized list would measure its rows as 0 high and render all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

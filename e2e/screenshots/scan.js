@@ -1,4 +1,5 @@
 const { createOwner } = require('../support/accounts');
+const { LONG_NAME } = require('../support/longContent');
 const {
   createCustomer,
   createOrder,
@@ -34,16 +35,14 @@ async function createArchivedProductOwner(stack) {
   return owner;
 }
 
-async function createLongContentOwner(stack) {
+async function createLargeAreaOwner(stack) {
   const owner = await createOwner(stack);
   const product = await createProduct(owner, {
-    name: 'Low-iron laminated acoustic safety glass with polished edges and a solar control coating',
+    name: LONG_NAME,
     unit: 'm2',
   });
   await postStockIn(owner, product, { qty: '999999990.125', unitCost: '1' });
-  const customer = await createCustomer(owner, {
-    name: 'Riverside Architectural Glazing and Curtain Wall Engineering Company',
-  });
+  const customer = await createCustomer(owner, { name: LONG_NAME });
   await createOrder(owner, customer, {
     lines: [{ productId: product.id, qty: '1200', unitPrice: '80' }],
   });
@@ -69,7 +68,7 @@ defineScenarios('scan', {
     run: buildScanRun(SKU),
   },
   longContent: {
-    createAccount: createLongContentOwner,
+    createAccount: createLargeAreaOwner,
     run: buildScanRun(SKU),
   },
   async refused(context) {

@@ -18,6 +18,7 @@ export default function ListRow({
   isSelected = false,
   hasChevron = false,
   isDense = false,
+  minTextWidth = 96,
   style,
   ...touchableProps
 }) {
@@ -33,7 +34,7 @@ export default function ListRow({
     <>
       {leading}
       <View style={styles.columns}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
           <AppText variant="bodyBold" tone={titleTone} numberOfLines={2}>
             {title}
           </AppText>
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   dense: { paddingVertical: spacing.sm },
-  // A trailing figure that does not fit beside the text wraps below it.
+  // A trailing figure that does not fit beside minTextWidth of text wraps below it.
   columns: {
     flex: 1,
     flexDirection: 'row',
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

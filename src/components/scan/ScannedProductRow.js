@@ -13,6 +13,7 @@ export default function ScannedProductRow({ product, trailing }) {
       title={product.name}
       subtitle={joinDetails([formatSize(product), product.sku])}
       trailing={trailing}
+      minTextWidth={136}
       style={styles.row}
     />
   );

@@ -81,7 +81,8 @@ export default function StockEntryFields({ entry }) {
         <MoneyField
           name="unitCost"
           label={t('scan.unitCost')}
-          placeholder={t('scan.currentCost')}
+          placeholder=""
+ hint={t('scan.unitCostHint')}
           unit={product.unit}
           {...RETURN_KEY_PROPS}
         />
