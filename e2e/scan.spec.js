@@ -1,5 +1,10 @@
 const { expect, test: baseTest } = require('./support/fixtures');
-const { createProduct, postStockIn } = require('./support/records');
+const {
+  createCustomer,
+  createOrder,
+  createProduct,
+  postStockIn,
+} = require('./support/records');
 
 const BARCODE = '6901234567892';
 
@@ -108,4 +113,26 @@ test('reversing a scan from its product restores the stock', async ({
   await expect(device.getText('Movement reversed')).toBeVisible();
   await expect(device.getText('Reversed')).toBeVisible();
   await expect(device.getButton('Reversal: Stock in')).toContainText('−55');
+});
+
+test('a scanned product ships on the order that waits for it', async ({
+  device,
+  owner,
+}) => {
+  const {
+    results: [product],
+  } = await owner.api.get('/products');
+  await createOrder(owner, await createCustomer(owner), {
+    lines: [{ productId: product.id, qty: '10', unitPrice: '180' }],
+  });
+  await device.pressButton('Scan out');
+  await device.scanCode(BARCODE);
+  await device.fillField('Quantity', '4');
+
+  await device.pressButton('Ship the order for Riverside Glazing');
+  await device.pressButton('Confirm shipment');
+
+  await expect(device.getField('Barcode or SKU')).toBeVisible();
+  const { results } = await owner.api.get('/movements?type=out');
+  expect(results).toMatchObject([{ sourceType: 'sale', qty: '-4.000' }]);
 });

@@ -12,7 +12,7 @@ async function filterByCategory({ device, t }, category) {
   await device.pressButton(t(`stock.categories.${category}`));
 }
 
-async function openNewestMovement(context, category) {
+async function openMovement(context, category) {
   await filterByCategory(context, category);
   await context.page.getByRole('button', { name: /\d/ }).first().click();
 }
@@ -36,16 +36,16 @@ defineScenarios('stock', {
     createAccount: createStockedOwner,
     run: context => filterByCategory(context, 'transfer'),
   },
-  detail: context => openNewestMovement(context, 'sale'),
+  detail: context => openMovement(context, 'sale'),
   async reversal(context) {
-    await openNewestMovement(context, 'scan');
+    await openMovement(context, 'scan');
     await context.device.pressButton(context.t('stock.reversal.action'));
   },
   pendingReversal: {
     createAccount: createStockedOwner,
     async run(context) {
       const { device, t } = context;
-      await openNewestMovement(context, 'scan');
+      await openMovement(context, 'scan');
       await device.setOffline(true);
       await device.pressButton(t('stock.reversal.action'));
       await device.pressButton(t('stock.reversal.confirm'));

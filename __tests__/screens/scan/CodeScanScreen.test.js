@@ -60,6 +60,15 @@ describe('product picker', () => {
     expect(onSelect.mock.calls).toMatchObject([[{ id: 'product-1' }]]);
   });
 
+  test('closes before the scanner opens', async () => {
+    const onClose = jest.fn();
+    renderScreen(buildPicker({ onClose }));
+
+    await pressButton('Scan a code');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
   test('refuses an archived product', async () => {
     await scanFrom(buildPicker(), '6901234567892', { archived: true });
 

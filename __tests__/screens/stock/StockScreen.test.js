@@ -7,7 +7,13 @@ import {
   buildWarehouse,
 } from '../../support/factories';
 import { pressButton } from '../../support/formActions';
+import { buildHistoryRecords } from '../../support/historyRecords';
 import { renderScreen } from '../../support/renderScreen';
+import {
+  PHONE_WIDTH,
+  setWindowWidth,
+  TABLET_WIDTH,
+} from '../../support/setWindowWidth';
 
 const records = {
   warehouses: [
@@ -41,6 +47,8 @@ function renderStock({ movements = records.movements, params } = {}) {
 function listTexts(pattern) {
   return screen.getAllByText(pattern).map(text => text.props.children);
 }
+
+beforeEach(() => setWindowWidth(PHONE_WIDTH));
 
 test.each([
   ['Scan in', { name: 'Scan', params: { type: 'in' } }],
@@ -122,6 +130,34 @@ test('opens the details of a movement', async () => {
   renderStock();
 
   await pressButton('Mirror 4 mm');
+
+  expect(screen.getByRole('heading', { name: 'Breakage' })).toBeOnTheScreen();
+});
+
+test('loads the older movements that match the filters', async () => {
+  const { server } = renderStock({
+    movements: buildHistoryRecords(buildMovement, 500),
+  });
+  const olderCountGain = buildMovement({
+    productId: 'product-2',
+    sourceType: 'count',
+    createdAt: '2025-06-01T02:00:00.000Z',
+  });
+  server.respond('GET /movements', {
+    data: { results: [olderCountGain], next: null },
+  });
+
+  await pressButton('Type');
+  await pressButton('Count differences');
+
+  expect(await screen.findByText('Mirror 4 mm')).toBeOnTheScreen();
+  expect(server.requests.at(-1).params.sourceType).toEqual(['count']);
+});
+
+test('shows the newest movement beside the list on a tablet', () => {
+  setWindowWidth(TABLET_WIDTH);
+
+  renderStock();
 
   expect(screen.getByRole('heading', { name: 'Breakage' })).toBeOnTheScreen();
 });

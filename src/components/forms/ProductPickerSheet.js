@@ -106,7 +106,7 @@ export default function ProductPickerSheet({
 
   function selectScannedProduct(product) {
     if (filterProduct(product)) {
-      selectProduct(product);
+      onSelect(product);
     } else {
       const message = t('scan.notSelectable', { name: product.name });
       showToast({ tone: 'warning', message });
@@ -116,6 +116,13 @@ export default function ProductPickerSheet({
   function selectProduct(product) {
     sheetProps.onClose();
     onSelect(product);
+  }
+
+  // Left open, the sheet would remount its list for one render when the scanner returns, and
+  // an enclosing FlashList would wait forever for that list's first layout.
+  function scanProduct() {
+    sheetProps.onClose();
+    openScanner();
   }
 
   function addProduct(name) {
@@ -136,7 +143,7 @@ export default function ProductPickerSheet({
         filterProduct={filterProduct}
         onSelect={selectProduct}
         onAdd={canAdd && addProduct}
-        onScan={openScanner}
+        onScan={scanProduct}
       />
     </BottomSheet>
   );

@@ -82,7 +82,7 @@ export default function StockEntryFields({ entry }) {
           name="unitCost"
           label={t('scan.unitCost')}
           placeholder=""
- hint={t('scan.unitCostHint')}
+          hint={t('scan.unitCostHint')}
           unit={product.unit}
           {...RETURN_KEY_PROPS}
         />
