@@ -53,8 +53,14 @@ export function useForm({
     return validateValues(rules, values);
   }
 
+  // Formik deep-clones initialValues on every render, but uses only those of the first.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+  }, []);
+
   const formik = useFormik({
-    initialValues,
+    initialValues: isMountedRef.current ? {} : initialValues,
     validateOnChange: false,
     validate: values => runSchema(values).errors,
   });
