@@ -11,6 +11,7 @@ import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
 import TabStrip from '../../components/TabStrip';
 import { useOrderList } from '../../hooks/orders/useOrderList';
+import { useLayout } from '../../hooks/useLayout';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -30,6 +31,7 @@ export default function OrdersScreen({ navigation, route }) {
   const { kind } = route.params;
   const { t } = useTranslation();
   const colors = useColors();
+  const { isWide } = useLayout();
   const { refresh } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState('all');
@@ -73,7 +75,7 @@ export default function OrdersScreen({ navigation, route }) {
             )}
             activeKey={scope}
             onChange={setScope}
-            style={{ backgroundColor: colors.card }}
+            style={!isWide && { backgroundColor: colors.card }}
           />
         )}
         {orders.length > 0 ? (
