@@ -7,9 +7,13 @@ import {
   negateMoney,
   subtractMoney,
   sumMoney,
+  toDecimal,
 } from './decimal';
 import { formatMoneyInput, readNumberInput } from './numberInput';
 import { listDebts, spreadEntry, sumDebts } from './settlements';
+
+// A larger remainder is a part payment, which one tap should not waive.
+const MAX_SUGGESTED_DISCOUNT_RATIO = 0.1;
 
 export const NO_ROUND_OFF = { hasRoundOff: false, discountAmount: '' };
 
@@ -50,6 +54,14 @@ export function previewSettlement(values, account) {
     unpaidAmount: subtractMoney(owedAmount, amount),
     settlements: spreadEntry({ amount, discountAmount }, debts),
   };
+}
+
+/** Takes the result of previewSettlement. Returns the round-off to offer, or null. */
+export function getSuggestedDiscount({ owedAmount, unpaidAmount }) {
+  const maxAmount = toDecimal(owedAmount).times(MAX_SUGGESTED_DISCOUNT_RATIO);
+  return isPositive(unpaidAmount) && maxAmount.gte(unpaidAmount)
+    ? unpaidAmount
+    : null;
 }
 
 function classifyAmount(amount, kind, negativeKind) {

@@ -89,6 +89,15 @@ describe('a round-off', () => {
     });
   });
 
+  test('is not prefilled with the rest of a part payment', async () => {
+    renderForm();
+
+    await fillField('Amount', '400');
+    await pressButton('Round off');
+
+    expect(screen.getByLabelText('Round-off')).toHaveDisplayValue('');
+  });
+
   test('lowers a prefilled amount', async () => {
     renderForm();
 

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { fonts, sizes, spacing, typography } from '../../theme';
 import { isNegative, isPositive } from '../../utils/decimal';
-import { getEntryMode } from '../../utils/financeEntryForm';
+import {
+  getEntryMode,
+  getSuggestedDiscount,
+} from '../../utils/financeEntryForm';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
@@ -56,7 +59,7 @@ export default function EntryAmountCard({
       {isSettlement && (values.hasRoundOff || !isOverpaid) && (
         <RoundOffField
           isExpanded={values.hasRoundOff}
-          unpaidAmount={preview.unpaidAmount}
+          suggestedAmount={getSuggestedDiscount(preview)}
           discountLimit={discountLimit}
           onChange={onChange}
         />

@@ -3,36 +3,32 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import { isPositive } from '../../utils/decimal';
 import { NO_ROUND_OFF } from '../../utils/financeEntryForm';
 import { formatMoneyInput } from '../../utils/numberInput';
 import Button from '../Button';
 import MoneyField from '../forms/MoneyField';
 import IconButton from '../IconButton';
 
-/** A link that expands to the round-off input, prefilled with `unpaidAmount`. */
+/** A link that expands to the round-off input, prefilled with `suggestedAmount`. */
 export default function RoundOffField({
   isExpanded,
-  unpaidAmount,
+  suggestedAmount,
   discountLimit,
   onChange,
 }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const hasUnpaidAmount = isPositive(unpaidAmount);
 
   if (!isExpanded) {
-    const discountAmount = hasUnpaidAmount
-      ? formatMoneyInput(unpaidAmount)
-      : '';
+    const discountAmount = formatMoneyInput(suggestedAmount);
     return (
       <Button
         variant="link"
         icon="content-cut"
         label={
-          hasUnpaidAmount
+          suggestedAmount
             ? t('financeEntryForm.roundOff.addAmount', {
-                amount: formatMoney(unpaidAmount),
+                amount: formatMoney(suggestedAmount),
               })
             : t('financeEntryForm.roundOff.add')
         }
