@@ -12,7 +12,7 @@ import KeyboardScrollView from '../KeyboardScrollView';
  * scanner's controls usable. `onCancel` adds a Cancel button before `buttons`.
  */
 export default function ScanPanel({
-  buttons,
+  buttons = [],
   footerContent,
   onCancel,
   scrollRef,
@@ -27,6 +27,7 @@ export default function ScanPanel({
   });
   const panelStyle = {
     backgroundColor: colors.card,
+    borderColor: colors.border,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
     transform: [{ translateY }],
   };
@@ -61,6 +62,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.sheetMaxWidth,
     paddingTop: spacing.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.button,
     borderTopRightRadius: radius.button,
   },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import Button from '../Button';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
 import ScanPanel from './ScanPanel';
@@ -8,16 +9,14 @@ import ScanPanel from './ScanPanel';
 export default function UnknownCodePanel({ code, onCreate, onClose }) {
   const { t } = useTranslation();
   return (
-    <ScanPanel
-      buttons={[{ label: t('scan.unknown.create'), onPress: onCreate }]}
-      onCancel={onClose}
-    >
+    <ScanPanel onCancel={onClose}>
       <ListRow
         leading={<IconBadge icon="barcode-off" tone="warning" size={52} />}
         title={t('scan.unknown.title')}
         subtitle={code}
         style={styles.row}
       />
+      <Button label={t('scan.unknown.create')} onPress={onCreate} />
     </ScanPanel>
   );
 }

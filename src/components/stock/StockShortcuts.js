@@ -42,7 +42,7 @@ export default function StockShortcuts({ style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   shortcut: {
     flex: 1,
     alignItems: 'center',
