@@ -43,6 +43,9 @@ function createQtyFormatters({ t }) {
   const formatQtyWithUnit = (qty, unit, options) =>
     `${formatQty(qty, unit, options)} ${formatUnit(unit, qty)}`;
   const formatPieceCount = pieceCount => formatQtyWithUnit(pieceCount, 'piece');
+  // Chinese has one word for sheets and pieces, so a total names the pieces as cut.
+  const formatCutPieces = pieceCount =>
+    t('glass.cutPieces', { pieces: formatPieceCount(pieceCount) });
   const formatWeight = weightKg => `${formatNumber(weightKg)} kg`;
   return {
     formatNumber,
@@ -50,12 +53,13 @@ function createQtyFormatters({ t }) {
     formatUnit,
     formatQtyWithUnit,
     formatPieceCount,
+    formatCutPieces,
     formatWeight,
     /** Takes the result of calculateGlassTotals. */
     formatGlassTotals: ({ sheetQty, pieceCount, areaM2, weightKg }) =>
       joinDetails([
         isPositive(sheetQty) && formatQtyWithUnit(sheetQty, 'sheet'),
-        isPositive(pieceCount) && formatPieceCount(pieceCount),
+        isPositive(pieceCount) && formatCutPieces(pieceCount),
         isPositive(areaM2) && formatQtyWithUnit(areaM2, 'm2'),
         isPositive(weightKg) && formatWeight(weightKg),
       ]),

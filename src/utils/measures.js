@@ -32,8 +32,13 @@ export function measureOrder(order, products, getLinePortion) {
 }
 
 /** Returns text such as "20 sheets + 4 pieces". */
-export function formatMeasures(measures, { formatQtyWithUnit }) {
+export function formatMeasures(
+  measures,
+  { formatCutPieces, formatQtyWithUnit },
+) {
   return measures
-    .map(({ qty, unit }) => formatQtyWithUnit(qty, unit))
+    .map(({ qty, unit }) =>
+      unit === 'piece' ? formatCutPieces(qty) : formatQtyWithUnit(qty, unit),
+    )
     .join(' + ');
 }
