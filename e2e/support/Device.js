@@ -117,8 +117,12 @@ class Device {
     await codeField.waitFor({ state: 'detached' });
   }
 
-  setOffline(isOffline) {
-    return this.page.context().setOffline(isOffline);
+  async setOffline(isOffline) {
+    await this.page.context().setOffline(isOffline);
+    // NetInfo listens only to this event, which Chromium's emulation can omit.
+    await this.page.evaluate(() =>
+      window.navigator.connection.dispatchEvent(new Event('change')),
+    );
   }
 
   /** @param {'granted' | 'undetermined' | 'denied' | 'unavailable'} status */
