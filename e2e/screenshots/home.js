@@ -45,6 +45,7 @@ defineScenarios('home', {
   async maskedOffline({ device, t }) {
     await device.pressButton(t('common.hideCosts'));
     await device.setOffline(true);
+    await device.getButton(t('common.sync.offline')).waitFor();
   },
 
   loading: {

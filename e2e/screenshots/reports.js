@@ -81,5 +81,6 @@ defineScenarios('reports', {
     await openReport(context, 'sales');
     await context.device.getText(context.t('reports.amount')).waitFor();
     await context.device.setOffline(true);
+    await context.device.getButton(context.t('common.sync.offline')).waitFor();
   },
 });
