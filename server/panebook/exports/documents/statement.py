@@ -50,7 +50,7 @@ def _build_rows_table(statement: Statement, date_range: DateRange) -> Flowable:
     headers = [_("Billed"), pgettext("statement column", "Settled"), _("Balance")]
     opening_row = TableRow(
         format_date(date_range.start_date),
-        _("Opening balance"),
+        pgettext("statement row", "Opening balance"),
         ["", "", format_amount(statement["opening_balance"])],
     )
     totals = [statement["billed_amount"], statement["settled_amount"], statement["closing_balance"]]
