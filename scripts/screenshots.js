@@ -1,9 +1,9 @@
-// npm run screenshots -- --feature products --scenario list,detail --width 390 --language zh
+// npm run screenshots -- --feature products --scenario list,detail --layout phone --language zh
 const { parseArgs } = require('util');
 const { runCommand } = require('./support/commands');
 
 // In the order of the segments of a screenshot's test title.
-const FILTER_NAMES = ['feature', 'scenario', 'width', 'language', 'theme'];
+const FILTER_NAMES = ['feature', 'scenario', 'layout', 'language'];
 
 const { values } = parseArgs({
   options: {

@@ -24,6 +24,10 @@ function hideCameraControls() {
   document.adoptedStyleSheets.push(styleSheet);
 }
 
+function getViewport(width, height) {
+  return { width, height: height ?? HEIGHTS_BY_WIDTH[width] ?? TABLET_HEIGHT };
+}
+
 async function createBrowserContext(
   browser,
   previewUrl,
@@ -34,13 +38,10 @@ async function createBrowserContext(
     colorScheme: theme,
     locale: LOCALES[language],
     storageState: account && buildStorageState(previewUrl, account),
-    viewport: {
-      width,
-      height: height ?? HEIGHTS_BY_WIDTH[width] ?? TABLET_HEIGHT,
-    },
+    viewport: getViewport(width, height),
   });
   await context.addInitScript(hideCameraControls);
   return context;
 }
 
-module.exports = { createBrowserContext };
+module.exports = { createBrowserContext, getViewport };

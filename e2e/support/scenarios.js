@@ -1,16 +1,21 @@
 const path = require('path');
 const { createApiClient } = require('./apiClient');
+const { getViewport } = require('./browserContext');
 const { test } = require('./fixtures');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 500;
 
-const VARIANTS = [
-  ...[320, 390, 1180].flatMap(width =>
-    ['en', 'zh'].map(language => ({ width, language, theme: 'light' })),
-  ),
-  { width: 390, language: 'en', theme: 'dark' },
-];
+const LANGUAGES = ['en', 'zh'];
+// One run of a scenario yields every variant of a layout. It starts in the first.
+const VARIANTS_BY_LAYOUT = {
+  phone: [
+    { width: 390, theme: 'light' },
+    { width: 390, theme: 'dark' },
+    { width: 320, theme: 'light' },
+  ],
+  tablet: [{ width: 1180, theme: 'light' }],
+};
 
 function getDemoAccount(stack, role) {
   const account = JSON.parse(process.env.E2E_DEMO_ACCOUNTS).find(
@@ -19,26 +24,37 @@ function getDemoAccount(stack, role) {
   return { ...account, api: createApiClient(stack.apiUrls[0], account.token) };
 }
 
-function defineScreenshot(feature, name, scenario, variant) {
+function defineRun({ feature, name, layout, language }, scenario) {
   const { role = 'owner', createAccount, isLoading, height, run } = scenario;
-  const segments = [name, variant.width, variant.language, variant.theme];
+  const variants = VARIANTS_BY_LAYOUT[layout];
+  const title = [feature, name, layout, language].join('/');
 
-  test([feature, ...segments].join('/'), async ({ openDevice, stack }) => {
+  test(title, async ({ openDevice, stack }) => {
     const account = createAccount
       ? await createAccount(stack)
       : getDemoAccount(stack, role);
-    const device = await openDevice({ ...variant, account, height });
+    const device = await openDevice({
+      ...variants[0],
+      account,
+      height,
+      language,
+    });
     const { page, t } = device;
 
     await run?.({ account, device, page, stack, t });
-
     if (!isLoading) {
       await device.waitUntilLoaded();
     }
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, feature, `${segments.join('-')}.png`),
-    });
+
+    for (const { width, theme } of variants) {
+      const fileName = `${name}-${width}-${language}-${theme}.png`;
+      await page.setViewportSize(getViewport(width, height));
+      await page.emulateMedia({ colorScheme: theme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, feature, fileName),
+      });
+    }
   });
 }
 
@@ -59,8 +75,10 @@ function defineScreenshot(feature, name, scenario, variant) {
 function defineScenarios(feature, scenarios) {
   for (const [name, value] of Object.entries(scenarios)) {
     const scenario = typeof value === 'function' ? { run: value } : value;
-    for (const variant of VARIANTS) {
-      defineScreenshot(feature, name, scenario, variant);
+    for (const layout of Object.keys(VARIANTS_BY_LAYOUT)) {
+      for (const language of LANGUAGES) {
+        defineRun({ feature, name, layout, language }, scenario);
+      }
     }
   }
 }
