@@ -31,7 +31,7 @@ function createProcess(toolName, args, variables) {
     }
   }
 
-  return { isRunning, start, stop };
+  return { getProcessId: () => child.pid, isRunning, start, stop };
 }
 
 function createCeleryWorker(variables) {
@@ -78,7 +78,7 @@ async function createApiServer(variables, workerCount) {
     await waitUntil(isHealthy, { description: `${url}/health` });
   }
 
-  return { url, start, stop: gunicorn.stop };
+  return { ...gunicorn, url, start };
 }
 
 module.exports = { createApiServer, createCeleryWorker };
