@@ -1,5 +1,5 @@
 /** An AsyncStorage whose `entries` Map a test can read and change. */
-export function createMemoryStorage(initialEntries = []) {
+function createMemoryStorage(initialEntries = []) {
   const entries = new Map(initialEntries);
   const getValue = key => entries.get(key) ?? null;
   return {
@@ -15,3 +15,6 @@ export function createMemoryStorage(initialEntries = []) {
     getAllKeys: async () => [...entries.keys()],
   };
 }
+
+// CommonJS, so that plain Node can load it too.
+module.exports = { createMemoryStorage };

@@ -5,6 +5,10 @@ const { simpleParser } = require('mailparser');
 const { SMTPServer } = require('smtp-server');
 const { waitUntil } = require('./waitUntil');
 
+const TEMPORARY_FAILURE = Object.assign(new Error('Try again later'), {
+  responseCode: 451,
+});
+
 // Messages are files, because Playwright's workers are separate processes.
 function getInboxDirectory(mailDirectory, email) {
   const directory = path.join(
@@ -29,9 +33,15 @@ async function storeMessage(mailDirectory, stream, recipients) {
 }
 
 async function startSmtpServer(mailDirectory) {
+  const refusalCallbacks = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onMailFrom(address, session, callback) {
+      const onRefused = refusalCallbacks.shift();
+      onRefused?.();
+      callback(onRefused && TEMPORARY_FAILURE);
+    },
     onData(stream, { envelope }, callback) {
       storeMessage(mailDirectory, stream, envelope.rcptTo).then(
         () => callback(),
@@ -43,6 +53,9 @@ async function startSmtpServer(mailDirectory) {
   await once(server, 'listening');
   return {
     url: `smtp://127.0.0.1:${server.address().port}`,
+    /** Answers the next delivery with TEMPORARY_FAILURE, and resolves then. */
+    refuseNextMessage: () =>
+      new Promise(resolve => refusalCallbacks.push(resolve)),
     stop: () => new Promise(resolve => smtpServer.close(resolve)),
   };
 }

@@ -1,4 +1,4 @@
-const { spawn } = require('child_process');
+const { execFileSync, spawn } = require('child_process');
 const { once } = require('events');
 const getPort = require('get-port');
 const killProcessTree = require('tree-kill');
@@ -9,17 +9,14 @@ const {
 const { waitUntil } = require('./waitUntil');
 
 /** Returns a restartable process. stop() sends SIGKILL, so it also simulates a crash. */
-function createProcess(toolName, args, variables) {
+function createProcess(command, args, options) {
   let child = null;
 
   const isRunning = () => child?.exitCode === null && child.signalCode === null;
   const terminateChild = () => child.kill();
 
   function start() {
-    child = spawn(getServerToolPath(toolName), args, {
-      ...getServerProcessOptions(variables),
-      stdio: ['ignore', 'inherit', 'inherit'],
-    });
+    child = spawn(command, args, options);
     process.on('exit', terminateChild);
   }
 
@@ -34,35 +31,44 @@ function createProcess(toolName, args, variables) {
   return { getProcessId: () => child.pid, isRunning, start, stop };
 }
 
-function createCeleryWorker(variables) {
-  return createProcess(
+function createServerProcess(toolName, args, variables, { output }) {
+  return createProcess(getServerToolPath(toolName), args, {
+    ...getServerProcessOptions(variables),
+    stdio: ['ignore', output, output],
+  });
+}
+
+function createCeleryWorker(variables, logging) {
+  return createServerProcess(
     'celery',
     [
       '--quiet',
       '--app=config',
       'worker',
       '--pool=solo',
-      '--loglevel=WARNING',
+      `--loglevel=${logging.level}`,
       '--without-mingle',
       '--without-gossip',
     ],
     variables,
+    logging,
   );
 }
 
-async function createApiServer(variables, workerCount) {
+async function createApiServer(variables, logging, workerCount) {
   const address = `127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
   const url = `http://${address}`;
-  const gunicorn = createProcess(
+  const gunicorn = createServerProcess(
     'gunicorn',
     [
       'config.asgi:application',
       '--worker-class=uvicorn_worker.UvicornWorker',
       `--workers=${workerCount}`,
       `--bind=${address}`,
-      '--log-level=warning',
+      `--log-level=${logging.level}`,
     ],
     variables,
+    logging,
   );
 
   async function isHealthy() {
@@ -78,7 +84,13 @@ async function createApiServer(variables, workerCount) {
     await waitUntil(isHealthy, { description: `${url}/health` });
   }
 
-  return { ...gunicorn, url, start };
+  /** Sends SIGKILL to one worker process, which gunicorn then replaces. */
+  function killWorker() {
+    const workerIds = execFileSync('pgrep', ['-P', gunicorn.getProcessId()]);
+    process.kill(parseInt(workerIds, 10), 'SIGKILL');
+  }
+
+  return { ...gunicorn, url, killWorker, start };
 }
 
-module.exports = { createApiServer, createCeleryWorker };
+module.exports = { createApiServer, createCeleryWorker, createProcess };

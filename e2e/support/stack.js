@@ -24,12 +24,14 @@ const { createApiServer, createCeleryWorker } = require('./serverProcesses');
  * @param {number} [options.workerCount] Worker processes of each server.
  * @param {string} [options.templateName] A migrated database to start from a copy of.
  * @param {object} [options.variableOverrides] Environment variables of the server processes.
+ * @param {{level: string, output: 'inherit' | number}} [options.logging] output can be a file descriptor.
  */
 async function startStack({
   serverCount = 2,
   workerCount = 1,
   templateName,
   variableOverrides,
+  logging = { level: 'warning', output: 'inherit' },
 } = {}) {
   const stackName = `panebook_e2e_${randomBytes(6).toString('hex')}`;
   await requireRedis();
@@ -50,10 +52,10 @@ async function startStack({
     SECRET_KEY: randomBytes(32).toString('hex'),
     ...variableOverrides,
   };
-  const celeryWorker = createCeleryWorker(variables);
+  const celeryWorker = createCeleryWorker(variables, logging);
   const servers = await Promise.all(
     Array.from({ length: serverCount }, () =>
-      createApiServer(variables, workerCount),
+      createApiServer(variables, logging, workerCount),
     ),
   );
   const services = [celeryWorker, ...servers];
@@ -81,6 +83,7 @@ async function startStack({
     celeryWorker,
     mailDirectory,
     servers,
+    smtpServer,
     stop,
     variables,
   };

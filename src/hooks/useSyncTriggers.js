@@ -1,13 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { connectCompanySocket } from '../api/companySocket';
 import { SYNC_INTERVAL_MS } from '../config/timeouts';
-import { selectSyncCursor } from '../store/cacheSlice';
 import { connectivityChanged } from '../store/connectionSlice';
 import { selectSessionMember } from '../store/sessionSlice';
+import { connectSyncSocket } from '../store/socketThunks';
 import { requestSync } from '../store/syncThunks';
 
 function useConnectivityTrigger(apiUrl) {
@@ -58,28 +57,15 @@ function useForegroundTrigger() {
 }
 
 function useSocketTrigger(apiUrl) {
-  const store = useStore();
+  const dispatch = useDispatch();
   const token = useSelector(state => state.session.token);
   const companyId = useSelector(state => selectSessionMember(state)?.companyId);
   useEffect(() => {
     if (!token || !companyId) {
       return undefined;
     }
-    const triggerSync = () => store.dispatch(requestSync());
-    return connectCompanySocket({
-      apiUrl,
-      token,
-      companyId,
-      onJoin: triggerSync,
-      // The server closes the socket of a deactivated member, whose sync gets 401.
-      onDisconnect: triggerSync,
-      onRecordChanged: cursor => {
-        if (cursor !== selectSyncCursor(store.getState())) {
-          triggerSync();
-        }
-      },
-    });
-  }, [apiUrl, companyId, store, token]);
+    return dispatch(connectSyncSocket({ apiUrl, token, companyId }));
+  }, [apiUrl, companyId, dispatch, token]);
 }
 
 /** Requests a sync whenever the server may have changes. Mount it once. */
