@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +8,9 @@ import Divider from './Divider';
 import KeyboardScrollView from './KeyboardScrollView';
 import PagingFooter from './PagingFooter';
 import SectionTitle from './SectionTitle';
+import VirtualList from './VirtualList';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
-
-// FlashList's default keeps the previous first row in view, which hides a new record.
-const SCROLL_ANCHORING = { disabled: true };
 
 function getRecordId(record) {
   return record.id;
@@ -78,7 +75,7 @@ export default function CardList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={records}
       renderItem={renderItem}
@@ -108,8 +105,6 @@ export default function CardList({
         </>
       }
       onEndReached={paging?.error ? undefined : paging?.loadMore}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...refreshProps}
     />

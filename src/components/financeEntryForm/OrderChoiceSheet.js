@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
@@ -6,6 +5,7 @@ import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
+import VirtualList from '../VirtualList';
 
 /** Selects which of the unpaid `orders` an entry settles. */
 export default function OrderChoiceSheet({
@@ -61,7 +61,7 @@ export default function OrderChoiceSheet({
       ]}
       onClose={onClose}
     >
-      <FlashList
+      <VirtualList
         data={orders}
         renderItem={renderItem}
         keyExtractor={order => order.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -7,6 +6,7 @@ import Button from '../Button';
 import Divider from '../Divider';
 import NoResults from '../NoResults';
 import SearchField from '../SearchField';
+import VirtualList from '../VirtualList';
 
 function Separator() {
   return <Divider isInset />;
@@ -50,10 +50,8 @@ export default function PickerList({
         )}
       </View>
       <Divider />
-      <FlashList
+      <VirtualList
         data={data}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           query ? (

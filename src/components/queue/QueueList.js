@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
 import SectionTitle from '../SectionTitle';
+import VirtualList from '../VirtualList';
 import FailedWriteCard from './FailedWriteCard';
 import PendingWriteRow from './PendingWriteRow';
 import SupersededWriteCard from './SupersededWriteCard';
@@ -39,7 +39,7 @@ export default function QueueList({ rows, header, onRefresh }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderItem}
       keyExtractor={({ section, write }) => `${section}/${write.clientId}`}
@@ -47,7 +47,6 @@ export default function QueueList({ rows, header, onRefresh }) {
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...refreshProps}
     />
