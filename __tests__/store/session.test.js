@@ -66,12 +66,14 @@ test('the app starts from its cache without a connection', async () => {
 test('preferences and drafts survive a restart', async () => {
   const device = await setUpDevice();
   device.dispatch(preferenceChanged({ key: 'language', value: 'zh' }));
-  device.dispatch(draftChanged({ key: 'count', value: { 'product-1': '9' } }));
+  device.dispatch(
+    draftChanged({ key: 'count', clientId: 'client-1', value: { qty: '9' } }),
+  );
   await device.sync();
 
   expect((await device.restart()).getState()).toMatchObject({
     preferences: { language: 'zh' },
-    drafts: { count: { 'product-1': '9' } },
+    drafts: { count: { clientId: 'client-1', value: { qty: '9' } } },
   });
 });
 

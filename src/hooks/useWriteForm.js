@@ -16,6 +16,7 @@ function isRefusal({ outcome, error }) {
 /**
  * A useForm that saves through the offline queue.
  *
+ * - initialClientId: the clientId of the stored draft that the form submits, if any.
  * - schema: as in useForm; a function also receives { recordId } as its second argument.
  * - buildWrite(convertedValues, { intent, changedValues, recordId, getRecordId }) returns
  *   { type, payload, successMessage? }, or null if there is nothing to save. changedValues is
@@ -28,6 +29,7 @@ function isRefusal({ outcome, error }) {
  *   Pass false for a FormSheet.
  */
 export function useWriteForm({
+  initialClientId,
   initialValues,
   schema,
   buildWrite,
@@ -52,7 +54,7 @@ export function useWriteForm({
     failedWrite?.form.originalValues ?? initialValues,
   );
   const [clientId, setClientId] = useState(
-    () => failedWrite?.clientId ?? createUuid(),
+    () => failedWrite?.clientId ?? initialClientId ?? createUuid(),
   );
   const [unconfirmedWrite, setUnconfirmedWrite] = useState(null);
 

@@ -1,12 +1,26 @@
+import { v4 as createUuid } from 'uuid';
+
 import { formatNumberInput } from '../utils/numberInput';
 import { getCountStatus, setCountText } from '../utils/stockCount';
 import { addOneSheet, isCountableInSheets } from '../utils/stockOperations';
 import { draftChanged, draftCleared } from './draftsSlice';
 import { selectOnHandQty } from './selectors/stock';
-import { getCountDraftKey, selectCountEntries } from './selectors/stockCounts';
+import {
+  getCountDraftKey,
+  selectCountDraft,
+  selectCountEntries,
+} from './selectors/stockCounts';
 
 function saveEntries(scope, entries) {
-  return draftChanged({ key: getCountDraftKey(scope), value: entries });
+  return (dispatch, getState) => {
+    const clientId =
+      scope.failedClientId ??
+      selectCountDraft(getState(), scope)?.clientId ??
+      createUuid();
+    dispatch(
+      draftChanged({ key: getCountDraftKey(scope), clientId, value: entries }),
+    );
+  };
 }
 
 export function enterCountText(scope, productId, text) {

@@ -67,14 +67,23 @@ test('posting offline closes the count and clears its draft', async () => {
   expect(store.getState().drafts).toEqual({});
 });
 
-test('leaving an unconfirmed count clears its draft', async () => {
-  const { server, store, navigation } = await reviewCount();
+test('posts the count under the clientId of its draft', async () => {
+  const { server, store } = await reviewCount();
+  const [draft] = Object.values(store.getState().drafts);
+
+  await pressButton('Post count');
+
+  expect(server.committedWrites[0].data.clientId).toBe(draft.clientId);
+});
+
+test('leaving an unconfirmed count starts an empty one', async () => {
+  const { server, navigation } = await reviewCount();
   server.respond('POST /stock-counts', TIMEOUT);
   await pressButton('Post count');
 
   await act(async () => navigation.goBack());
 
-  expect(store.getState().drafts).toEqual({});
+  expect(screen.getByLabelText(SHEET_QTY_LABEL)).toHaveDisplayValue('');
 });
 
 test('a line whose stock moved blocks posting', async () => {

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectCountReview } from '../../store/selectors/stockCounts';
+import {
+  selectCountDraft,
+  selectCountReview,
+} from '../../store/selectors/stockCounts';
 import { clearCount } from '../../store/stockCountThunks';
 import { buildNoteRule } from '../../utils/validation';
 import { useValueBeforeWrite } from '../useValueBeforeWrite';
@@ -18,6 +20,7 @@ export function useCountReviewForm(scope) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const currentReview = useSelector(state => selectCountReview(state, scope));
+  const draft = useSelector(state => selectCountDraft(state, scope));
 
   function buildWrite({ note }) {
     const lines = currentReview.lines.map(
@@ -41,21 +44,12 @@ export function useCountReviewForm(scope) {
   }
 
   const form = useWriteForm({
+    initialClientId: draft?.clientId,
     initialValues: { note: '' },
     schema: { note: buildNoteRule() },
     buildWrite,
     onSaved: closeCount,
   });
-
-  // An unconfirmed count stays in the queue, so a remaining draft could be posted a second time.
-  const isLeftInQueue = form.isLocked && !form.isSubmitting;
-  useEffect(() => {
-    if (isLeftInQueue) {
-      return navigation.addListener('beforeRemove', () =>
-        dispatch(clearCount(scope)),
-      );
-    }
-  }, [dispatch, isLeftInQueue, navigation, scope]);
 
   return { form, review: useValueBeforeWrite(form, currentReview) };
 }

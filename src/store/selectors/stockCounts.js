@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
 import { ZERO_QTY } from '../../utils/decimal';
 import {
   buildReviewLine,
@@ -6,6 +7,7 @@ import {
   countByStatus,
   REVIEW_GROUPS,
 } from '../../utils/stockCount';
+import { selectDraft } from '../draftsSlice';
 import { selectWriteByClientId } from '../queueSlice';
 import { selectActiveProducts } from './products';
 import { selectWarehouseStockLevels } from './stock';
@@ -28,11 +30,15 @@ export function getCountDraftKey({ warehouseId, productId, failedClientId }) {
     .join('/');
 }
 
+export function selectCountDraft(state, scope) {
+  return selectDraft(state, getCountDraftKey(scope));
+}
+
 /** Returns the CountEntry of each counted product, by product id. */
 export function selectCountEntries(state, scope) {
   const failedWrite = selectWriteByClientId(state, scope.failedClientId);
   return (
-    state.drafts[getCountDraftKey(scope)] ??
+    selectCountDraft(state, scope)?.value ??
     (failedWrite ? getFailedEntries(failedWrite.payload.lines) : NO_ENTRIES)
   );
 }
