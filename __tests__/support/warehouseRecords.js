@@ -39,17 +39,19 @@ export const warehouseRecords = {
   ],
 };
 
+export const FAILED_CLIENT_ID = 'a3bb189e-8bf9-4888-9912-ace4e6543002';
+
 /** Returns the screen options that reopen `write` as the queue's Edit does. */
 export function buildReopenOptions({ values, params, ...write }) {
   return {
     params: {
       ...params,
-      failedClientId: 'a3bb189e-8bf9-4888-9912-ace4e6543002',
+      failedClientId: FAILED_CLIENT_ID,
     },
     writes: [
       {
         ...write,
-        clientId: 'a3bb189e-8bf9-4888-9912-ace4e6543002',
+        clientId: FAILED_CLIENT_ID,
         status: 'failed',
         error: { status: 409, code: 'error', message: 'Refused' },
         form: { values },

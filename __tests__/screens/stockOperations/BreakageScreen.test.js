@@ -4,7 +4,11 @@ import BreakageScreen from '../../../src/screens/stockOperations/BreakageScreen'
 import { buildStockLevel } from '../../support/factories';
 import { fillField, pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
-import { warehouseRecords } from '../../support/warehouseRecords';
+import {
+  buildReopenOptions,
+  FAILED_CLIENT_ID,
+  warehouseRecords,
+} from '../../support/warehouseRecords';
 
 jest.useFakeTimers();
 
@@ -75,4 +79,28 @@ test('the last whole sheets of an m² product take the exact remainder', async (
   await fillField('Broken quantity', '3');
 
   expect(screen.getByText('13.395 → 0 m²')).toBeOnTheScreen();
+});
+
+test('a failed breakage is corrected and sent under its clientId', async () => {
+  const values = {
+    warehouseId: 'warehouse-1',
+    productId: 'product-1',
+    qty: '9',
+    reason: 'in_transit',
+    note: '',
+  };
+  const { server } = renderScreen(<BreakageScreen />, {
+    records: warehouseRecords,
+    ...buildReopenOptions({ type: 'createBreakage', payload: values, values }),
+  });
+
+  await fillField('Broken quantity', '2');
+  await pressButton('Record breakage');
+
+  expect(server.committedWrites[0].data).toMatchObject({
+    clientId: FAILED_CLIENT_ID,
+    productId: 'product-1',
+    qty: '2.000',
+    reason: 'in_transit',
+  });
 });

@@ -3,7 +3,11 @@ import { screen } from '@testing-library/react-native';
 import ConversionScreen from '../../../src/screens/stockOperations/ConversionScreen';
 import { fillField, pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
-import { warehouseRecords } from '../../support/warehouseRecords';
+import {
+  buildReopenOptions,
+  FAILED_CLIENT_ID,
+  warehouseRecords,
+} from '../../support/warehouseRecords';
 
 jest.useFakeTimers();
 
@@ -82,5 +86,33 @@ test('a new m² product starts with the glass of the sheets', async () => {
         thicknessMm: '5.00',
       },
     },
+  });
+});
+
+test('a failed conversion is corrected and sent under its clientId', async () => {
+  const values = {
+    warehouseId: 'warehouse-1',
+    productId: 'product-1',
+    qty: '9',
+    toProductId: 'product-2',
+    note: '',
+  };
+  const { server } = renderScreen(<ConversionScreen />, {
+    records: warehouseRecords,
+    ...buildReopenOptions({
+      type: 'createConversion',
+      payload: values,
+      values,
+    }),
+  });
+
+  await fillField('Sheets to open', '2');
+  await pressButton('Open sheets');
+
+  expect(server.committedWrites[0].data).toMatchObject({
+    clientId: FAILED_CLIENT_ID,
+    fromProductId: 'product-1',
+    toProductId: 'product-2',
+    qty: '2',
   });
 });

@@ -4,7 +4,11 @@ import RevaluationScreen from '../../../src/screens/stockOperations/RevaluationS
 import { buildStockLevel } from '../../support/factories';
 import { fillField, pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
-import { warehouseRecords } from '../../support/warehouseRecords';
+import {
+  buildReopenOptions,
+  FAILED_CLIENT_ID,
+  warehouseRecords,
+} from '../../support/warehouseRecords';
 
 function renderRevaluation(warehouseId = 'warehouse-1') {
   return renderScreen(<RevaluationScreen />, {
@@ -49,4 +53,30 @@ test('refuses a warehouse without stock of the product', async () => {
   expect(
     screen.getByText('This warehouse has no stock of this product.'),
   ).toBeOnTheScreen();
+});
+
+test('a failed revaluation is corrected and sent under its clientId', async () => {
+  const values = {
+    warehouseId: 'warehouse-1',
+    productId: 'product-1',
+    avgCost: '1200',
+    note: '',
+  };
+  const { server } = renderScreen(<RevaluationScreen />, {
+    records: warehouseRecords,
+    ...buildReopenOptions({
+      type: 'createRevaluation',
+      payload: values,
+      values,
+    }),
+  });
+
+  await fillField('Correct average cost', '125');
+  await pressButton('Save cost');
+
+  expect(server.committedWrites[0].data).toMatchObject({
+    clientId: FAILED_CLIENT_ID,
+    productId: 'product-1',
+    avgCost: '125.00',
+  });
 });

@@ -4,7 +4,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
 import { selectOnHandQty } from '../../store/selectors/stock';
 import { snapToRemainder } from '../../utils/area';
-import { isNegative, isZero, subtractQty, sumQty } from '../../utils/decimal';
+import { isNegative, isZero } from '../../utils/decimal';
+import { calculateQtyAfter } from '../../utils/stockEntry';
 import ChangeRow from './ChangeRow';
 
 function useQtyBeforeWrite(form, product, warehouseId) {
@@ -29,19 +30,21 @@ export default function StockChangeRow({
   const { formatQty, formatQtyWithUnit } = useFormat();
   const fromQty = useQtyBeforeWrite(form, product, fromWarehouseId);
   const toQty = useQtyBeforeWrite(form, product, toWarehouseId);
+  // The destination of a transfer receives what leaves its source.
   const movedQty = snapToRemainder(qty, fromQty, product);
-  const afterQty = toWarehouseId
-    ? sumQty([toQty, movedQty])
-    : subtractQty(fromQty, movedQty);
+  const qtyBefore = toQty ?? fromQty;
+  const qtyAfter = calculateQtyAfter(
+    { type: toWarehouseId ? 'in' : 'out', qty: movedQty },
+    qtyBefore,
+    product,
+  );
 
   return (
     <ChangeRow
       label={label}
-      beforeText={
-        !isZero(movedQty) && formatQty(toQty ?? fromQty, product.unit)
-      }
-      afterText={formatQtyWithUnit(afterQty, product.unit)}
-      tone={isNegative(afterQty) ? 'error' : 'default'}
+      beforeText={!isZero(movedQty) && formatQty(qtyBefore, product.unit)}
+      afterText={formatQtyWithUnit(qtyAfter, product.unit)}
+      tone={isNegative(qtyAfter) ? 'error' : 'default'}
     />
   );
 }
