@@ -1,13 +1,7 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
@@ -17,6 +11,7 @@ import AppText from './AppText';
 import Backdrop from './Backdrop';
 import ButtonRow from './ButtonRow';
 import IconButton from './IconButton';
+import KeyboardInsetView from './KeyboardInsetView';
 import KeyboardScrollView from './KeyboardScrollView';
 import Overlay from './Overlay';
 
@@ -35,7 +30,7 @@ function SheetPanel({
   const { isWide } = useLayout();
   const progress = useEntranceProgress();
 
-  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  // An open keyboard belongs to a field that the sheet now covers.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
@@ -55,8 +50,8 @@ function SheetPanel({
   const bodyStyle = isTall ? styles.tallBody : styles.body;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
+      bottomInset={panelStyle.paddingBottom - spacing.lg}
       style={[styles.container, isWide && styles.centered]}
     >
       <Backdrop opacity={progress} onPress={onClose} />
@@ -99,7 +94,7 @@ function SheetPanel({
           <ButtonRow buttons={footerButtons} style={styles.footer} />
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

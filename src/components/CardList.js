@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { spacing } from '../theme';
@@ -105,6 +105,7 @@ export default function CardList({
         </>
       }
       onEndReached={paging?.error ? undefined : paging?.loadMore}
+      onScrollBeginDrag={hasInputs ? undefined : Keyboard.dismiss}
       contentContainerStyle={styles.content}
       {...refreshProps}
     />

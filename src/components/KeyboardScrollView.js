@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 // Leaves room for the error message below the focused field.
@@ -14,21 +14,35 @@ export default function KeyboardScrollView({
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
   useImperativeHandle(ref, () => scrollViewRef.current);
 
-  function revealFocusedField(event) {
-    onLayout?.(event);
-    const viewportHeight = event.nativeEvent.layout.height;
-    if (!Keyboard.isVisible()) {
-      return;
-    }
+  function revealFocusedField() {
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + FIELD_CLEARANCE - viewportHeight;
+      const minOffset =
+        top + height + FIELD_CLEARANCE - viewportHeightRef.current;
       if (scrollOffsetRef.current < minOffset) {
         scrollViewRef.current.scrollTo({ y: minOffset });
       }
     });
+  }
+
+  // The viewport shrinks before keyboardDidShow on iOS, and after it on Android.
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedField,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  function handleLayout(event) {
+    onLayout?.(event);
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    if (Keyboard.isVisible()) {
+      revealFocusedField();
+    }
   }
 
   function storeScrollOffset(event) {
@@ -42,7 +56,7 @@ export default function KeyboardScrollView({
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onLayout={revealFocusedField}
+      onLayout={handleLayout}
       onScroll={storeScrollOffset}
       {...scrollViewProps}
     />

@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
 import { useScreenPlacement } from '../hooks/useScreenPlacement';
 import { sizes, spacing, useColors } from '../theme';
 import ButtonRow from './ButtonRow';
+import KeyboardInsetView from './KeyboardInsetView';
 import KeyboardScrollView from './KeyboardScrollView';
 import RoundButton from './RoundButton';
 import ScreenHeader from './ScreenHeader';
@@ -48,11 +49,11 @@ export default function Screen({
     paddingBottom: Math.max(bottomInset, spacing.md),
   };
 
-  // Edge-to-edge Android does not resize the window for the keyboard, so both
-  // platforms need the "padding" behavior.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
+      bottomInset={
+        hasFooter ? footerStyle.paddingBottom - spacing.md : bottomInset
+      }
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <ScreenHeader
@@ -93,7 +94,7 @@ export default function Screen({
           </View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

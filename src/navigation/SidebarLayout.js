@@ -2,8 +2,8 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import StatusBarBackground from '../components/StatusBarBackground';
 import { useLayout } from '../hooks/useLayout';
-import { useColors } from '../theme';
 import { TABS_ROUTE_NAME } from './routeRegistry';
 import Sidebar from './Sidebar';
 import { useMemberRoutes } from './useMemberRoutes';
@@ -13,7 +13,6 @@ import { useMemberRoutes } from './useMemberRoutes';
  * tree at every width, so a rotation remounts no screen.
  */
 export default function SidebarLayout({ state, navigation, children }) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const { tabRoutes, menuRoutes } = useMemberRoutes();
@@ -53,14 +52,7 @@ export default function SidebarLayout({ state, navigation, children }) {
       >
         {children}
       </View>
-      {isWide && (
-        <View
-          style={[
-            styles.statusBarBackground,
-            { height: insets.top, backgroundColor: colors.header },
-          ]}
-        />
-      )}
+      {isWide && <StatusBarBackground />}
     </View>
   );
 }
@@ -68,5 +60,4 @@ export default function SidebarLayout({ state, navigation, children }) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   stack: { flex: 1, overflow: 'hidden' },
-  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardFrame } from '../../hooks/useKeyboardFrame';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -12,25 +12,13 @@ import PanePattern from '../PanePattern';
 
 const PHONE_HEIGHT_RATIO = 0.42;
 
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
-
 /** The brand panel. On a phone it shrinks to one line for the keyboard, or with `isCompact`. */
 export default function AuthHero({ isCompact = false }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { isWide } = useLayout();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardFrame() !== null;
   const isOneLine = !isWide && (isCompact || isKeyboardVisible);
   const patternHeight = isWide ? width / 2 : height * PHONE_HEIGHT_RATIO;
 

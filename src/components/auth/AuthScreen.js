@@ -1,9 +1,4 @@
-import {
-  KeyboardAvoidingView,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormButtons } from '../../hooks/useFormButtons';
@@ -13,7 +8,9 @@ import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import FormBody from '../forms/FormBody';
 import FormNotice from '../forms/FormNotice';
+import KeyboardInsetView from '../KeyboardInsetView';
 import KeyboardScrollView from '../KeyboardScrollView';
+import StatusBarBackground from '../StatusBarBackground';
 import AuthHero from './AuthHero';
 
 /** The frame of sign-in and setup: the brand above `form` on a phone, and beside it when wide. */
@@ -36,11 +33,9 @@ export default function AuthScreen({
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
       style={[styles.screen, { backgroundColor: colors.card }]}
     >
-      <StatusBar barStyle={isWide ? 'default' : 'light-content'} />
       {isWide && <AuthHero />}
       <View style={styles.column}>
         <KeyboardScrollView
@@ -64,7 +59,8 @@ export default function AuthScreen({
           </View>
         </KeyboardScrollView>
       </View>
-    </KeyboardAvoidingView>
+      <StatusBarBackground />
+    </KeyboardInsetView>
   );
 }
 

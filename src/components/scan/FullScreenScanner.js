@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, useColors } from '../../theme';
 import IconButton from '../IconButton';
+import KeyboardInsetView from '../KeyboardInsetView';
 import ScannerView from './ScannerView';
 
 /** A ScannerView as a whole screen, with a close button and `heading` at the top. */
@@ -14,8 +15,7 @@ export default function FullScreenScanner({ heading, ...scannerProps }) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
       style={[styles.screen, { backgroundColor: colors.camera }]}
     >
       <ScannerView
@@ -35,7 +35,7 @@ export default function FullScreenScanner({ heading, ...scannerProps }) {
         bottomInset={insets.bottom}
         style={{ paddingTop: insets.top }}
       />
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
