@@ -104,6 +104,12 @@ paths:
       operationId: breakages_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -164,6 +170,12 @@ paths:
     patch:
       operationId: companies_partial_update
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -252,6 +264,12 @@ paths:
       operationId: contacts_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -317,6 +335,12 @@ paths:
       operationId: contacts_partial_update
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -353,6 +377,12 @@ paths:
     delete:
       operationId: contacts_destroy
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -476,6 +506,12 @@ paths:
       operationId: conversions_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -509,6 +545,12 @@ paths:
       operationId: counter_sales_create
       description: Confirms, ships and pays a sale, all or nothing.
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -720,6 +762,12 @@ paths:
         the contact owes.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -752,6 +800,12 @@ paths:
     post:
       operationId: finance_entries_void_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -859,6 +913,12 @@ paths:
     post:
       operationId: fulfillments_reverse_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1022,6 +1082,12 @@ paths:
         the review.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1101,6 +1167,12 @@ paths:
         an owner.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1138,6 +1210,12 @@ paths:
     post:
       operationId: members_invite_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1255,6 +1333,12 @@ paths:
       operationId: movements_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1287,6 +1371,12 @@ paths:
     post:
       operationId: movements_reverse_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1401,6 +1491,12 @@ paths:
       operationId: orders_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1466,6 +1562,12 @@ paths:
       operationId: orders_partial_update
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1502,6 +1604,12 @@ paths:
     delete:
       operationId: orders_destroy
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1544,6 +1652,12 @@ paths:
       description: Pays the order from its contact's availableCredit.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1582,6 +1696,12 @@ paths:
     post:
       operationId: orders_cancel_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1622,6 +1742,12 @@ paths:
       operationId: orders_close_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1660,6 +1786,12 @@ paths:
     post:
       operationId: orders_confirm_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1702,6 +1834,12 @@ paths:
         of the order's events.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1741,6 +1879,12 @@ paths:
       operationId: orders_price_adjustments_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1779,6 +1923,12 @@ paths:
     post:
       operationId: orders_returns_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -1862,6 +2012,12 @@ paths:
         are ignored.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1927,6 +2083,12 @@ paths:
       operationId: products_partial_update
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -1963,6 +2125,12 @@ paths:
     delete:
       operationId: products_destroy
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -2312,6 +2480,12 @@ paths:
       operationId: revaluations_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -2344,6 +2518,12 @@ paths:
     post:
       operationId: stock_counts_create
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:
@@ -2419,6 +2599,12 @@ paths:
       operationId: transfers_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -2489,6 +2675,12 @@ paths:
       operationId: warehouses_create
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -2554,6 +2746,12 @@ paths:
       operationId: warehouses_partial_update
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
@@ -2590,6 +2788,12 @@ paths:
     delete:
       operationId: warehouses_destroy
       parameters:
+      - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
       - in: header
         name: X-Company-Id
         schema:

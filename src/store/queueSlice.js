@@ -6,6 +6,8 @@ import { sessionEnded, sessionStarted, syncReceived } from './events';
  * @typedef {object} Write
  * @property {string} type A key of the write type registry.
  * @property {string} clientId The server's idempotency key.
+ * @property {string} attemptId Renewed when the user resubmits a refused write.
+ *   The server refuses every late duplicate of a refused attempt.
  * @property {string} memberId The member whose queue holds the write.
  * @property {number} sequence Orders the stored queue.
  * @property {object} payload

@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
 import { ApiError, ErrorCode, serializeError } from '../api/apiError';
 import { selectIsOnline } from './connectionSlice';
 import { findNextWrite } from './queueDependencies';
@@ -35,6 +37,7 @@ function buildWrite({ type, clientId, payload, form }, state, queueStorage) {
   return {
     type,
     clientId,
+    attemptId: createUuid(),
     memberId: state.session.memberId,
     sequence: failedWrite?.sequence ?? queueStorage.issueSequence(),
     payload:
@@ -108,6 +111,7 @@ export function retryWrite(clientId) {
     await dispatch(
       enqueueWrite({
         ...write,
+        attemptId: createUuid(),
         status: 'pending',
         error: undefined,
         serverErrorCount: 0,

@@ -87,7 +87,8 @@ export function sendWrite(write) {
     dispatch(updateWrite(write, { isUnanswered: true }));
     try {
       const request = getWriteType(write.type).buildRequest(write);
-      record = (await apiClient.request(request)).data;
+      const headers = { 'X-Attempt-Id': write.attemptId };
+      record = (await apiClient.request({ ...request, headers })).data;
     } catch (error) {
       return dispatch(handleSendError(write, serializeError(error)));
     }

@@ -96,7 +96,10 @@ class Tombstone(CompanyRecord):
 
 
 class StoredResponse(models.Model):
-    """The response to a committed write, returned again when its client_id is repeated."""
+    """The response to a committed write, returned again when its client_id is repeated.
+
+    For the refusal of an attempt, client_id is the id of that attempt.
+    """
 
     user = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     client_id = models.UUIDField()

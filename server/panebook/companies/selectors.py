@@ -34,7 +34,8 @@ def get_active_memberships(user: User) -> QuerySet[Member]:
 
 
 def is_write_committed(member: Member, client_id: UUID) -> bool:
-    return StoredResponse.objects.filter(user=member.user_id, client_id=client_id).exists()
+    responses = StoredResponse.objects.filter(user=member.user_id, client_id=client_id)
+    return responses.filter(status_code__lt=400).exists()
 
 
 def get_company_records(model: type[RecordT], member: Member) -> QuerySet[RecordT]:

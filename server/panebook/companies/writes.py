@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from itertools import count
+from operator import attrgetter
 from uuid import UUID, uuid4
 
 from django.utils import timezone
@@ -34,14 +35,31 @@ class WriteContext:
 
 
 def run_member_write(
-    member: Member, client_id: UUID, perform_write: Callable[[WriteContext], StoredResponse]
+    member: Member,
+    client_id: UUID,
+    attempt_id: UUID | None,
+    perform_write: Callable[[WriteContext], StoredResponse],
 ) -> StoredResponse:
-    """Call perform_write under the company lock, unless client_id has a stored response."""
+    """Call perform_write under the company lock, unless either id has a stored response."""
     with open_write_transaction():
         _lock_company(member)
-        return _replay_or_perform(
-            member.user_id, client_id, lambda: perform_write(_start_write(member, client_id))
-        )
+        if stored_response := _find_response(member.user_id, client_id, attempt_id):
+            return stored_response
+        response = perform_write(_start_write(member, client_id))
+        return _store_response(member.user_id, client_id, response)
+
+
+def store_refusal(
+    member: Member, client_id: UUID, attempt_id: UUID, refusal: StoredResponse
+) -> StoredResponse:
+    """Make refusal the final response to attempt_id, unless a duplicate was answered meanwhile.
+
+    A delayed duplicate could otherwise commit a write that the device shows as failed.
+    """
+    with open_write_transaction():
+        _lock_company(member)
+        stored_response = _find_response(member.user_id, client_id, attempt_id)
+        return stored_response or _store_response(member.user_id, attempt_id, refusal)
 
 
 def run_user_write(
@@ -50,7 +68,8 @@ def run_user_write(
     """Like run_member_write, under the lock of user, for the write that creates a company."""
     with open_write_transaction():
         User.objects.select_for_update(no_key=True).get(id=user.id)
-        return _replay_or_perform(user.id, client_id, perform_write)
+        stored_response = _find_response(user.id, client_id)
+        return stored_response or _store_response(user.id, client_id, perform_write())
 
 
 @contextmanager
@@ -84,15 +103,16 @@ def _start_write(member: Member, client_id: UUID) -> WriteContext:
     return WriteContext(member.company, member, advance_sync_timestamp(member.company), client_id)
 
 
-def _replay_or_perform(
-    user_id: UUID | None, client_id: UUID, perform_write: Callable[[], StoredResponse]
+def _find_response(user_id: UUID | None, *client_ids: UUID | None) -> StoredResponse | None:
+    responses = StoredResponse.objects.filter(user=user_id, client_id__in=client_ids)
+    # A committed write takes precedence over the refusal of an earlier attempt.
+    return min(responses, key=attrgetter("status_code"), default=None)
+
+
+def _store_response(
+    user_id: UUID | None, client_id: UUID, response: StoredResponse
 ) -> StoredResponse:
     assert user_id is not None, "an invited member cannot send a request"
-    try:
-        return StoredResponse.objects.get(user_id=user_id, client_id=client_id)
-    except StoredResponse.DoesNotExist:
-        pass
-    response = perform_write()
     response.user_id = user_id
     response.client_id = client_id
     response.save()

@@ -14,15 +14,16 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from panebook.accounts.models import User
+from panebook.api.core.errors import build_refusal_response
 from panebook.api.core.json import JsonObject, encode_json
 from panebook.api.core.records import serialize_record
 from panebook.api.core.serializers import ErrorSerializer, WriteSerializer, validate_input
-from panebook.common.errors import InvalidInputError
+from panebook.common.errors import InvalidInputError, PanebookError
 from panebook.common.transactions import open_read_transaction
 from panebook.companies.models import Member, StoredResponse
 from panebook.companies.roles import Permission
 from panebook.companies.selectors import get_active_member
-from panebook.companies.writes import WriteContext, run_member_write
+from panebook.companies.writes import WriteContext, run_member_write, store_refusal
 
 Handler = Callable[..., Any]
 
@@ -32,6 +33,12 @@ COMPANY_ID_HEADER = OpenApiParameter(
     OpenApiParameter.HEADER,
     description="Optional for a user with one membership.",
 )
+ATTEMPT_ID_HEADER = OpenApiParameter(
+    "X-Attempt-Id",
+    UUID,
+    OpenApiParameter.HEADER,
+    description="A refused attempt stays refused. To try again, send a new id.",
+)
 
 
 def get_request_user(request: Request) -> User:
@@ -40,11 +47,7 @@ def get_request_user(request: Request) -> User:
 
 
 def get_request_member(request: Request) -> Member:
-    header_value = request.META.get("HTTP_X_COMPANY_ID")
-    try:
-        company_id = UUID(header_value) if header_value else None
-    except ValueError as error:
-        raise InvalidInputError(field_name=COMPANY_ID_HEADER.name) from error
+    company_id = _read_id_header(request, COMPANY_ID_HEADER)
     return get_active_member(get_request_user(request), company_id)
 
 
@@ -101,7 +104,7 @@ def write_endpoint(
         is_delete = handler.__name__ == "delete"
 
         @extend_schema(
-            parameters=[COMPANY_ID_HEADER, *([body] if is_delete else [])],
+            parameters=[COMPANY_ID_HEADER, ATTEMPT_ID_HEADER, *([body] if is_delete else [])],
             request=body,
             responses={status_code: response, "default": ErrorSerializer},
         )
@@ -119,7 +122,7 @@ def write_endpoint(
                 return StoredResponse(status_code=status_code, body=response_body)
 
             return build_write_response(
-                run_member_write(member, get_client_id(data), perform_write)
+                _run_attempt(request, member, get_client_id(data), perform_write)
             )
 
         return handle_request
@@ -144,6 +147,33 @@ def build_write_response(stored_response: StoredResponse) -> HttpResponse:
     return HttpResponse(
         stored_response.body, content_type="application/json", status=stored_response.status_code
     )
+
+
+def _read_id_header(request: Request, header: OpenApiParameter) -> UUID | None:
+    header_value = request.headers.get(header.name)
+    try:
+        return UUID(header_value) if header_value else None
+    except ValueError as error:
+        raise InvalidInputError(field_name=header.name) from error
+
+
+def _run_attempt(
+    request: Request,
+    member: Member,
+    client_id: UUID,
+    perform_write: Callable[[WriteContext], StoredResponse],
+) -> StoredResponse:
+    attempt_id = _read_id_header(request, ATTEMPT_ID_HEADER)
+    try:
+        return run_member_write(member, client_id, attempt_id, perform_write)
+    except PanebookError as error:
+        # Unlike a ValidationError, this depends on records that can change.
+        if attempt_id is None:
+            raise
+        refusal = StoredResponse(
+            status_code=error.status_code, body=build_refusal_response(error).content
+        )
+        return store_refusal(member, client_id, attempt_id, refusal)
 
 
 def _serialize_result(serializer_class: Any, result: Any, member: Member) -> Any:
