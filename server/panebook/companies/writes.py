@@ -45,7 +45,8 @@ def run_member_write(
         _lock_company(member)
         if stored_response := _find_response(member.user_id, client_id, attempt_id):
             return stored_response
-        response = perform_write(_start_write(member, client_id))
+        with _open_write_context(member, client_id) as write_context:
+            response = perform_write(write_context)
         return _store_response(member.user_id, client_id, response)
 
 
@@ -77,15 +78,19 @@ def open_write(member: Member) -> Iterator[WriteContext]:
     """Open a write that the server starts itself, so that there is no clientId to replay."""
     with open_write_transaction():
         _lock_company(member)
-        yield _start_write(member, uuid4())
+        with _open_write_context(member, uuid4()) as write_context:
+            yield write_context
 
 
-def advance_sync_timestamp(company: Company) -> datetime:
-    """Issue the next timestamp of company, whose row the caller has locked."""
-    company.sync_timestamp = max(timezone.now(), company.sync_timestamp + MICROSECOND)
+def get_next_timestamp(company: Company) -> datetime:
+    return max(timezone.now(), company.sync_timestamp + MICROSECOND)
+
+
+def save_sync_timestamp(company: Company, timestamp: datetime) -> None:
+    """Save and publish the cursor of company, whose row the caller has locked."""
+    company.sync_timestamp = timestamp
     company.save(update_fields=["sync_timestamp"])
-    publish_record_changed(company.id, company.sync_timestamp)
-    return company.sync_timestamp
+    publish_record_changed(company.id, timestamp)
 
 
 def _lock_company(member: Member) -> None:
@@ -99,8 +104,13 @@ def _lock_company(member: Member) -> None:
         raise MemberDeactivatedError
 
 
-def _start_write(member: Member, client_id: UUID) -> WriteContext:
-    return WriteContext(member.company, member, advance_sync_timestamp(member.company), client_id)
+@contextmanager
+def _open_write_context(member: Member, client_id: UUID) -> Iterator[WriteContext]:
+    company = member.company
+    write_context = WriteContext(company, member, get_next_timestamp(company), client_id)
+    yield write_context
+    # The next write's records must sort after these, also if its server's clock is behind.
+    save_sync_timestamp(company, write_context.issue_created_at())
 
 
 def _find_response(user_id: UUID | None, *client_ids: UUID | None) -> StoredResponse | None:

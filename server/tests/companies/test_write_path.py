@@ -1,9 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 from channels.layers import InMemoryChannelLayer
 from django.db import connection, transaction
+from django.utils import timezone
 
 from panebook.companies.models import Company
 from tests.support.api_client import ApiError
@@ -85,3 +87,14 @@ def test_write_to_a_locked_company_answers_busy(committed_shop):
         response = executor.submit(create_warehouse).result()
 
     assert response.status_code == 503
+
+
+def test_records_keep_their_posting_order_when_the_clock_is_behind(shop, time_machine):
+    order = shop.create_order("purchase", lines=[shop.build_line("1", "90.00")] * 5)
+    time_machine.move_to(timezone.now() + timedelta(minutes=2))
+    shop.fulfill_order(order)
+    time_machine.shift(timedelta(minutes=-1))
+
+    events = shop.return_first_line(order, "1")["events"]
+
+    assert [event["type"] for event in events] == ["confirmation", "fulfillment", "return"]

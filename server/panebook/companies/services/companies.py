@@ -12,7 +12,7 @@ from panebook.companies.records import assign_fields, save_record
 from panebook.companies.roles import Role
 from panebook.companies.services.members import get_default_member_name
 from panebook.companies.services.warehouses import create_warehouse
-from panebook.companies.writes import WriteContext, advance_sync_timestamp
+from panebook.companies.writes import WriteContext, get_next_timestamp, save_sync_timestamp
 
 # By model label, because those apps import this one: the records that hold an amount of money.
 MONEY_RECORD_CONDITIONS = {
@@ -42,9 +42,8 @@ def create_company(
 
 def update_company(write_context: WriteContext, **changes: Any) -> Company:
     company = write_context.company
-    if changes.get("currency", company.currency) != company.currency and _has_money_records(
-        company
-    ):
+    is_currency_changed = changes.get("currency", company.currency) != company.currency
+    if is_currency_changed and _has_money_records(company):
         raise CurrencyFixedError
     assign_fields(company, changes)
     company.save()
@@ -59,7 +58,8 @@ def require_snapshots(company_id: UUID) -> None:
     a new timestamp, not the restored one.
     """
     company = Company.objects.select_for_update(no_key=True).get(id=company_id)
-    timestamp = advance_sync_timestamp(company)
+    timestamp = get_next_timestamp(company)
+    save_sync_timestamp(company, timestamp)
     Member.objects.filter(company=company).update(snapshot_required_at=timestamp)
 
 
