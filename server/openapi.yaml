@@ -1810,7 +1810,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/Write'
+              $ref: '#/components/schemas/OrderAction'
         required: true
       security:
       - bearerAuth: []

@@ -65,6 +65,18 @@ def test_order_is_confirmed_only_once(shop, sale):
         shop.post_order_action(sale, "confirm")
 
 
+def test_confirmation_keeps_the_date_on_which_it_was_entered(shop, draft):
+    [confirmation] = shop.post_order_action(draft, "confirm", date="2026-03-04")["events"]
+
+    assert confirmation["date"] == "2026-03-04"
+
+
+def test_order_saved_as_confirmed_is_confirmed_on_its_own_date(shop):
+    [confirmation] = shop.create_order("sale", date="2026-03-01")["events"]
+
+    assert confirmation["date"] == "2026-03-01"
+
+
 def test_draft_does_not_count_in_balance(shop, draft):
     assert shop.get_contact(shop.customer)["balance"] == "0.00"
 

@@ -109,9 +109,9 @@ class CounterSaleView(APIView):
 
 
 class ConfirmationView(APIView):
-    @order_endpoint()
+    @order_endpoint(body=OrderActionSerializer)
     def post(self, write_context: WriteContext, values: JsonObject, id: UUID) -> Order:
-        return confirm_order(write_context, _get_order(write_context, id))
+        return confirm_order(write_context, _get_order(write_context, id), **values)
 
 
 class CancellationView(APIView):

@@ -44,7 +44,7 @@ def create_order(
     _load_references(write_context.member, order)
     order.number = _issue_number(company, order)
     _save_with_lines(write_context, order, lines)
-    return confirm_order(write_context, order) if status == OrderStatus.CONFIRMED else order
+    return _apply_status(write_context, order, status)
 
 
 def update_order(
@@ -64,12 +64,18 @@ def update_order(
     else:
         order.lines.all().delete()
         _save_with_lines(write_context, order, lines)
-    return confirm_order(write_context, order) if status == OrderStatus.CONFIRMED else order
+    return _apply_status(write_context, order, status)
 
 
 def delete_order(write_context: WriteContext, order: Order) -> None:
     check_status(order, OrderStatus.DRAFT)
     delete_record(write_context, order)
+
+
+def _apply_status(write_context: WriteContext, order: Order, status: str) -> Order:
+    if status == OrderStatus.CONFIRMED:
+        return confirm_order(write_context, order, date=order.date)
+    return order
 
 
 def _load_references(member: Member, order: Order) -> None:
