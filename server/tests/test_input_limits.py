@@ -15,9 +15,9 @@ AMOUNT_LIMIT = "400 invalid_input: An amount must stay below 1,000,000,000,000."
         ("-1", "This number cannot be negative."),
         ("1000000000", "Enter a number below 1,000,000,000."),
         ("1e999999", "Enter a number below 1,000,000,000."),
-        ("1.0005", "Ensure that there are no more than 3 decimal places."),
-        ("1,5", "A valid number is required."),
-        ("NaN", "A valid number is required."),
+        ("1.0005", "Use at most 3 decimal places."),
+        ("1,5", "Enter a number."),
+        ("NaN", "Enter a number."),
     ],
 )
 def test_invalid_qty_is_refused_on_its_field(shop, qty, message):
@@ -49,7 +49,7 @@ def test_unit_price_at_limit_is_refused(shop):
 
 
 def test_unit_price_is_not_rounded(shop):
-    message = "Ensure that there are no more than 2 decimal places."
+    message = "Use at most 2 decimal places."
 
     with expect_refusal(shop, f"400 invalid_input: {message}"):
         shop.create_order("sale", "1", "1.005")
@@ -77,34 +77,49 @@ def test_order_can_have_500_lines(shop):
 
 
 def test_order_with_501_lines_is_refused(shop):
-    with expect_refusal(
-        shop, "400 invalid_input: Ensure this field has no more than 500 elements."
-    ):
+    with expect_refusal(shop, "400 invalid_input: Use at most 500 lines."):
         shop.create_order("sale", lines=[shop.build_line("1", "1.00")] * 501)
 
 
 def test_order_without_lines_is_refused(shop):
-    with expect_refusal(shop, "400 invalid_input: This list may not be empty."):
+    with expect_refusal(shop, "400 invalid_input: Add at least one line."):
         shop.create_order("sale", lines=[])
 
 
 def test_count_with_10001_lines_is_refused(shop):
     lines = [{"productId": str(uuid4()), "countedQty": "1", "expectedQty": "0"}] * 10_001
-    message = "Ensure this field has no more than 10000 elements."
+    message = "Use at most 10000 lines."
 
     with expect_refusal(shop, f"400 invalid_input: {message}"):
         shop.owner.post("/stock-counts", warehouseId=shop.warehouse["id"], lines=lines)
 
 
 def test_name_above_200_characters_is_refused(shop):
-    message = "Ensure this field has no more than 200 characters."
+    message = "Use at most 200 characters."
 
     with expect_refusal(shop, f"400 invalid_input: {message}"):
         shop.create_product(name="玻" * 201)
 
 
 def test_note_above_2000_characters_is_refused(shop):
-    message = "Ensure this field has no more than 2000 characters."
+    message = "Use at most 2000 characters."
 
     with expect_refusal(shop, f"400 invalid_input: {message}"):
         shop.create_order("sale", note="x" * 2001)
+
+
+def test_width_above_100000_mm_is_refused(shop):
+    with expect_refusal(shop, "400 invalid_input: Enter a number up to 100000."):
+        shop.create_product(widthMm=100_001)
+
+
+def test_json_body_above_2_mb_is_refused(shop):
+    with expect_refusal(shop, "413 too_large: This is larger than the limit of 2 MB."):
+        shop.create_product(name="x" * 2 * 1024 * 1024)
+
+
+def test_page_size_above_200_is_refused(shop):
+    message = "Ensure this value is less than or equal to 200."
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        shop.owner.get("/products", pageSize=201)

@@ -1,3 +1,4 @@
+from django.utils.translation import gettext_lazy as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -21,7 +22,9 @@ class CodeRequestSerializer(CamelCaseSerializer):
 
 
 class CodeVerificationSerializer(CodeRequestSerializer):
-    code = serializers.RegexField(r"^[0-9]{6}$")
+    code = serializers.RegexField(
+        r"^[0-9]{6}$", error_messages={"invalid": _("Enter the six digits of the code.")}
+    )
 
 
 class MembershipListSerializer(CamelCaseSerializer):

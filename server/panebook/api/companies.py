@@ -3,7 +3,7 @@ from uuid import UUID
 from zoneinfo import available_timezones
 
 from django.http import HttpResponse
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -60,7 +60,11 @@ class CompanySerializer(RecordSerializer):
 
 class CompanyUpdateSerializer(WriteSerializer):
     name = NameField()
-    currency = serializers.RegexField(r"^[A-Z]{3}$", required=False)
+    currency = serializers.RegexField(
+        r"^[A-Z]{3}$",
+        required=False,
+        error_messages={"invalid": _("Enter a currency code, such as CNY.")},
+    )
     time_zone = NameField(required=False, validators=[validate_time_zone])
     address = NoteField()
     phone = OptionalTextField()

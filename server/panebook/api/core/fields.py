@@ -14,6 +14,8 @@ class BoundedDecimalField(serializers.DecimalField):
     """A decimal below limit. Extra decimal places are refused, never rounded."""
 
     default_error_messages = {
+        "invalid": _("Enter a number."),
+        "max_decimal_places": _("Use at most {max_decimal_places} decimal places."),
         "limit": _("Enter a number below {limit:,}."),
         "zero": _("Enter a number other than zero."),
         "negative": _("This number cannot be negative."),
@@ -63,16 +65,26 @@ class ThicknessField(BoundedDecimalField):
 class OptionalCountField(serializers.IntegerField):
     """A positive integer, such as a length in millimetres or a number of pieces."""
 
+    default_error_messages = {
+        "invalid": _("Enter a whole number."),
+        "min_value": _("Enter a number above zero."),
+        "max_value": _("Enter a number up to {max_value}."),
+    }
+
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=1, required=False, allow_null=True, **kwargs)
 
 
-class NameField(serializers.CharField):
+class BoundedTextField(serializers.CharField):
+    default_error_messages = {"max_length": _("Use at most {max_length} characters.")}
+
+
+class NameField(BoundedTextField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=limits.MAX_NAME_LENGTH, **kwargs)
 
 
-class OptionalTextField(serializers.CharField):
+class OptionalTextField(BoundedTextField):
     """Text that is stored as null when it is empty."""
 
     length_limit = limits.MAX_NAME_LENGTH

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from panebook.api.core.fields import DateField, NoteField
@@ -76,7 +76,13 @@ def build_lines_field(
     line_serializer_class: type[CamelCaseSerializer], max_line_count: int
 ) -> serializers.ListSerializer:
     return serializers.ListSerializer(
-        child=line_serializer_class(), allow_empty=False, max_length=max_line_count
+        child=line_serializer_class(),
+        allow_empty=False,
+        max_length=max_line_count,
+        error_messages={
+            "empty": _("Add at least one line."),
+            "max_length": _("Use at most {max_length} lines."),
+        },
     )
 
 

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from panebook.api.core.fields import (
     AmountField,
+    BoundedTextField,
     DateField,
     NameField,
     NoteField,
@@ -111,7 +112,7 @@ class OrderActionSerializer(WriteSerializer):
 
 class PriceAdjustmentSerializer(OrderActionSerializer):
     amount = AmountField(allow_zero=False, allow_negative=True)
-    note = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    note = BoundedTextField(max_length=MAX_NOTE_LENGTH)
 
 
 class AllocationSerializer(OrderActionSerializer):
