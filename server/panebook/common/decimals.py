@@ -2,6 +2,8 @@ from collections.abc import Iterable
 from decimal import ROUND_HALF_UP, Decimal
 
 ZERO = Decimal(0)
+# For a sum that reaches a response without a column to give it two decimal places.
+ZERO_MONEY = Decimal("0.00")
 MONEY_STEP = Decimal("0.01")
 QTY_STEP = Decimal("0.001")
 

@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from django.db.models import Q, QuerySet, Sum
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.contacts.models import Contact
 from panebook.finance.models import CashDirection, FinanceEntry
 from panebook.orders.models import BILLED_STATUSES, Order
@@ -15,8 +16,7 @@ def get_unpaid_orders(contact: Contact) -> QuerySet[Order]:
 
 def sum_cash_flow(entries: QuerySet[FinanceEntry]) -> dict[str, Decimal]:
     """Return in_amount and out_amount over those of entries that are not void."""
-    no_money = Decimal("0.00")
     return entries.filter(is_void=False).aggregate(
-        in_amount=Sum("amount", filter=Q(direction=CashDirection.IN), default=no_money),
-        out_amount=Sum("amount", filter=Q(direction=CashDirection.OUT), default=no_money),
+        in_amount=Sum("amount", filter=Q(direction=CashDirection.IN), default=ZERO_MONEY),
+        out_amount=Sum("amount", filter=Q(direction=CashDirection.OUT), default=ZERO_MONEY),
     )

@@ -7,6 +7,7 @@ from django.utils.translation import gettext_lazy as _
 
 from panebook.common.decimals import ZERO
 from panebook.common.fields import build_money_field, build_qty_field
+from panebook.companies.master_records import UNFINISHED_ORDER_STATUSES
 from panebook.companies.models import Company, CompanyRecord, Member, Warehouse
 from panebook.contacts.models import Contact, ContactKind
 from panebook.products.models import Product, Unit
@@ -51,7 +52,7 @@ ADJUSTMENT_EVENT_TYPES = [
     OrderEventType.CLOSING,
     OrderEventType.PRICE_ADJUSTMENT,
 ]
-IS_UNFINISHED = Q(status__in=["draft", "confirmed"])
+IS_UNFINISHED = Q(status__in=UNFINISHED_ORDER_STATUSES)
 IS_OPEN = IS_UNFINISHED | Q(outstanding_amount__gt=0)
 
 

@@ -11,12 +11,12 @@ from zoneinfo import ZoneInfo
 from django.db.models import Q, Sum
 from django.db.models.functions import TruncDate
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member
 from panebook.companies.selectors import get_visible_records
 from panebook.contacts.models import Contact, ContactKind
 from panebook.orders.models import BILLED_STATUSES, Order, OrderKind
 from panebook.reports.figures import (
-    ZERO_MONEY,
     Figures,
     FigureSource,
     Report,
@@ -47,9 +47,8 @@ def get_receivables_aging(member: Member) -> Report:
     rows = []
     for customer in customers:
         debts = debts_by_customer_id.get(customer["id"]) or dict.fromkeys(buckets, ZERO_MONEY)
-        debts[_find_bucket_name(buckets, customer["date"])] += customer[
-            "opening_outstanding_amount"
-        ]
+        opening_bucket_name = _find_bucket_name(buckets, customer["date"])
+        debts[opening_bucket_name] += customer["opening_outstanding_amount"]
         _offset_oldest_first(debts, customer["available_credit"])
         rows.append(
             {

@@ -8,7 +8,7 @@ from typing import Any, NotRequired, TypedDict
 
 from django.db.models import Expression, QuerySet
 
-ZERO_MONEY = Decimal("0.00")
+from panebook.common.decimals import ZERO_MONEY
 
 # Sums by figure name.
 Figures = dict[str, Decimal]

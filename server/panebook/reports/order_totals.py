@@ -4,6 +4,7 @@ from functools import partial
 
 from django.db.models import Sum
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member
 from panebook.companies.selectors import get_company_records
 from panebook.orders.models import (
@@ -16,7 +17,7 @@ from panebook.orders.models import (
     OrderLine,
 )
 from panebook.orders.selectors import get_order_permission
-from panebook.reports.figures import ZERO_MONEY, FigureSource, Report, Row, sum_by_key
+from panebook.reports.figures import FigureSource, Report, Row, sum_by_key
 from panebook.reports.grouping import build_grouped_report
 from panebook.reports.periods import ONE_DAY, DateRange
 

@@ -12,11 +12,12 @@ from decimal import Decimal
 from django.db.models import F, Q, Sum
 from django.utils.translation import gettext_lazy as _
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member
 from panebook.companies.selectors import get_company_records
 from panebook.finance.models import EntryType, FinanceEntry
 from panebook.orders.models import OrderEvent, OrderEventType, OrderKind
-from panebook.reports.figures import ZERO_MONEY, Figures, Report, Row, sum_by_key, sum_figures
+from panebook.reports.figures import Figures, Report, Row, sum_by_key, sum_figures
 from panebook.reports.gross_profit import build_gross_profit_sources
 from panebook.reports.losses import IS_LOSS
 from panebook.reports.periods import DateRange
@@ -38,9 +39,13 @@ EXCLUDED_LABELS = {
     "cost_corrections": _("Cost corrections"),
 }
 
-IS_OUTSIDE_GROSS_PROFIT = Q(source_type__in=["scan", "count", "breakage", "revaluation"]) | ~Q(
-    variance_amount=0
-)
+NON_TRADE_SOURCE_TYPES = [
+    SourceType.SCAN,
+    SourceType.COUNT,
+    SourceType.BREAKAGE,
+    SourceType.REVALUATION,
+]
+IS_OUTSIDE_GROSS_PROFIT = Q(source_type__in=NON_TRADE_SOURCE_TYPES) | ~Q(variance_amount=0)
 IS_SCAN = Q(source_type=SourceType.SCAN)
 # A reversal counts with the movement that it undoes.
 IS_STOCK_OUT = Q(qty__lt=0, reverses__isnull=True) | Q(qty__gt=0, reverses__isnull=False)

@@ -2,10 +2,10 @@ import datetime
 
 from django.db.models import Sum
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member, Warehouse
 from panebook.companies.selectors import get_company_records
 from panebook.reports.figures import (
-    ZERO_MONEY,
     FigureSource,
     Report,
     sort_largest_first,

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api_client import ApiError
+from tests.support.assertions import assert_fields
 from tests.support.reports import FEBRUARY, JANUARY, pick_columns
 
 
@@ -82,6 +83,18 @@ def test_money_pays_for_delivered_goods_first(
     statement = get_statement()
 
     assert (statement["deliveredBalance"], statement["undeliveredBalance"]) == expected_split
+
+
+def test_price_correction_is_shared_by_delivered_and_undelivered_goods(shop, order, get_statement):
+    shop.adjust_price(shop.fulfill_order(order, "4"), "-100.00")
+
+    assert_fields(get_statement(), deliveredBalance="320.00", undeliveredBalance="480.00")
+
+
+def test_price_correction_before_any_delivery_is_undelivered(shop, order, get_statement):
+    shop.adjust_price(order, "50.00")
+
+    assert_fields(get_statement(), deliveredBalance="0.00", undeliveredBalance="950.00")
 
 
 def test_delivery_after_the_range_is_undelivered(shop, order, get_statement):

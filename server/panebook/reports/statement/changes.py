@@ -16,7 +16,7 @@ from django.db.models import Case, Expression, F, OuterRef, QuerySet, Subquery, 
 from django.db.models.functions import Coalesce
 from django.utils.translation import gettext_lazy as _
 
-from panebook.common.decimals import sum_decimals
+from panebook.common.decimals import ZERO_MONEY, sum_decimals
 from panebook.contacts.models import Contact
 from panebook.finance.models import EntryType
 from panebook.orders.models import (
@@ -26,7 +26,6 @@ from panebook.orders.models import (
     OrderEventType,
 )
 from panebook.reports.errors import StatementTooLongError
-from panebook.reports.figures import ZERO_MONEY
 from panebook.reports.periods import DateRange
 
 MAX_ROW_COUNT = 5_000

@@ -7,12 +7,13 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, Sum, Window
+from django.db.models import F, Q, Sum, Window
+from django.db.models.expressions import Combinable
 from django.db.models.functions import RowNumber
 
+from panebook.common.decimals import ZERO_MONEY, prorate_amount
 from panebook.contacts.models import Contact
 from panebook.orders.models import BILLED_STATUSES, Order, OrderEvent, OrderEventType
-from panebook.reports.figures import ZERO_MONEY
 from panebook.reports.periods import DateRange
 
 
@@ -64,11 +65,23 @@ def group_deliveries_by_order(
 
 
 def sum_undelivered_amount(contact: Contact, date: datetime.date) -> Decimal:
-    """Return the value that was billed but not delivered at the end of date."""
-    orders = contact.orders.filter(status__in=BILLED_STATUSES, date__lte=date)
-    events = OrderEvent.objects.filter(order__in=orders, date__lte=date)
-    change = F("adjustment_amount") - F("delivered_amount")
-    return (
-        orders.aggregate(amount=Sum("total", default=ZERO_MONEY))["amount"]
-        + events.aggregate(amount=Sum(change, default=ZERO_MONEY))["amount"]
+    """Return the value that was billed but not delivered at the end of date.
+
+    An order's price corrections are shared between its delivered and undelivered goods, by value.
+    """
+
+    def sum_events(amount: Combinable, **filters: str) -> Sum:
+        return Sum(amount, filter=Q(events__date__lte=date, **filters), default=ZERO_MONEY)
+
+    adjustment = F("events__adjustment_amount")
+    orders = contact.orders.filter(status__in=BILLED_STATUSES, date__lte=date).annotate(
+        billed_amount=F("total") + sum_events(adjustment),
+        undelivered_amount=F("total") + sum_events(adjustment - F("events__delivered_amount")),
+        correction_amount=sum_events(adjustment, events__type=OrderEventType.PRICE_ADJUSTMENT),
     )
+    total_amount = ZERO_MONEY
+    for order in orders.filter(undelivered_amount__gt=0):
+        # A return that is dated before its delivery can leave fewer goods than are undelivered.
+        goods_amount = max(order.billed_amount - order.correction_amount, order.undelivered_amount)
+        total_amount += prorate_amount(order.billed_amount, order.undelivered_amount, goods_amount)
+    return total_amount

@@ -1,8 +1,9 @@
 from decimal import Decimal
 from typing import TypedDict
 
+from panebook.common.decimals import ZERO_MONEY
 from panebook.contacts.models import Contact
-from panebook.reports.figures import ZERO_MONEY, Row
+from panebook.reports.figures import Row
 from panebook.reports.periods import DateRange
 from panebook.reports.statement.changes import (
     BalanceChange,
