@@ -187,3 +187,23 @@ test('a voided entry stays listed', () => {
     selectFinanceEntries(queueWrites(buildState(), [orderReceipt, voidWrite])),
   ).toMatchObject([{ amount: '400.00', isVoid: true }]);
 });
+
+test('a void marks its payment in the order history', () => {
+  const state = queueWrites(buildState(), [orderReceipt, voidWrite]);
+
+  expect(selectOrderById(state, orderId).events).toMatchObject([
+    { type: 'payment', isReversed: true },
+    { type: 'void' },
+  ]);
+});
+
+test('a receipt that names only its orders lowers their contact balance', () => {
+  const receipt = buildEntryWrite('400', {
+    contactId: undefined,
+    orderIds: [orderId],
+  });
+
+  expect(selectContact(queueWrites(buildState(), [receipt])).balance).toBe(
+    '500.00',
+  );
+});

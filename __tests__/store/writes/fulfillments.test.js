@@ -145,6 +145,44 @@ test('a reversal reopens the order', () => {
   });
 });
 
+test('a reversal after a return changes nothing, since the server refuses it', () => {
+  expect(
+    selectOrder(queueWrites(buildState(), [shipAll, returnTwo, reversal]))
+      .status,
+  ).toBe('completed');
+});
+
+test('a reversal of cut pieces takes back their share of the amount', () => {
+  const line = buildOrderLine({
+    qty: '0.015',
+    widthMm: 50,
+    heightMm: 30,
+    pieceCount: 10,
+  });
+  const state = queueWrites(
+    buildState({ orders: [buildOrder({ lines: [line] })] }),
+    [
+      buildLineWrite('fulfillOrder', { pieceCount: 1 }),
+      buildLineWrite('fulfillOrder', { pieceCount: 1 }, { id: 'event-2' }),
+      reversal,
+    ],
+  );
+
+  expect(selectOrder(state).lines[0].fulfilledAmount).toBe('90.00');
+});
+
+test('cancelling a closed order after its reversal keeps the closing credit', () => {
+  const state = queueWrites(buildState(), [
+    buildLineWrite('fulfillOrder', { qty: '2' }, { id: 'event-2' }),
+    ['closeOrder', { orderId: 'order-1' }],
+    reversal,
+    ['cancelOrder', { orderId: 'order-1' }],
+  ]);
+
+  expect(selectOrder(state).adjustmentAmount).toBe('-540.00');
+  expect(selectContactById(state, 'contact-1').balance).toBe('0.00');
+});
+
 describe('closing a part-shipped order', () => {
   const queueClosing = () =>
     queueWrites(buildState(), [

@@ -1,3 +1,4 @@
+import { hasLaterReturn } from '../../utils/orderEvents';
 import { hasFulfilledQty, isOrderPosted } from '../../utils/orders';
 import { describeOrder, describeProductCount, joinParts } from './descriptions';
 import {
@@ -73,7 +74,11 @@ export const reverseFulfillment = {
     const { orderId, fulfillmentId } = write.payload;
     const order = overlay.get('orders', orderId);
     const fulfillment = order?.events.find(event => event.id === fulfillmentId);
-    if (fulfillment && !fulfillment.isReversed) {
+    if (
+      fulfillment &&
+      !fulfillment.isReversed &&
+      !hasLaterReturn(order, fulfillment)
+    ) {
       applyReversal(overlay, write, order, fulfillment);
     }
   },

@@ -12,7 +12,7 @@ import {
   isWholeSheetRequest,
   negatePortion,
 } from '../../../utils/portions';
-import { addOrderEvent, adjustOrder } from './orderEvents';
+import { addOrderEvent, adjustOrder, markEventReversed } from './orderEvents';
 import { postMovement, postStockOut } from './stock';
 
 // An item is {line, portion, isDamaged?, isWholeSheets?}: one line of an event.
@@ -100,8 +100,11 @@ export function applyFulfillment(overlay, write, order, fulfillment) {
 // An event line has no amount, so the fulfilled amount is prorated.
 function buildReversedItem(order, { lineId, qty, pieceCount }) {
   const line = order.lines.find(({ id }) => id === lineId);
+  const [part, whole] = pieceCount
+    ? [pieceCount, line.fulfilledPieceCount]
+    : [qty, line.fulfilledQty];
   const amount = roundMoney(
-    toDecimal(line.fulfilledAmount).times(qty).dividedBy(line.fulfilledQty),
+    toDecimal(line.fulfilledAmount).times(part).dividedBy(whole),
   );
   return { line, portion: { qty, pieceCount: pieceCount ?? 0, amount } };
 }
@@ -118,11 +121,7 @@ export function applyReversal(overlay, write, order, fulfillment) {
     portion: negatePortion(item.portion),
   }));
   saveProgress(overlay, order, negatedItems, 'fulfilled');
-  overlay.update('orders', order.id, {
-    events: order.events.map(event =>
-      event === fulfillment ? { ...event, isReversed: true } : event,
-    ),
-  });
+  markEventReversed(overlay, order.id, fulfillment.id);
   addOrderEvent(overlay, write, order.id, {
     type: 'reversal',
     reversesId: fulfillment.id,

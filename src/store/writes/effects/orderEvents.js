@@ -78,6 +78,15 @@ export function addOrderEvent(overlay, write, orderId, fields) {
   }
 }
 
+export function markEventReversed(overlay, orderId, eventId) {
+  const { events } = overlay.get('orders', orderId);
+  overlay.update('orders', orderId, {
+    events: events.map(event =>
+      event.id === eventId ? { ...event, isReversed: true } : event,
+    ),
+  });
+}
+
 /** Raises a negative outstanding amount to zero: cash becomes credit, a round-off lapses. */
 export function releaseOverpayment(overlay, write, orderId) {
   const order = overlay.get('orders', orderId);

@@ -1,11 +1,7 @@
-import { isZero, negateMoney } from '../../../utils/decimal';
+import { isZero, negateMoney, sumMoney } from '../../../utils/decimal';
+import { getAdjustedTotal } from '../../../utils/orders';
 import { addContactAmounts, addToDailyTotal } from './balances';
 import { addOrderEvent, adjustOrder, releaseOverpayment } from './orderEvents';
-
-function chargeOrderTotal(overlay, order, amount) {
-  addContactAmounts(overlay, order.contactId, { balanceAmount: amount });
-  addToDailyTotal(overlay, order.kind, amount, order.date);
-}
 
 export function applyConfirmation(overlay, write, order) {
   overlay.update('orders', order.id, { status: 'confirmed' });
@@ -13,21 +9,29 @@ export function applyConfirmation(overlay, write, order) {
     type: 'confirmation',
     date: write.payload.date ?? order.date,
   });
-  chargeOrderTotal(overlay, order, order.total);
+  addContactAmounts(overlay, order.contactId, { balanceAmount: order.total });
+  addToDailyTotal(overlay, order.kind, order.total, order.date);
 }
 
 // A cancelled order leaves the totals of its own date and of each adjustment's.
 function withdrawCharges(overlay, write, order) {
-  const adjustmentAmount = negateMoney(order.adjustmentAmount);
+  const correctionAmounts = order.events
+    .filter(event => event.type === 'price_adjustment')
+    .map(event => event.adjustmentAmount);
+  const adjustmentAmount = negateMoney(sumMoney(correctionAmounts));
   if (!isZero(adjustmentAmount)) {
     adjustOrder(overlay, write, order, {
       type: 'price_adjustment',
       adjustmentAmount,
     });
   }
-  chargeOrderTotal(overlay, order, negateMoney(order.total));
-  for (const event of overlay.get('orders', order.id).events) {
-    if (event.type === 'price_adjustment') {
+  const correctedOrder = overlay.get('orders', order.id);
+  addContactAmounts(overlay, order.contactId, {
+    balanceAmount: negateMoney(getAdjustedTotal(correctedOrder)),
+  });
+  addToDailyTotal(overlay, order.kind, negateMoney(order.total), order.date);
+  for (const event of correctedOrder.events) {
+    if (!isZero(event.adjustmentAmount)) {
       addToDailyTotal(
         overlay,
         order.kind,

@@ -20,7 +20,8 @@ function getDirection(type, contact) {
 function buildEntry(overlay, payload) {
   const contactId =
     payload.contactId ??
-    overlay.get('orders', payload.orderId)?.contactId ??
+    overlay.get('orders', payload.orderId ?? payload.orderIds?.[0])
+      ?.contactId ??
     null;
   return {
     id: payload.id,

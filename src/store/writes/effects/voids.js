@@ -7,7 +7,7 @@ import {
   sumMoney,
 } from '../../../utils/decimal';
 import { creditContact } from './balances';
-import { addOrderEvent } from './orderEvents';
+import { addOrderEvent, markEventReversed } from './orderEvents';
 import { getCreditedAmount } from './payments';
 
 function getAppliedCredit(order) {
@@ -67,6 +67,7 @@ function undoPayments(overlay, write, payments, availableCredit) {
       payment.discountAmount,
       getReleasedAmount(order, 'discountAmount'),
     );
+    markEventReversed(overlay, order.id, payment.id);
     addOrderEvent(overlay, write, order.id, {
       type: 'void',
       date: payment.date,
