@@ -25,6 +25,17 @@ def test_allocation_pays_order_and_keeps_balance(shop, sale):
     assert_fields(shop.get_contact(shop.customer), balance="400.00", availableCredit="200.00")
 
 
+def test_credit_applied_to_two_orders_leaves_the_rest_of_the_second(shop):
+    first_order = shop.create_order("sale", "1", "300.00")
+    second_order = shop.create_order("sale", "1", "450.00")
+    shop.record_prepayment("500.00")
+
+    shop.post_order_action(first_order, "allocations", amount="300.00")
+    shop.post_order_action(second_order, "allocations", amount="200.00")
+
+    assert_fields(shop.get_contact(shop.customer), balance="250.00", availableCredit="0.00")
+
+
 def test_allocation_above_credit_is_refused(shop, sale):
     shop.record_prepayment("500.00")
 
@@ -55,6 +66,14 @@ def test_return_turns_only_overpayment_into_credit(shop, sale):
 
     assert_fields(order, paid="720.00", outstandingAmount="0.00")
     assert shop.get_contact(shop.customer)["availableCredit"] == "80.00"
+
+
+def test_reversal_of_paid_shipment_leaves_the_order_paid(shop, sale):
+    shop.record_receipt(sale, "900.00")
+
+    order = shop.reverse_fulfillment(sale)
+
+    assert_fields(order, status="confirmed", paid="900.00", outstandingAmount="0.00")
 
 
 def test_refund_to_customer_pays_out_credit(shop):

@@ -47,6 +47,24 @@ def test_damaged_return_is_written_off_at_shipment_cost(shop, sale):
     assert_fields(shop.get_level(), qty="100.000", stockValue="6400.00")
 
 
+def test_return_after_closing_is_credited_at_line_price(shop, sale):
+    shop.fulfill_order(sale, "4")
+    shop.post_order_action(sale, "close")
+
+    order = shop.return_first_line(sale, "1")
+
+    assert_fields(order, status="completed", outstandingAmount="270.00")
+
+
+def test_return_of_archived_product_asks_to_restore_it(shop):
+    shop.scan_in("1")
+    order = shop.ship_sale("1", "90.00")
+    shop.owner.patch(f"/products/{shop.product['id']}", archived=True)
+
+    with expect_refusal(shop, "409 archived: Clear float 6 mm is archived. Restore it first."):
+        shop.return_first_line(order, "1")
+
+
 def test_return_above_shipped_qty_is_refused(shop, sale):
     shop.fulfill_order(sale, "4")
     message = "Only 4 of Clear float 6 mm can be returned; you entered 5."

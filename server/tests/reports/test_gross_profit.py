@@ -41,6 +41,15 @@ def test_price_correction_changes_revenue(shop, get_report, group_by):
     assert get_report("gross-profit", groupBy=group_by)["totals"]["revenue"] == "5040.00"
 
 
+def test_shipment_entered_offline_on_31_january_counts_in_january(shop, get_report, time_machine):
+    order = shop.create_order("sale", "30", "180.00")
+    time_machine.move_to("2027-02-02T04:00:00Z")
+
+    shop.fulfill_order(order, date="2027-01-31")
+
+    assert get_report("gross-profit")["totals"]["grossProfit"] == "1500.00"
+
+
 def test_return_lowers_the_product_row(shop, get_report):
     shop.return_first_line(shop.ship_sale("30", "180.00"), "10")
 

@@ -8,11 +8,6 @@ def scan_in_stock(shop):
     shop.scan_in("100", "130.00", date="2027-01-05")
 
 
-def post_count(shop, counted_qty, expected_qty):
-    line = {"productId": shop.product["id"], "countedQty": counted_qty, "expectedQty": expected_qty}
-    shop.owner.post("/stock-counts", warehouseId=shop.warehouse["id"], lines=[line])
-
-
 def test_stock_value_has_a_row_per_warehouse(shop, get_report):
     shop.owner.post("/warehouses", name="Yard")
 
@@ -41,7 +36,7 @@ def test_stock_value_omits_an_empty_archived_warehouse(shop, get_report):
 
 
 def test_losses_by_reason_include_count_losses_and_damaged_returns(shop, get_report):
-    post_count(shop, "97", "100")
+    shop.count_stock(expected_qty="100", counted_qty="97")
     shop.post_stock("/breakages", qty="2", reason="handling")
     shop.return_first_line(shop.ship_sale("5", "180.00"), "1", is_damaged=True)
 
@@ -59,7 +54,7 @@ def test_losses_by_product_have_the_lost_qty(shop, get_report):
 
 
 def test_count_gain_is_not_a_loss(shop, get_report):
-    post_count(shop, "103", "100")
+    shop.count_stock(expected_qty="100", counted_qty="103")
 
     assert get_report("losses")["totals"] == {"amount": "0.00"}
 
@@ -73,8 +68,8 @@ def test_reversed_breakage_is_not_a_loss(shop, get_report):
 
 
 def test_count_loss_and_its_recount_cancel_out_in_the_result(shop, get_report):
-    post_count(shop, "10", "100")
+    shop.count_stock(expected_qty="100", counted_qty="10")
 
-    post_count(shop, "100", "10")
+    shop.count_stock(expected_qty="10", counted_qty="100")
 
     assert get_report("profit-summary")["totals"] == {"amount": "0.00"}

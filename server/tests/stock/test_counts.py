@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.assertions import assert_fields, expect_refusal
 
 
@@ -59,6 +61,19 @@ def test_count_is_refused_with_lines_whose_stock_moved(shop):
         "countedQty": "5.000",
         "currentQty": "4.000",
     }
+
+
+@pytest.mark.parametrize(
+    ("counted_qty", "expected_qty"),
+    [pytest.param("5", "5.000", id="counted figure"), pytest.param("2", "2.000", id="difference")],
+)
+def test_stale_count_posts_once_it_names_the_current_qty(shop, counted_qty, expected_qty):
+    shop.scan_in("7")
+    shop.ship_sale("3", "180.00")
+
+    shop.count_stock(expected_qty="4", counted_qty=counted_qty)
+
+    assert shop.get_level()["qty"] == expected_qty
 
 
 def test_movement_entered_before_count_posts_and_needs_recount(shop):

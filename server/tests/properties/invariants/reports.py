@@ -2,8 +2,8 @@
 
 from decimal import Decimal
 
-from tests.properties.records import BILLED_STATUSES, filter_records, sum_field
-from tests.properties.simulation import DATES
+from tests.properties.records import BILLED_STATUSES, filter_records, read_decimals, sum_field
+from tests.properties.simulation import DATES, TODAY
 
 DATE_RANGE = {"startDate": DATES[0], "endDate": DATES[-1]}
 PERIOD_GROUPINGS = ["day", "week", "month"]
@@ -70,6 +70,33 @@ def check_stock_value_is_conserved(client, snapshot):
     assert received_value == sum(map(Decimal, terms))
 
 
+def sum_claims(snapshot, contact_kind, order_kind):
+    """Return the change of the contacts' balances, without the goods that are not delivered."""
+    contacts = filter_records(snapshot["contacts"], kind=contact_kind)
+    return (
+        sum_field(contacts, "balance")
+        - sum_field(contacts, "openingBalance")
+        - sum_billed_amount(snapshot, order_kind)
+        + sum_delivered_amount(snapshot, order_kind)
+    )
+
+
+def check_result_equals_change_in_net_assets(client, snapshot):
+    cash_in, cash_out = read_decimals(
+        client.get("/finance-entries/totals"), "inAmount", "outAmount"
+    )
+    net_assets = (
+        cash_in
+        - cash_out
+        + sum_field(snapshot["stockLevels"], "stockValue")
+        + sum_claims(snapshot, "customer", "sale")
+        - sum_claims(snapshot, "supplier", "purchase")
+    )
+    summary = client.get("/reports/profit-summary", **DATE_RANGE)
+
+    assert sum_field(summary["rows"] + summary["excludedRows"], "amount") == net_assets
+
+
 def check_stock_value_at_date_equals_movements(client, snapshot):
     for index, date in enumerate(DATES):
         stock_value = client.get("/reports/stock-value", date=date)["totals"]["stockValue"]
@@ -85,6 +112,13 @@ def check_statement_closes_at_balance(client, snapshot):
             assert statement["closingBalance"] == contact["balance"]
 
 
+def check_daily_total_equals_reports(client, snapshot):
+    today = snapshot["dailyTotals"][-1]
+    for report_name in ["sales", "purchases"]:
+        report = client.get(f"/reports/{report_name}", startDate=TODAY, endDate=TODAY)
+        assert today[f"{report_name}Amount"] == report["totals"]["amount"]
+
+
 def check_aging_sums_positive_balances(client, snapshot):
     customers = filter_records(snapshot["contacts"], kind="customer")
     receivables = sum(max(Decimal(customer["balance"]), 0) for customer in customers)
@@ -96,7 +130,9 @@ def check_aging_sums_positive_balances(client, snapshot):
 REPORT_INVARIANTS = [
     check_every_grouping_has_same_total,
     check_stock_value_is_conserved,
+    check_result_equals_change_in_net_assets,
     check_stock_value_at_date_equals_movements,
     check_statement_closes_at_balance,
+    check_daily_total_equals_reports,
     check_aging_sums_positive_balances,
 ]
