@@ -1827,6 +1827,46 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /orders/{id}/counter-sale:
+    post:
+      operationId: orders_counter_sale_create
+      description: Updates, confirms, ships and pays a draft sale, all or nothing.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        description: Optional for a user with one membership.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftCounterSale'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /orders/{id}/fulfillments:
     post:
       operationId: orders_fulfillments_create
@@ -3398,6 +3438,45 @@ components:
       required:
       - id
       - type
+    DraftCounterSale:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: A repeated clientId returns the first response.
+        contactId:
+          type: string
+          format: uuid
+        warehouseId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLineInput'
+        fulfillmentId:
+          type: string
+          format: uuid
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+        receipt:
+          $ref: '#/components/schemas/CounterReceipt'
+      required:
+      - clientId
+      - contactId
+      - lines
+      - receipt
+      - warehouseId
     Error:
       type: object
       properties:

@@ -176,6 +176,21 @@ describe('a counter sale with a round-off', () => {
   });
 });
 
+test.each([
+  ['draft', '47.000'],
+  ['confirmed', '50.000'],
+])('a counter sale of a %s order leaves %s in stock', (status, expectedQty) => {
+  const state = queueWrites(buildState(), [
+    ['createOrder', { ...draft, status }],
+    [
+      'convertDraftToCounterSale',
+      { ...saleFields, receipt: { method: 'cash' } },
+    ],
+  ]);
+
+  expect(selectOnHandQty(state, 'product-1')).toBe(expectedQty);
+});
+
 test('a chain of writes applies to records that exist only in the queue', () => {
   const state = queueWrites(buildState(), [
     ['createContact', { id: 'contact-2', kind: 'customer', name: 'Ada' }],

@@ -45,6 +45,7 @@ const WRITE_CASES = [
   ['allocateCredit', { ...order, amount: '60' }, 'post /orders/order-1/allocations', 'Apply credit · ¥60.00'],
   ['reverseFulfillment', { ...order, fulfillmentId: 'event-1' }, 'post /fulfillments/event-1/reverse', 'Reverse shipment'],
   ['createCounterSale', { ...sale, receipt: { method: 'cash' } }, 'post /counter-sales', 'Counter sale · ¥900.00'],
+  ['convertDraftToCounterSale', { ...sale, id: 'order-1', receipt: { method: 'cash' } }, 'post /orders/order-1/counter-sale', 'Counter sale · ¥900.00'],
   ['createFinanceEntry', { ...order, type: 'receipt', amount: '400', method: 'cash' }, 'post /finance-entries', 'Receipt · ¥400.00'],
   ['voidFinanceEntry', { entryId: 'entry-1' }, 'post /finance-entries/entry-1/void', 'Void entry · ¥400.00'],
 ];

@@ -44,6 +44,7 @@ urlpatterns = [
     path("orders/<uuid:id>/returns", orders.ReturnView.as_view()),
     path("orders/<uuid:id>/price-adjustments", orders.PriceAdjustmentView.as_view()),
     path("orders/<uuid:id>/allocations", orders.AllocationView.as_view()),
+    path("orders/<uuid:id>/counter-sale", orders.DraftCounterSaleView.as_view()),
     path("fulfillments/<uuid:id>/reverse", orders.FulfillmentReversalView.as_view()),
     path("counter-sales", orders.CounterSaleView.as_view()),
     path("finance-entries", finance.FinanceEntryListView.as_view()),

@@ -129,6 +129,9 @@ ENDPOINTS = [
     Endpoint("PATCH /orders/{draft_sale}", SALES, {"note": "Call first"}),
     Endpoint("DELETE /orders/{draft_sale}", SALES),
     Endpoint("POST /orders/{draft_sale}/confirm", SALES),
+    Endpoint(
+        "POST /orders/{draft_sale}/counter-sale", SALES, SALE | {"receipt": {"method": "cash"}}
+    ),
     Endpoint("POST /orders/{draft_sale}/cancel", SALES),
     Endpoint("POST /orders/{sale}/close", SALES),
     Endpoint("POST /orders/{purchase}/close", PURCHASING),

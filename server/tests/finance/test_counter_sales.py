@@ -1,9 +1,9 @@
-from tests.support.assertions import assert_fields, expect_refusal
+from tests.support.assertions import assert_fields, expect_refusal, expect_status_refusal
 
 
-def post_counter_sale(shop, qty, unit_price, **receipt_fields):
+def post_counter_sale(shop, qty, unit_price, *, draft=None, **receipt_fields):
     return shop.owner.post(
-        "/counter-sales",
+        f"/orders/{draft['id']}/counter-sale" if draft else "/counter-sales",
         contactId=shop.customer["id"],
         warehouseId=shop.warehouse["id"],
         lines=[shop.build_line(qty, unit_price)],
@@ -42,3 +42,37 @@ def test_counter_sale_above_stock_saves_nothing(shop):
 
     with expect_refusal(shop, "409 insufficient_stock: Only 1 in stock"):
         post_counter_sale(shop, "2", "180.00")
+
+
+def test_draft_is_shipped_and_paid_with_its_edited_lines(shop):
+    shop.scan_in("10")
+    draft = shop.create_order("sale", "5", "200.00", status="draft")
+
+    order = post_counter_sale(shop, "2", "180.00", draft=draft)
+
+    assert_fields(order, number=draft["number"], status="completed", paid="360.00")
+    assert shop.get_level()["qty"] == "8.000"
+
+
+def test_draft_above_stock_is_unchanged(shop):
+    shop.scan_in("1")
+    draft = shop.create_order("sale", status="draft")
+
+    with expect_refusal(shop, "409 insufficient_stock: Only 1 in stock"):
+        post_counter_sale(shop, "2", "180.00", draft=draft)
+
+
+def test_confirmed_order_is_refused_as_draft(shop):
+    shop.scan_in("10")
+    order = shop.create_order("sale")
+
+    with expect_status_refusal(shop, order, "Confirmed"):
+        post_counter_sale(shop, "2", "180.00", draft=order)
+
+
+def test_purchase_is_refused_as_draft(shop):
+    message = "Sales and receipts need a customer; purchases and payments, a supplier."
+    draft = shop.create_order("purchase", status="draft")
+
+    with expect_refusal(shop, f"400 invalid_input: {message}"):
+        post_counter_sale(shop, "2", "180.00", draft=draft)

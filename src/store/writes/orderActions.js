@@ -1,6 +1,26 @@
-import { describeOrder } from './descriptions';
+import { describeOrder, joinParts } from './descriptions';
+import { priceDraft } from './effects/drafts';
 import { createPayloadCompleter, getDateDefault } from './payloads';
-import { createReferences, createRequestBuilder } from './requests';
+import {
+  createReferences,
+  createRequestBuilder,
+  listProductIds,
+} from './requests';
+
+export function getOrderReferences({ payload }) {
+  return createReferences(
+    [payload.id, payload.fulfillmentId, payload.receipt?.id],
+    [payload.contactId, payload.warehouseId, ...listProductIds(payload)],
+  );
+}
+
+export function describeOrderPayload(label, payload, { format, findRecord }) {
+  const { total } = priceDraft(payload, findRecord);
+  return {
+    title: joinParts(label, format.formatMoney(total)),
+    subtitle: findRecord('contacts', payload.contactId)?.name,
+  };
+}
 
 /**
  * Defines the write type of POST /orders/:orderId/<path>.

@@ -1,39 +1,19 @@
-import { isPositive, subtractMoney } from '../../utils/decimal';
 import { canCancelOrder } from '../../utils/orders';
-import { describeOrder, joinParts } from './descriptions';
-import { insertDraft, priceDraft, updateDraft } from './effects/drafts';
-import { applyFulfillment } from './effects/fulfillments';
+import { describeOrder } from './descriptions';
+import { insertDraft, updateDraft } from './effects/drafts';
 import { applyCancellation, applyConfirmation } from './effects/orderStatus';
-import { applyFinanceEntry } from './effects/payments';
-import { defineOrderAction } from './orderActions';
+import {
+  defineOrderAction,
+  describeOrderPayload,
+  getOrderReferences,
+} from './orderActions';
 import {
   createPayloadCompleter,
-  getCounterSaleDefaults,
   getDateDefault,
   getIdDefault,
   getOrderLineDefaults,
-  getStockDefaults,
 } from './payloads';
-import {
-  createReferences,
-  createRequestBuilder,
-  listProductIds,
-} from './requests';
-
-function getOrderReferences({ payload }) {
-  return createReferences(
-    [payload.id, payload.fulfillmentId, payload.receipt?.id],
-    [payload.contactId, payload.warehouseId, ...listProductIds(payload)],
-  );
-}
-
-function describeNewOrder(label, payload, { format, findRecord }) {
-  const { total } = priceDraft(payload, findRecord);
-  return {
-    title: joinParts(label, format.formatMoney(total)),
-    subtitle: findRecord('contacts', payload.contactId)?.name,
-  };
-}
+import { createRequestBuilder } from './requests';
 
 function confirmIfRequested(overlay, write) {
   if (write.payload.status === 'confirmed') {
@@ -56,7 +36,7 @@ export const createOrder = {
   describeWrite: ({ payload }, context) => ({
     icon: payload.kind === 'sale' ? 'tag-outline' : 'cart-outline',
     tone: 'info',
-    ...describeNewOrder(
+    ...describeOrderPayload(
       context.t(`writes.order.create.${payload.kind}`),
       payload,
       context,
@@ -124,47 +104,3 @@ export const cancelOrder = defineOrderAction({
     title: t('writes.order.cancel'),
   }),
 });
-
-export const createCounterSale = {
-  completePayload: createPayloadCompleter(
-    getIdDefault,
-    getStockDefaults,
-    getOrderLineDefaults,
-    getCounterSaleDefaults,
-  ),
-  buildRequest: createRequestBuilder('post', '/counter-sales'),
-  getReferencedIds: getOrderReferences,
-  applyPendingWrite(overlay, write) {
-    const { fulfillmentId, receipt, syncCursor, ...orderFields } =
-      write.payload;
-    insertDraft(overlay, { ...orderFields, kind: 'sale' });
-    const order = overlay.get('orders', orderFields.id);
-    applyConfirmation(overlay, write, order);
-    applyFulfillment(overlay, write, order, {
-      id: fulfillmentId,
-      lines: order.lines.map(({ id, qty, pieceCount }) => ({
-        lineId: id,
-        qty,
-        pieceCount,
-      })),
-    });
-    if (isPositive(order.total)) {
-      applyFinanceEntry(overlay, write, {
-        ...receipt,
-        type: 'receipt',
-        orderId: order.id,
-        amount: subtractMoney(order.total, receipt.discountAmount),
-        date: order.date,
-      });
-    }
-  },
-  describeWrite: ({ payload }, context) => ({
-    icon: 'cash-register',
-    tone: 'info',
-    ...describeNewOrder(
-      context.t('writes.order.counterSale'),
-      { ...payload, kind: 'sale' },
-      context,
-    ),
-  }),
-};

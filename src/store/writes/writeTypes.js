@@ -1,4 +1,5 @@
 import * as contactWrites from './contacts';
+import * as counterSaleWrites from './counterSales';
 import * as financeWrites from './finance';
 import * as fulfillmentWrites from './fulfillments';
 import * as orderWrites from './orders';
@@ -18,6 +19,7 @@ import * as warehouseWrites from './warehouses';
  */
 const WRITE_TYPES = {
   ...contactWrites,
+  ...counterSaleWrites,
   ...financeWrites,
   ...fulfillmentWrites,
   ...orderWrites,

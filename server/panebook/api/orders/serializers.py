@@ -73,10 +73,14 @@ class CounterReceiptSerializer(CamelCaseSerializer):
     discount_amount = AmountField(required=False)
 
 
-class CounterSaleSerializer(CreateSerializer, OrderFieldsSerializer):
+class DraftCounterSaleSerializer(OrderFieldsSerializer):
     fulfillment_id = serializers.UUIDField(required=False)
     sync_cursor = serializers.DateTimeField(required=False, allow_null=True)
     receipt = CounterReceiptSerializer()
+
+
+class CounterSaleSerializer(CreateSerializer, DraftCounterSaleSerializer):
+    pass
 
 
 class FulfillmentLineSerializer(CamelCaseSerializer):

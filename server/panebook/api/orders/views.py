@@ -20,6 +20,7 @@ from panebook.api.orders.records import OrderSerializer
 from panebook.api.orders.serializers import (
     AllocationSerializer,
     CounterSaleSerializer,
+    DraftCounterSaleSerializer,
     FulfillmentSerializer,
     OrderActionSerializer,
     OrderCreateSerializer,
@@ -106,6 +107,13 @@ class CounterSaleView(APIView):
     def post(self, write_context: WriteContext, values: JsonObject) -> Order:
         """Confirms, ships and pays a sale, all or nothing."""
         return create_counter_sale(write_context, **values)
+
+
+class DraftCounterSaleView(APIView):
+    @order_endpoint(body=DraftCounterSaleSerializer, permissions=[Permission.MANAGE_SALES])
+    def post(self, write_context: WriteContext, values: JsonObject, id: UUID) -> Order:
+        """Updates, confirms, ships and pays a draft sale, all or nothing."""
+        return create_counter_sale(write_context, draft=_get_order(write_context, id), **values)
 
 
 class ConfirmationView(APIView):

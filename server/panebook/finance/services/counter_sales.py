@@ -7,8 +7,9 @@ from panebook.common.decimals import ZERO
 from panebook.companies.writes import WriteContext
 from panebook.finance.models import EntryType
 from panebook.finance.services.entries import create_finance_entry
+from panebook.orders.errors import WrongContactKindError
 from panebook.orders.models import Order, OrderKind, OrderStatus
-from panebook.orders.services.drafts import create_order
+from panebook.orders.services.drafts import create_order, update_order
 from panebook.orders.services.fulfillments import fulfill_order
 
 
@@ -16,14 +17,22 @@ def create_counter_sale(
     write_context: WriteContext,
     *,
     receipt: Mapping[str, Any],
+    draft: Order | None = None,
     fulfillment_id: UUID | None = None,
     sync_cursor: datetime.datetime | None = None,
     **order_values: Any,
 ) -> Order:
-    """Confirm a sale, ship all of it and record its receipt, all on the order's date."""
-    order = create_order(
-        write_context, kind=OrderKind.SALE, status=OrderStatus.CONFIRMED, **order_values
-    )
+    """Confirm a sale, ship all of it and record its receipt, all on the order's date.
+
+    order_values are the fields of a new order, or changes to draft if that is given.
+    """
+    order_values["status"] = OrderStatus.CONFIRMED
+    if draft is None:
+        order = create_order(write_context, kind=OrderKind.SALE, **order_values)
+    elif draft.kind == OrderKind.SALE:
+        order = update_order(write_context, draft, **order_values)
+    else:
+        raise WrongContactKindError
     fulfill_order(
         write_context,
         order,
