@@ -111,7 +111,7 @@ defineScenarios('finance', {
 
   voidEntry: buildEntryScenario(async ({ device, t }) => {
     await device.pressButton(t('finance.void.action'));
-    await device.fillField(t('orderDetail.reason'), 'Wrong customer');
+    await device.fillField(t('forms.correction.reason'), 'Wrong customer');
     await device.pressButton(t('finance.void.action'));
     await device.getText(t('finance.void.done')).waitFor();
   }),

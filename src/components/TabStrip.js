@@ -1,18 +1,23 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useHorizontalOverflow } from '../hooks/useHorizontalOverflow';
 import { useLayout } from '../hooks/useLayout';
 import { spacing, useColors } from '../theme';
 import AppText from './AppText';
+import IconButton from './IconButton';
 import Touchable from './Touchable';
 
 /** `tabs` holds `{ key, label }`; falsy entries are skipped. */
 export default function TabStrip({ tabs, activeKey, onChange, style }) {
+  const { t } = useTranslation();
   const colors = useColors();
+  const overflow = useHorizontalOverflow(spacing.lg);
   // When wide, the header has the page's colour, and a strip below it continues it.
   const backgroundColor = useLayout().isWide ? undefined : colors.card;
   return (
     <View
-      role="tablist"
+      onLayout={overflow.onContainerLayout}
       style={[
         styles.strip,
         { backgroundColor, borderColor: colors.border },
@@ -20,10 +25,12 @@ export default function TabStrip({ tabs, activeKey, onChange, style }) {
       ]}
     >
       <ScrollView
+        role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
+        {...overflow.scrollViewProps}
       >
         {tabs.filter(Boolean).map(({ key, label }) => (
           <Touchable
@@ -51,12 +58,21 @@ export default function TabStrip({ tabs, activeKey, onChange, style }) {
           </Touchable>
         ))}
       </ScrollView>
+      {overflow.hasOverflow && (
+        <IconButton
+          icon={overflow.isAtEnd ? 'chevron-left' : 'chevron-right'}
+          label={t('common.moreTabs')}
+          onPress={overflow.scrollToOtherEnd}
+          style={[styles.scrollButton, { borderColor: colors.border }]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { borderBottomWidth: 1 },
+  strip: { flexDirection: 'row', borderBottomWidth: 1 },
+  scrollButton: { borderLeftWidth: 1 },
   tabs: { gap: 20, paddingHorizontal: spacing.lg },
   tab: {
     alignItems: 'center',

@@ -15,11 +15,12 @@ import { joinDetails } from './text';
 
 const MASKED_VALUE = '••••';
 
-function createMoneyFormatters({ t, currency, areCostsMasked }) {
-  const formatMoney = (amount, options) =>
+function createMoneyFormatters({ t, currency, areCostsMasked, isCostScope }) {
+  const formatAmount = (amount, options) =>
     formatCurrency(amount, currency, options);
   const formatCost = (amount, options) =>
-    areCostsMasked ? MASKED_VALUE : formatMoney(amount, options);
+    areCostsMasked ? MASKED_VALUE : formatAmount(amount, options);
+  const formatMoney = isCostScope ? formatCost : formatAmount;
   const appendUnit = (text, unit) =>
     `${text}/${t(`glass.unitSingular.${unit}`)}`;
   return {
@@ -134,7 +135,7 @@ function createDateFormatters({ t, timeZone }) {
   };
 }
 
-/** `settings` is {t, currency, timeZone, areCostsMasked}. */
+/** `settings` is {t, currency, timeZone, areCostsMasked, isCostScope}. */
 export function createFormatters(settings) {
   return {
     ...createMoneyFormatters(settings),

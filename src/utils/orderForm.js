@@ -89,7 +89,8 @@ export function buildOrderWrite(values, { id, kind, status, lines, isEdit }) {
   const fields = { id, contactId, warehouseId, date, note, lines };
   if (values.isCounterSale) {
     const receipt = { method, discountAmount };
-    return { type: 'createCounterSale', payload: { ...fields, receipt } };
+    const type = isEdit ? 'convertDraftToCounterSale' : 'createCounterSale';
+    return { type, payload: { ...fields, receipt } };
   }
   return isEdit
     ? { type: 'updateOrder', payload: { ...fields, status } }

@@ -110,6 +110,7 @@ export function getOrderActions(order, permissions, contact) {
     canEdit: canManage && isDraft,
     canDelete: canManage && isDraft,
     canConfirm: canManage && isDraft,
+    canSellAtCounter: canManage && isDraft && order.kind === 'sale',
     canCancel: canManage && canCancelOrder(order),
     canFulfill: (canManage || permissions.canManageStock) && isConfirmed,
     canClose: canManage && isConfirmed && hasFulfilledQty(order),

@@ -1,12 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useSelector } from 'react-redux';
 
 import DocumentSheet from '../../../src/components/documents/DocumentSheet';
+import { selectContactById } from '../../../src/store/selectors/contacts';
 import { buildExport, listExportRequests } from '../../support/exportJobs';
-import {
-  buildContact,
-  buildOrder,
-  buildOrderEvent,
-} from '../../support/factories';
+import { buildContact, buildOrder } from '../../support/factories';
 import { buildErrorResponse } from '../../support/fakeServer';
 import { pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
@@ -17,19 +15,22 @@ const DELIVERY_NOTE = {
   parameters: { fulfillmentId: 'event-1' },
 };
 
+function ConnectedSheet(sheetProps) {
+  const contact = useSelector(state => selectContactById(state, 'contact-1'));
+  return <DocumentSheet contact={contact} {...sheetProps} />;
+}
+
 function renderSheet(document, { status = 'confirmed', ...options } = {}) {
   const onClose = jest.fn();
   const records = {
     contacts: [buildContact({ showsPricesOnDeliveryNote: true })],
-    orders: [
-      buildOrder({
-        status,
-        events: [buildOrderEvent({ type: 'fulfillment' })],
-      }),
-    ],
   };
   const context = renderScreen(
-    <DocumentSheet document={document} onClose={onClose} />,
+    <ConnectedSheet
+      document={document}
+      order={buildOrder({ status })}
+      onClose={onClose}
+    />,
     { records, ...options },
   );
   context.server.respond('POST /exports', { data: buildExport() });

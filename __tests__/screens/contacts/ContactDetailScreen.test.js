@@ -149,3 +149,12 @@ test('an unknown contactId shows the missing state', () => {
 
   expect(screen.getByText('Contact not found')).toBeOnTheScreen();
 });
+
+test('Hide costs masks the balance of a supplier', async () => {
+  renderDetail({ kind: 'supplier', balance: '500.00' });
+
+  await pressButton('Hide costs');
+
+  expect(screen.getByText('You owe')).toBeOnTheScreen();
+  expect(screen.queryByText(/¥/)).not.toBeOnTheScreen();
+});

@@ -183,27 +183,6 @@ test('a shipment with a later return cannot be reversed', async () => {
   ).not.toBeOnTheScreen();
 });
 
-test('a shipped sale offers its delivery note to the warehouse role', async () => {
-  renderDetail(buildCompletedOrder(), { role: 'warehouse' });
-
-  await pressButton('Delivery note');
-
-  expect(
-    screen.getByRole('heading', { name: /Delivery note/i }),
-  ).toBeOnTheScreen();
-});
-
-test('an order with a queued change is not shared', async () => {
-  renderDetail(buildOrder({ status: 'draft' }), { isOnline: false });
-  await pressButton('Confirm');
-
-  await pressButton('Share');
-
-  expect(
-    screen.getByText('You can share this once it has synced.'),
-  ).toBeOnTheScreen();
-});
-
 test('a receipt in the history can be opened to void it', async () => {
   const events = [
     buildOrderEvent({ type: 'payment', financeEntryId: 'entry-1' }),

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import OrderDetailScreen from '../../../src/screens/orders/OrderDetailScreen';
+import { connectivityChanged } from '../../../src/store/connectionSlice';
 import {
   buildContact,
   buildFinanceEntry,
@@ -108,4 +109,36 @@ test('Retry loads the order after a server error', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('SO-20260302-001')).toBeOnTheScreen();
+});
+
+test('asks for a connection to open an order outside the cache', async () => {
+  renderUncachedDetail({ data: buildCompletedOrder() }, { isOnline: false });
+
+  expect(await screen.findByText(/isn’t on this device/)).toBeOnTheScreen();
+});
+
+test('loads an order outside the cache when the connection returns', async () => {
+  const { server, store } = renderUncachedDetail(
+    { data: buildCompletedOrder() },
+    {
+      isOnline: false,
+    },
+  );
+  await screen.findByText(/isn’t on this device/);
+  server.isReachable = true;
+
+  await act(async () => store.dispatch(connectivityChanged(true)));
+
+  expect(await screen.findByText('SO-20260302-001')).toBeOnTheScreen();
+});
+
+test('a quotation opens as a counter sale', async () => {
+  const { getCurrentRoute } = renderDetail(buildOrder({ status: 'draft' }));
+
+  await pressButton(/Accepted at the counter/);
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'OrderForm',
+    params: { kind: 'sale', orderId: 'order-1', isCounterSale: true },
+  });
 });

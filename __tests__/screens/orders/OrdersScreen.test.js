@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import OrdersScreen from '../../../src/screens/orders/OrdersScreen';
+import { preferenceChanged } from '../../../src/store/preferencesSlice';
 import {
   buildContact,
   buildOrder,
@@ -143,4 +144,66 @@ test('offers the first purchase when there is none', async () => {
     name: 'OrderForm',
     params: { kind: 'purchase' },
   });
+});
+
+describe('the detail pane of the Draft tab', () => {
+  function renderDrafts() {
+    setWindowWidth(TABLET_WIDTH);
+    return renderOrders({
+      orders: [
+        ...ORDERS,
+        buildOrder({ id: 'order-5', number: 'SO-5', status: 'draft' }),
+      ],
+      params: { status: 'draft' },
+      isOnline: false,
+    });
+  }
+
+  test('keeps a draft after it is confirmed', async () => {
+    renderDrafts();
+
+    await pressButton('Confirm');
+
+    expect(screen.getByRole('heading', { name: 'SO-5' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ship' })).toBeOnTheScreen();
+  });
+
+  test('moves to the next draft after a deletion', async () => {
+    renderDrafts();
+    await pressButton('More actions');
+    await pressButton('Delete draft');
+
+    await pressButton('Delete');
+
+    expect(screen.getByRole('heading', { name: 'SO-3' })).toBeOnTheScreen();
+  });
+
+  test('moves to the first order of another tab', async () => {
+    renderDrafts();
+
+    await pressButton('Completed', 'tab');
+
+    expect(screen.getByRole('heading', { name: 'SO-1' })).toBeOnTheScreen();
+  });
+});
+
+test('Hide costs masks every amount of a purchase, in the list and its detail', async () => {
+  setWindowWidth(TABLET_WIDTH);
+  renderOrders({ params: { kind: 'purchase' } });
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Hide costs' })[0]);
+
+  expect(screen.getByText('•••• owed')).toBeOnTheScreen();
+  expect(screen.getByText('5 sheets × ••••')).toBeOnTheScreen();
+  expect(screen.queryByText(/¥/)).not.toBeOnTheScreen();
+});
+
+test('masked costs leave the amounts of sales visible', () => {
+  const { store } = renderOrders();
+
+  act(() => {
+    store.dispatch(preferenceChanged({ key: 'areCostsMasked', value: true }));
+  });
+
+  expect(screen.getByText('¥900.00 owed')).toBeOnTheScreen();
 });

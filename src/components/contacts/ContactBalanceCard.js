@@ -7,6 +7,7 @@ import { getBalanceStatus } from '../../utils/contacts';
 import { isPositive, toDecimal } from '../../utils/decimal';
 import AppText from '../AppText';
 import Card from '../Card';
+import CostMaskToggle from '../CostMaskToggle';
 import DetailRow from '../DetailRow';
 import Divider from '../Divider';
 import MoneyFigure from '../finance/MoneyFigure';
@@ -32,6 +33,9 @@ export default function ContactBalanceCard({ contact, shortcuts }) {
         tone={status === 'credit' ? 'success' : 'default'}
       >
         <SyncStatusChip status={contact.syncStatus} />
+        {contact.kind === 'supplier' && (
+          <CostMaskToggle style={styles.costToggle} />
+        )}
       </MoneyFigure>
       {UNALLOCATED_FIELDS.filter(field => isPositive(contact[field])).map(
         field => (
@@ -68,6 +72,7 @@ export default function ContactBalanceCard({ contact, shortcuts }) {
 }
 
 const styles = StyleSheet.create({
+  costToggle: { marginVertical: -spacing.md, marginRight: -spacing.md },
   detail: { marginTop: -spacing.sm, paddingTop: 0 },
   shortcuts: { flexDirection: 'row', paddingVertical: spacing.sm },
   shortcut: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -9,6 +9,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectContactById } from '../../store/selectors/contacts';
 import Banner from '../Banner';
 import CardList from '../CardList';
+import CostScope from '../CostScope';
 import EmptyState from '../EmptyState';
 import FinanceEntryDetail from '../finance/FinanceEntryDetail';
 import FinanceEntryRow from '../finance/FinanceEntryRow';
@@ -79,33 +80,38 @@ function ContactDetailContent({ contact }) {
       subtitle={t(`forms.${contact.kind}.label`)}
       {...actions}
     >
-      <CardList
-        header={
-          <>
-            {contact.archived && (
-              <Banner
-                tone="warning"
-                icon="archive-outline"
-                message={t('contacts.archive.notice')}
-              />
-            )}
-            <ContactBalanceCard contact={contact} shortcuts={shortcuts} />
-          </>
-        }
-        cardHeader={
-          <TabStrip
-            tabs={[
-              { key: 'orders', label: t('contacts.orders') },
-              { key: 'entries', label: t(`contacts.${contact.kind}.entries`) },
-              { key: 'details', label: t('common.details') },
-            ]}
-            activeKey={activeTab}
-            onChange={setActiveTab}
-          />
-        }
-        onRefresh={refresh}
-        {...listPropsByTab[activeTab]}
-      />
+      <CostScope kind={contact.kind}>
+        <CardList
+          header={
+            <>
+              {contact.archived && (
+                <Banner
+                  tone="warning"
+                  icon="archive-outline"
+                  message={t('contacts.archive.notice')}
+                />
+              )}
+              <ContactBalanceCard contact={contact} shortcuts={shortcuts} />
+            </>
+          }
+          cardHeader={
+            <TabStrip
+              tabs={[
+                { key: 'orders', label: t('contacts.orders') },
+                {
+                  key: 'entries',
+                  label: t(`contacts.${contact.kind}.entries`),
+                },
+                { key: 'details', label: t('common.details') },
+              ]}
+              activeKey={activeTab}
+              onChange={setActiveTab}
+            />
+          }
+          onRefresh={refresh}
+          {...listPropsByTab[activeTab]}
+        />
+      </CostScope>
       {selectedEntry && (
         <FinanceEntryDetail
           entry={selectedEntry}

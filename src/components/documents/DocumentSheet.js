@@ -6,8 +6,6 @@ import { useExport } from '../../hooks/useExport';
 import { usePermissions } from '../../hooks/usePermissions';
 import { LANGUAGES } from '../../i18n';
 import { selectIsOnline } from '../../store/connectionSlice';
-import { selectContactById } from '../../store/selectors/contacts';
-import { selectDocumentOrder } from '../../store/selectors/documents';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import FieldFrame from '../forms/FieldFrame';
@@ -15,19 +13,19 @@ import SegmentedControl from '../forms/SegmentedControl';
 import DeliveryPricesSwitch from './DeliveryPricesSwitch';
 import DocumentSummary from './DocumentSummary';
 
-function OpenDocumentSheet({ document, onClose }) {
+/**
+ * Shares an order, delivery note or statement of `contact` as a PDF. `document` is the export's
+ * {type, parameters}. A statement has no `order`.
+ */
+export default function DocumentSheet({ document, contact, order, onClose }) {
   const { type, parameters } = document;
   const { t, i18n } = useTranslation();
   const { canManageSales } = usePermissions();
   const isOnline = useSelector(selectIsOnline);
-  const order = useSelector(state => selectDocumentOrder(state, parameters));
   const [language, setLanguage] = useState(i18n.language);
   // On iOS, an open sheet would cover the share sheet.
   const { shareExport, isExporting } = useExport({ onReady: onClose });
 
-  const contactId =
-    document.contactId ?? parameters.contactId ?? order?.contactId;
-  const contact = useSelector(state => selectContactById(state, contactId));
   const hasPricesSwitch =
     type === 'delivery_note' && canManageSales && Boolean(contact);
   // Holds even while the write that turns the customer's prices off is still queued.
@@ -84,14 +82,4 @@ function OpenDocumentSheet({ document, onClose }) {
       )}
     </BottomSheet>
   );
-}
-
-/**
- * Shares an order, delivery note or statement as a PDF. `document` is null, or
- * { type, parameters, contactId? }; contactId is for an order that is too old to be cached.
- */
-export default function DocumentSheet({ document, onClose }) {
-  return document ? (
-    <OpenDocumentSheet document={document} onClose={onClose} />
-  ) : null;
 }

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import {
+  selectContactById,
   selectContactsWithBalance,
   selectContactsWithDebt,
   selectPayables,
@@ -64,6 +65,8 @@ export default function BalancesView({ kind, ...frameProps }) {
   const contacts = useSelector(state => selectContactsWithBalance(state, kind));
   const { detailId, highlightedId, openRecord } = useListSelection({
     records: contacts,
+    filterKey: kind,
+    selectRecordById: selectContactById,
     routeName: 'ContactDetail',
     paramName: 'contactId',
   });
@@ -106,7 +109,7 @@ export default function BalancesView({ kind, ...frameProps }) {
     <SplitView
       list={list}
       detail={detailId && <ContactDetail key={detailId} contactId={detailId} />}
-      isListOnly={contacts.length === 0}
+      isListOnly={!detailId}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
 import { getEntryKind } from '../../utils/financeEntries';
 import BottomSheet from '../BottomSheet';
-import CorrectionSheet from '../orderDetail/CorrectionSheet';
+import CorrectionSheet from '../forms/CorrectionSheet';
 import Screen from '../Screen';
 import EntryOrders from './EntryOrders';
 import EntrySummaryCard from './EntrySummaryCard';

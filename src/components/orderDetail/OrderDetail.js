@@ -7,7 +7,9 @@ import { useOrderSheets } from '../../hooks/orderDetail/useOrderSheets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectContactById } from '../../store/selectors/contacts';
 import CardList from '../CardList';
+import CostScope from '../CostScope';
 import Screen from '../Screen';
+import CounterSaleBanner from './CounterSaleBanner';
 import CreditBanner from './CreditBanner';
 import OrderEventRow from './OrderEventRow';
 import OrderLineRow from './OrderLineRow';
@@ -73,26 +75,29 @@ function OrderDetailContent({ order, products }) {
       subtitle={t(`orderDetail.${order.kind}.name`)}
       {...actions}
     >
-      <CardList
-        header={
-          <>
-            <OrderSummaryCard
-              order={order}
-              products={products}
-              contact={contact}
-            />
-            <CreditBanner
-              order={order}
-              contact={contact}
-              onApply={sheets.openCredit}
-            />
-          </>
-        }
-        records={rows}
-        renderRow={renderRow}
-        getSectionTitle={row => row.event && t('orderDetail.history')}
-        onRefresh={refresh}
-      />
+      <CostScope kind={order.kind}>
+        <CardList
+          header={
+            <>
+              <OrderSummaryCard
+                order={order}
+                products={products}
+                contact={contact}
+              />
+              <CounterSaleBanner order={order} />
+              <CreditBanner
+                order={order}
+                contact={contact}
+                onApply={sheets.openCredit}
+              />
+            </>
+          }
+          records={rows}
+          renderRow={renderRow}
+          getSectionTitle={row => row.event && t('orderDetail.history')}
+          onRefresh={refresh}
+        />
+      </CostScope>
       <OrderSheets
         order={order}
         products={products}

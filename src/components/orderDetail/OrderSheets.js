@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { selectFinanceEntryById } from '../../store/selectors/finance';
 import DocumentSheet from '../documents/DocumentSheet';
 import FinanceEntryDetail from '../finance/FinanceEntryDetail';
+import CorrectionSheet from '../forms/CorrectionSheet';
 import ApplyCreditSheet from './ApplyCreditSheet';
-import CorrectionSheet from './CorrectionSheet';
 import OrderEventSheet from './OrderEventSheet';
 import PriceCorrectionSheet from './PriceCorrectionSheet';
 
@@ -33,7 +33,12 @@ export default function OrderSheets({ order, products, contact, sheets }) {
       );
     case 'document':
       return (
-        <DocumentSheet document={activeSheet.document} onClose={closeSheet} />
+        <DocumentSheet
+          document={activeSheet.document}
+          contact={contact}
+          order={order}
+          onClose={closeSheet}
+        />
       );
     case 'entry':
       return entry && <FinanceEntryDetail entry={entry} onClose={closeSheet} />;

@@ -12,6 +12,7 @@ import { canManageOrderKind } from '../../utils/permissions';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
+import CostMaskToggle from '../CostMaskToggle';
 import Divider from '../Divider';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -67,13 +68,16 @@ function OrderSummaryCard({ order, products, contact }) {
       />
       <View style={styles.figures}>
         {order.total !== undefined && (
-          <AppText
-            variant="figure"
-            tone={isCancelled ? 'inactive' : 'default'}
-            style={isCancelled && styles.cancelledTotal}
-          >
-            {formatMoney(getAdjustedTotal(order))}
-          </AppText>
+          <View style={styles.total}>
+            <AppText
+              variant="figure"
+              tone={isCancelled ? 'inactive' : 'default'}
+              style={isCancelled && styles.cancelledTotal}
+            >
+              {formatMoney(getAdjustedTotal(order))}
+            </AppText>
+            {order.kind === 'purchase' && <CostMaskToggle />}
+          </View>
         )}
         {isOrderPosted(order) && (
           <OrderProgress order={order} products={products} />
@@ -95,6 +99,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
+  },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
   cancelledTotal: { textDecorationLine: 'line-through' },
   remark: {

@@ -70,7 +70,7 @@ export default function PriceCorrectionSheet({ order, onClose }) {
       <MoneyField name="total" label={t('orderDetail.price.agreedTotal')} />
       <TextField
         name="note"
-        label={t('orderDetail.reason')}
+        label={t('forms.correction.reason')}
         placeholder={t('orderDetail.price.reasonPlaceholder')}
       />
     </FormSheet>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { selectToday } from '../../store/selectors/company';
 import { selectDiscountLimit } from '../../store/selectors/finance';
 import { spacing } from '../../theme';
 import { subtractMoney } from '../../utils/decimal';
@@ -15,12 +16,20 @@ import PresetChips from '../forms/PresetChips';
 import SwitchField from '../forms/SwitchField';
 import { DONE_KEY_PROPS } from './lineFields';
 
-/** Turns a new sale into one that is confirmed, shipped and paid in one step. */
-export default function CounterSaleCard({ form, total }) {
+/** Turns a sale into one that is confirmed, shipped and paid in one step. */
+export default function CounterSaleCard({ form, total, isQuotation }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const discountLimit = useSelector(selectDiscountLimit);
+  const today = useSelector(selectToday);
   const { isCounterSale, discountAmount } = form.values;
+
+  // The shipment and the receipt take the order's date, and a quotation can be weeks old.
+  function updateQuotationDate(isSelected) {
+    if (isQuotation && isSelected) {
+      form.setFieldValue('date', today);
+    }
+  }
 
   function toggleRoundOff({ value }) {
     form.setFieldValue('discountAmount', value === discountAmount ? '' : value);
@@ -32,6 +41,7 @@ export default function CounterSaleCard({ form, total }) {
         name="isCounterSale"
         label={t('orderForm.counterSale')}
         hint={t('orderForm.counterSaleHint')}
+        onValueChange={updateQuotationDate}
       />
       {isCounterSale && (
         <>

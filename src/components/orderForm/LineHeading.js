@@ -1,9 +1,12 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { FormContext } from '../../hooks/useFormField';
 import { useLayout } from '../../hooks/useLayout';
+import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
 import { selectOnHandQty } from '../../store/selectors/stock';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -17,8 +20,10 @@ export default function LineHeading({ item, amount, warehouseId, actions }) {
   const { formatMoney, formatQty, formatQtyWithUnit, formatSize } = useFormat();
   const { isNarrow } = useLayout();
   const { line, product } = item;
-  const onHandQty = useSelector(state =>
-    selectOnHandQty(state, line.productId, warehouseId),
+  const { form } = useContext(FormContext);
+  const onHandQty = useValueBeforeWrite(
+    form,
+    useSelector(state => selectOnHandQty(state, line.productId, warehouseId)),
   );
   const name = product.name || t('orderForm.deletedProduct');
   const formatStock = product.unit === 'm2' ? formatQtyWithUnit : formatQty;

@@ -45,12 +45,19 @@ export default function OrderForm({ source }) {
   );
   const trailingFields = (
     <>
-      {source.kind === 'sale' && !source.id && (
-        <CounterSaleCard form={form} total={summary.total} />
+      {source.kind === 'sale' && (
+        <CounterSaleCard
+          form={form}
+          total={summary.total}
+          isQuotation={Boolean(source.id)}
+        />
       )}
       <NoteField />
     </>
   );
+  const draftTitleKey = form.values.isCounterSale
+    ? 'orderForm.counterSale'
+    : 'orderForm.editDraft';
   const buttons = form.values.isCounterSale
     ? [{ label: t('orderForm.completeSale'), intent: 'counterSale' }]
     : [
@@ -61,9 +68,7 @@ export default function OrderForm({ source }) {
   return (
     <FormScreen
       form={form}
-      title={
-        source.id ? t('orderForm.editDraft') : t(`orders.${source.kind}.add`)
-      }
+      title={t(source.id ? draftTitleKey : `orders.${source.kind}.add`)}
       subtitle={source.number}
       isScrollable={false}
       maxWidth={hasDetailPane ? sizes.pageMaxWidth : sizes.formMaxWidth}

@@ -5,12 +5,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { isPositive, subtractMoney } from '../../utils/decimal';
 import { readNumberInput } from '../../utils/numberInput';
+import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 
-/** The glass of the order and its total, less the round-off of a counter sale. */
+/** The glass of the order and its total. A counter sale adds its payment method and round-off. */
 export default function OrderFormTotals({ summary, values }) {
   const { t } = useTranslation();
-  const { formatGlassTotals, formatMoney } = useFormat();
+  const { formatGlassTotals, formatMoney, formatPaymentMethod } = useFormat();
   const discount = readNumberInput(values.discountAmount);
   const hasDiscount =
     values.isCounterSale && isPositive(discount) && discount.lt(summary.total);
@@ -24,9 +25,13 @@ export default function OrderFormTotals({ summary, values }) {
         <AppText variant="secondary" tone="secondary">
           {formatGlassTotals(summary.glassTotals) || t('common.total')}
         </AppText>
-        {hasDiscount && (
+        {values.isCounterSale && (
           <AppText variant="secondary" tone="secondary">
-            {t('orderForm.afterRoundOff', { amount: formatMoney(discount) })}
+            {joinDetails([
+              formatPaymentMethod(values.method),
+              hasDiscount &&
+                t('orderForm.afterRoundOff', { amount: formatMoney(discount) }),
+            ])}
           </AppText>
         )}
       </View>

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
+import { ErrorCode } from '../../api/apiError';
 import { selectCachedTable, selectIsFirstLoad } from '../../store/cacheSlice';
+import { selectIsOnline } from '../../store/connectionSlice';
 import { useGetOrderQuery } from '../../store/endpoints/order';
 import {
   selectLineProducts,
@@ -27,6 +29,14 @@ export function useOrder(orderId) {
     orderId,
     { skip: !needsRequest },
   );
+  const isOnline = useSelector(selectIsOnline);
+  const shouldRetry = isOnline && error?.code === ErrorCode.NETWORK;
+  useEffect(() => {
+    if (shouldRetry) {
+      refetch();
+    }
+  }, [shouldRetry, refetch]);
+
   const isDeleted = error?.status === 404;
   const currentOrder = useSelector(state =>
     currentData && !isDeleted

@@ -14,8 +14,7 @@ export function useOrderSheets(order) {
       showToast({ tone: 'warning', message: t('orderDetail.shareAfterSync') });
       return;
     }
-    const document = { type, parameters, contactId: order.contactId };
-    setActiveSheet({ type: 'document', document });
+    setActiveSheet({ type: 'document', document: { type, parameters } });
   }
 
   const openEvent = useCallback(

@@ -6,6 +6,7 @@ import CardList from '../../components/CardList';
 import ContactDetail from '../../components/contacts/ContactDetail';
 import ContactListEmptyState from '../../components/contacts/ContactListEmptyState';
 import ContactRow from '../../components/contacts/ContactRow';
+import CostScope from '../../components/CostScope';
 import FilterBar from '../../components/FilterBar';
 import FilterChip from '../../components/FilterChip';
 import FirstLoadGate from '../../components/FirstLoadGate';
@@ -13,11 +14,15 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
 import TabStrip from '../../components/TabStrip';
+import { useCostMask } from '../../hooks/useCostMask';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { selectContacts } from '../../store/selectors/contacts';
+import {
+  selectContactById,
+  selectContacts,
+} from '../../store/selectors/contacts';
 import {
   CONTACT_PREDICATES_BY_SCOPE,
   listContactKinds,
@@ -27,6 +32,7 @@ import { getContactSearchText, searchRecords } from '../../utils/textSearch';
 export default function ContactsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { refresh } = useSyncStatus();
+  const { toggleAction } = useCostMask();
   const kinds = listContactKinds(usePermissions());
   const [selectedKind, setSelectedKind] = useState(route.params?.kind);
   const [query, setQuery] = useState('');
@@ -45,8 +51,11 @@ export default function ContactsScreen({ navigation, route }) {
       ),
     [allContacts, query, scope],
   );
+  const filterKey = JSON.stringify([kind, query, scope]);
   const { detailId, highlightedId, openRecord } = useListSelection({
     records: contacts,
+    filterKey,
+    selectRecordById: selectContactById,
     routeName: 'ContactDetail',
     paramName: 'contactId',
   });
@@ -58,6 +67,7 @@ export default function ContactsScreen({ navigation, route }) {
           ? t('common.routes.Contacts')
           : t(`contacts.${kind}.title`)
       }
+      headerActions={[kind === 'supplier' && hasContacts && toggleAction]}
       headerContent={
         hasContacts && (
           <SearchField
@@ -105,7 +115,7 @@ export default function ContactsScreen({ navigation, route }) {
               />
             )}
             onRefresh={refresh}
-            scrollResetKey={JSON.stringify([kind, query, scope])}
+            scrollResetKey={filterKey}
             hasTopPadding={false}
           />
         ) : (
@@ -124,7 +134,7 @@ export default function ContactsScreen({ navigation, route }) {
 
   return (
     <SplitView
-      list={list}
+      list={<CostScope kind={kind}>{list}</CostScope>}
       detail={detailId && <ContactDetail key={detailId} contactId={detailId} />}
       isListOnly={!hasContacts}
     />

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Banner from '../../components/Banner';
 import CardList from '../../components/CardList';
+import CostScope from '../../components/CostScope';
 import DateRangeFilter from '../../components/DateRangeFilter';
 import DocumentSheet from '../../components/documents/DocumentSheet';
 import EmptyState from '../../components/EmptyState';
@@ -11,6 +12,7 @@ import Screen from '../../components/Screen';
 import ServerQueryFallback from '../../components/ServerQueryFallback';
 import StatementRow from '../../components/statement/StatementRow';
 import StatementSummary from '../../components/statement/StatementSummary';
+import { useCostMask } from '../../hooks/useCostMask';
 import { useDateRange } from '../../hooks/useDateRange';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -28,6 +30,7 @@ const DATE_PRESETS = [
 export default function StatementScreen({ route }) {
   const { t } = useTranslation();
   const { formatDateRange, formatMonth } = useFormat();
+  const { toggleAction } = useCostMask();
   const { contactId } = route.params;
   const contact = useSelector(state => selectContactById(state, contactId));
   const [dateRange, setDateRange] = useDateRange('thisMonth');
@@ -41,6 +44,7 @@ export default function StatementScreen({ route }) {
     <Screen
       title={t('statement.title')}
       subtitle={contact?.name}
+      headerActions={[contact?.kind === 'supplier' && toggleAction]}
       footerButtons={[
         statement && {
           icon: 'share-variant-outline',
@@ -55,48 +59,53 @@ export default function StatementScreen({ route }) {
         onChange={setDateRange}
       />
       {statement ? (
-        <CardList
-          header={
-            <>
-              {contact.syncStatus && (
-                <Banner
-                  tone="warning"
-                  icon="clock-outline"
-                  message={t('statement.unsynced')}
+        <CostScope kind={contact.kind}>
+          <CardList
+            header={
+              <>
+                {contact.syncStatus && (
+                  <Banner
+                    tone="warning"
+                    icon="clock-outline"
+                    message={t('statement.unsynced')}
+                  />
+                )}
+                <StatementSummary
+                  statement={statement}
+                  period={formatDateRange(dateRange)}
                 />
-              )}
-              <StatementSummary
-                statement={statement}
-                period={formatDateRange(dateRange)}
+              </>
+            }
+            records={statement.rows}
+            getKey={row => row.key}
+            getSectionTitle={row => formatMonth(row.date)}
+            renderRow={row => <StatementRow row={row} />}
+            emptyContent={
+              <EmptyState
+                isCompact
+                icon="calendar-blank-outline"
+                title={t('statement.empty.title')}
+                message={t('statement.empty.message')}
               />
-            </>
-          }
-          records={statement.rows}
-          getKey={row => row.key}
-          getSectionTitle={row => formatMonth(row.date)}
-          renderRow={row => <StatementRow row={row} />}
-          emptyContent={
-            <EmptyState
-              isCompact
-              icon="calendar-blank-outline"
-              title={t('statement.empty.title')}
-              message={t('statement.empty.message')}
-            />
-          }
-          onRefresh={query.refetch}
-          scrollResetKey={JSON.stringify(dateRange)}
-          hasTopPadding={false}
-        />
+            }
+            onRefresh={query.refetch}
+            scrollResetKey={JSON.stringify(dateRange)}
+            hasTopPadding={false}
+          />
+        </CostScope>
       ) : (
         <ServerQueryFallback
           query={query}
           offlineMessage={t('statement.offline')}
         />
       )}
-      <DocumentSheet
-        document={isSharing ? { type: 'statement', parameters } : null}
-        onClose={() => setIsSharing(false)}
-      />
+      {isSharing && (
+        <DocumentSheet
+          document={{ type: 'statement', parameters }}
+          contact={contact}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -11,25 +12,29 @@ import { useOrder } from '../../hooks/orderDetail/useOrder';
 import { selectIsFirstLoad } from '../../store/cacheSlice';
 import { copyOrderFields } from '../../utils/orderForm';
 
-function NotDraftScreen() {
+function NotDraftScreen({ order }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Screen title={t('orderForm.editDraft')}>
+    <Screen title={t('orderForm.editDraft')} subtitle={order.number}>
       <EmptyState
         icon="lock-outline"
         title={t('orderForm.notDraft.title')}
         message={t('orderForm.notDraft.message')}
+        action={{ label: t('common.done'), onPress: navigation.goBack }}
       />
     </Screen>
   );
 }
 
-function StoredOrderForm({ orderId, isDuplicate }) {
+function StoredOrderForm({ orderId, isDuplicate, isCounterSale }) {
   const { order } = useOrder(orderId);
   // The order is read once, so that a later change or deletion keeps what was typed.
   const [source, setSource] = useState(null);
   if (!source && order && (isDuplicate || order.status === 'draft')) {
-    setSource(isDuplicate ? copyOrderFields(order) : order);
+    setSource(
+      isDuplicate ? copyOrderFields(order) : { ...order, isCounterSale },
+    );
   }
   return source ? (
     <OrderForm source={source} />
@@ -59,6 +64,7 @@ export default function OrderFormScreen({ route: { params } }) {
       <StoredOrderForm
         orderId={orderId ?? duplicateOrderId}
         isDuplicate={!orderId}
+        isCounterSale={params.isCounterSale}
       />
     );
   }

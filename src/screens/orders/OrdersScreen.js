@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CardList from '../../components/CardList';
+import CostScope from '../../components/CostScope';
 import FirstLoadGate from '../../components/FirstLoadGate';
 import OrderDetail from '../../components/orderDetail/OrderDetail';
 import OrderListEmptyState from '../../components/orders/OrderListEmptyState';
@@ -11,11 +12,11 @@ import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
 import TabStrip from '../../components/TabStrip';
 import { useOrderList } from '../../hooks/orders/useOrderList';
-import { useLayout } from '../../hooks/useLayout';
+import { useCostMask } from '../../hooks/useCostMask';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useColors } from '../../theme';
+import { selectOrderById } from '../../store/selectors/orders';
 
 const LABEL_KEYS_BY_SCOPE = {
   all: 'common.all',
@@ -30,15 +31,17 @@ const LABEL_KEYS_BY_SCOPE = {
 export default function OrdersScreen({ navigation, route }) {
   const { kind } = route.params;
   const { t } = useTranslation();
-  const colors = useColors();
-  const { isWide } = useLayout();
+  const { toggleAction } = useCostMask();
   const { refresh } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState('all');
   const paging = useOrderList({ kind, scope, query });
   const orders = paging.records;
+  const filterKey = JSON.stringify([query, scope]);
   const { detailId, highlightedId, openRecord } = useListSelection({
     records: orders,
+    filterKey,
+    selectRecordById: selectOrderById,
     routeName: 'OrderDetail',
     paramName: 'orderId',
   });
@@ -54,6 +57,7 @@ export default function OrdersScreen({ navigation, route }) {
   const list = (
     <Screen
       title={t(`orders.${kind}.title`)}
+      headerActions={[kind === 'purchase' && hasControls && toggleAction]}
       headerContent={
         hasControls && (
           <SearchField
@@ -75,7 +79,6 @@ export default function OrdersScreen({ navigation, route }) {
             )}
             activeKey={scope}
             onChange={setScope}
-            style={!isWide && { backgroundColor: colors.card }}
           />
         )}
         {orders.length > 0 ? (
@@ -90,7 +93,7 @@ export default function OrdersScreen({ navigation, route }) {
             )}
             paging={paging}
             onRefresh={refresh}
-            scrollResetKey={JSON.stringify([query, scope])}
+            scrollResetKey={filterKey}
           />
         ) : (
           <OrderListEmptyState
@@ -109,7 +112,7 @@ export default function OrdersScreen({ navigation, route }) {
 
   return (
     <SplitView
-      list={list}
+      list={<CostScope kind={kind}>{list}</CostScope>}
       detail={detailId && <OrderDetail key={detailId} orderId={detailId} />}
       isListOnly={!hasControls}
     />

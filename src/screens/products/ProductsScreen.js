@@ -21,7 +21,10 @@ import { useProductLookup } from '../../hooks/useProductLookup';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectListedProducts } from '../../store/selectors/productList';
-import { selectProducts } from '../../store/selectors/products';
+import {
+  selectProductById,
+  selectProducts,
+} from '../../store/selectors/products';
 import {
   DEFAULT_PRODUCT_FILTERS,
   PRODUCT_SORT_ORDERS,
@@ -42,8 +45,11 @@ export default function ProductsScreen({ navigation }) {
     selectListedProducts(state, filters, sortOrder),
   );
   const products = useProductSearch(listedProducts, query);
+  const filterKey = JSON.stringify([query, filters, sortOrder]);
   const { detailId, highlightedId, openRecord } = useListSelection({
     records: products,
+    filterKey,
+    selectRecordById: selectProductById,
     routeName: 'ProductDetail',
     paramName: 'productId',
   });
@@ -128,7 +134,7 @@ export default function ProductsScreen({ navigation }) {
               />
             )}
             onRefresh={refresh}
-            scrollResetKey={JSON.stringify([query, filters, sortOrder])}
+            scrollResetKey={filterKey}
             hasTopPadding={false}
           />
         ) : (

@@ -35,18 +35,19 @@ function getActiveId(record) {
   return record && !record.archived ? record.id : null;
 }
 
-/** Returns the form values for `source`, which has kind and any other order fields. */
+/** Returns the form values for `source`, which has kind, any other order fields and isCounterSale. */
 export function buildOrderFormValues(state, source) {
   const { kind, contactId, warehouseId, date, note, lines = [] } = source;
+  const { isCounterSale = false } = source;
   return {
     contactId: getActiveId(selectContactById(state, contactId)),
-    date: date ?? selectToday(state),
+    date: date && !isCounterSale ? date : selectToday(state),
     warehouseId:
       getActiveId(selectWarehouseById(state, warehouseId)) ??
       selectDefaultWarehouseId(state),
     lines: groupCutLines(lines.map(line => buildFormLine(state, line, kind))),
     note: note ?? '',
-    isCounterSale: false,
+    isCounterSale,
     method: selectDefaultPaymentMethod(state),
     discountAmount: '',
   };

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import { buildNoteRule } from '../../utils/validation';
 import AppText from '../AppText';
-import FormSheet from '../forms/FormSheet';
-import NoteField from '../forms/NoteField';
+import FormSheet from './FormSheet';
+import NoteField from './NoteField';
 
-/** Confirms a correction of utils/orderCorrections.js and records its reason. */
+/** Confirms `correction`, which is {title, message, confirmLabel, write}, and records its reason. */
 export default function CorrectionSheet({ correction, onClose }) {
   const { t } = useTranslation();
   const { title, message, confirmLabel, write } = correction;
@@ -26,15 +26,15 @@ export default function CorrectionSheet({ correction, onClose }) {
       form={form}
       title={title}
       buttons={[
-        { label: t('orderDetail.keep'), onPress: onClose },
+        { label: t('forms.correction.keep'), onPress: onClose },
         { label: confirmLabel, variant: 'danger' },
       ]}
       onClose={onClose}
     >
       <AppText tone="secondary">{message}</AppText>
       <NoteField
-        label={t('orderDetail.reason')}
-        placeholder={t('orderDetail.reasonPlaceholder')}
+        label={t('forms.correction.reason')}
+        placeholder={t('forms.correction.reasonPlaceholder')}
       />
     </FormSheet>
   );
