@@ -44,7 +44,7 @@ def prepare_price_adjustment(shop, products):
 
 
 def prepare_transfer(shop, products):
-    warehouse = shop.create_warehouse()
+    warehouse = shop.create_warehouse(f"Yard {len(products)}")
     return lambda: shop.transfer_stock(None, warehouse, lines=build_lines(products, qty="1"))
 
 

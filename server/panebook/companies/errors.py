@@ -37,6 +37,12 @@ class LastOwnerError(PanebookError):
     message_template = _("The company needs an owner. Make someone else an owner first.")
 
 
+class DuplicateWarehouseNameError(PanebookError):
+    code = "duplicate_warehouse_name"
+    field_name = "name"
+    message_template = _("Another warehouse already has this name.")
+
+
 class LastWarehouseError(PanebookError):
     code = "last_warehouse"
     message_template = _("The last warehouse cannot be archived.")

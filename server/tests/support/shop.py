@@ -64,8 +64,8 @@ class Shop:
         }
         return self.owner.post("/products", **defaults | fields)
 
-    def create_warehouse(self):
-        return self.owner.post("/warehouses", name="North yard")
+    def create_warehouse(self, name="North yard"):
+        return self.owner.post("/warehouses", name=name)
 
     def post_stock(self, path, **fields):
         """Post a write that names one product and one warehouse."""

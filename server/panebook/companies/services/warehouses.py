@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 
 from panebook.companies.errors import (
+    DuplicateWarehouseNameError,
     LastWarehouseError,
     RecordHasOpenOrdersError,
     RecordHasStockError,
@@ -22,7 +23,7 @@ def create_warehouse(
     write_context: WriteContext, *, updated_at: datetime | None = None, **values: Any
 ) -> Warehouse:
     warehouse = Warehouse(updated_at=cap_updated_at(write_context, updated_at), **values)
-    save_record(write_context, warehouse)
+    _save_warehouse(write_context, warehouse)
     return warehouse
 
 
@@ -38,7 +39,7 @@ def update_warehouse(
     if changes.get("archived"):
         _check_archivable(write_context, warehouse)
     assign_fields(warehouse, changes)
-    save_record(write_context, warehouse)
+    _save_warehouse(write_context, warehouse)
     return warehouse
 
 
@@ -46,6 +47,13 @@ def remove_warehouse(write_context: WriteContext, warehouse: Warehouse) -> bool:
     """Return True if warehouse was deleted, and False if it was archived."""
     _check_archivable(write_context, warehouse)
     return delete_or_archive_record(write_context, warehouse)
+
+
+def _save_warehouse(write_context: WriteContext, warehouse: Warehouse) -> None:
+    other_warehouses = get_company_records(Warehouse, write_context.member).exclude(id=warehouse.id)
+    if other_warehouses.filter(name__iexact=warehouse.name).exists():
+        raise DuplicateWarehouseNameError
+    save_record(write_context, warehouse)
 
 
 def _check_archivable(write_context: WriteContext, warehouse: Warehouse) -> None:
