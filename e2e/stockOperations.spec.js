@@ -126,7 +126,7 @@ test('the owner gives a cost to stock that has none', async ({
   await openProduct(device, product.name);
 
   await pressMenuAction(device, 'Correct cost');
-  await device.fillField('Correct average cost', '120');
+  await device.fillField('New average cost', '120');
   await device.pressButton('Save cost');
 
   await expect(device.getText('Cost corrected')).toBeVisible();

@@ -1,6 +1,7 @@
 const { createOwner } = require('../support/accounts');
-const { createProduct, postStockIn } = require('../support/records');
+const { createLongContentOwner } = require('../support/longContent');
 const { defineScenarios } = require('../support/scenarios');
+const { createStockedOwner } = require('../support/stockedCompany');
 
 function openStock({ device }) {
   return device.openRoute('Stock');
@@ -17,15 +18,10 @@ async function openMovement(context, category) {
   await context.page.getByRole('button', { name: /\d/ }).first().click();
 }
 
-async function createStockedOwner(stack) {
-  const owner = await createOwner(stack);
-  await postStockIn(owner, await createProduct(owner), { qty: '55' });
-  return owner;
-}
-
 defineScenarios('stock', {
   list: { role: 'warehouse', run: openStock },
   empty: { createAccount: createOwner, run: openStock },
+  longContent: { createAccount: createLongContentOwner, run: openStock },
   async productFilter({ device, t }) {
     await device.openRoute('Stock');
     await device.pressButton(t('stock.filters.product'));

@@ -1,4 +1,5 @@
 const { createOwner } = require('../support/accounts');
+const { createLongContentOwner, LONG_NAME } = require('../support/longContent');
 const { defineScenarios } = require('../support/scenarios');
 const {
   createStockedOwner,
@@ -69,6 +70,22 @@ defineScenarios('stockCount', {
   empty: {
     createAccount: createOwner,
     run: ({ device }) => openStockShortcut(device, 'StockCount'),
+  },
+
+  paused: {
+    role: 'warehouse',
+    async run(context) {
+      await countThreeProducts(context);
+      await context.device.pressButton(context.t('stockCount.pause'));
+    },
+  },
+
+  longContent: {
+    createAccount: createLongContentOwner,
+    async run(context) {
+      await openStockShortcut(context.device, 'StockCount');
+      await enterCount(context, LONG_NAME, '999999999');
+    },
   },
 
   async noResults({ device, page }) {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import StockScreen from '../../../src/screens/stock/StockScreen';
+import { enterCountText } from '../../../src/store/stockCountThunks';
 import {
   buildMovement,
   buildProduct,
@@ -160,4 +161,16 @@ test('shows the newest movement beside the list on a tablet', () => {
   renderStock();
 
   expect(screen.getByRole('heading', { name: 'Breakage' })).toBeOnTheScreen();
+});
+
+test('leads back to an unfinished count', async () => {
+  const scope = { warehouseId: 'warehouse-2' };
+  const { store, getCurrentRoute } = renderStock();
+  await act(async () =>
+    store.dispatch(enterCountText(scope, 'product-1', '3')),
+  );
+
+  await pressButton('Continue your count');
+
+  expect(getCurrentRoute()).toEqual({ name: 'StockCount', params: scope });
 });

@@ -143,7 +143,7 @@ test('a stale refusal leads to the choice', async () => {
 
   expect(
     await screen.findByText(
-      'You counted 5 when the book said 7. It now says 4. Which holds?',
+      'You counted 5 when the book said 7. It now says 4. Which is right?',
     ),
   ).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { preferenceChanged } from '../../../src/store/preferencesSlice';
 import { buildProduct } from '../../support/factories';
 import { fillField, pressButton } from '../../support/formActions';
 import {
@@ -103,6 +104,21 @@ test('each warehouse has its own count', async () => {
   await pressButton('Shop floor');
 
   expect(screen.getByLabelText(SHEET_QTY_LABEL)).toHaveDisplayValue('');
+});
+
+test('an unfinished count reopens after work in another warehouse', async () => {
+  const { store, navigation } = renderStockCount();
+  await fillField(SHEET_QTY_LABEL, '5');
+  await pressButton('Continue later');
+
+  await act(async () => {
+    store.dispatch(
+      preferenceChanged({ key: 'lastWarehouseId', value: 'warehouse-2' }),
+    );
+    navigation.navigate('StockCount');
+  });
+
+  expect(screen.getByLabelText(SHEET_QTY_LABEL)).toHaveDisplayValue('5');
 });
 
 test('starting over clears the quantities after a confirmation', async () => {

@@ -23,7 +23,7 @@ function renderRevaluation(warehouseId = 'warehouse-1') {
 test('previews the new stock value', async () => {
   renderRevaluation();
 
-  await fillField('Correct average cost', '120');
+  await fillField('New average cost', '120');
 
   expect(screen.getByText('¥0.00 → ¥6,000.00')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('offers the purchase price as the cost', async () => {
 test('refuses a warehouse without stock of the product', async () => {
   renderRevaluation('warehouse-2');
 
-  await fillField('Correct average cost', '120');
+  await fillField('New average cost', '120');
   await pressButton('Save cost');
 
   expect(
@@ -71,7 +71,7 @@ test('a failed revaluation is corrected and sent under its clientId', async () =
     }),
   });
 
-  await fillField('Correct average cost', '125');
+  await fillField('New average cost', '125');
   await pressButton('Save cost');
 
   expect(server.committedWrites[0].data).toMatchObject({

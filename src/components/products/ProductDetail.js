@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useProductActions } from '../../hooks/products/useProductActions';
 import { usePagedHistory } from '../../hooks/usePagedHistory';
-import { useProductActions } from '../../hooks/useProductActions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectProductById } from '../../store/selectors/products';
 import { selectProductMovements } from '../../store/selectors/stock';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useProductArchiving } from '../../hooks/products/useProductArchiving';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useProductArchiving } from '../../hooks/useProductActions';
 import Banner from '../Banner';
 import ScannedProductRow from './ScannedProductRow';
 import ScanPanel from './ScanPanel';

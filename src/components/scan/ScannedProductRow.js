@@ -1,21 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../utils/text';
-import ListRow from '../ListRow';
-import ProductThumbnail from '../ProductThumbnail';
+import ProductHeading from '../products/ProductHeading';
 
-export default function ScannedProductRow({ product, trailing }) {
-  const { formatSize } = useFormat();
+/** A ProductHeading for a container that has its own padding. */
+export default function ScannedProductRow(headingProps) {
   return (
-    <ListRow
-      leading={<ProductThumbnail product={product} />}
-      title={product.name}
-      subtitle={joinDetails([formatSize(product), product.sku])}
-      trailing={trailing}
-      minTextWidth={136}
-      style={styles.row}
-    />
+    <ProductHeading {...headingProps} minTextWidth={136} style={styles.row} />
   );
 }
 

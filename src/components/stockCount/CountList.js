@@ -52,6 +52,7 @@ export default function CountList({ scope, list }) {
       onRefresh={refresh}
       scrollResetKey={JSON.stringify([scope.warehouseId, query, filterName])}
       hasTopPadding={false}
+      hasInputs
     />
   );
 }

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { resolveStaleLine } from '../../store/stockCountThunks';
 import AppText from '../AppText';
-import ProductHeading from '../stockOperations/ProductHeading';
+import ProductHeading from '../products/ProductHeading';
 import CountStatusChip from './CountStatusChip';
 import StaleLineChoice from './StaleLineChoice';
 

@@ -14,8 +14,8 @@ import { getCountStatus, parseCountText } from '../../utils/stockCount';
 import AppText from '../AppText';
 import FieldFrame from '../forms/FieldFrame';
 import QuantityInput from '../forms/QuantityInput';
+import ProductHeading from '../products/ProductHeading';
 import StatusChip from '../StatusChip';
-import ProductHeading from '../stockOperations/ProductHeading';
 import Touchable from '../Touchable';
 import CountStatusChip from './CountStatusChip';
 

@@ -10,7 +10,7 @@ import FieldFrame from '../forms/FieldFrame';
 import ProductPickerSheet from '../forms/ProductPickerSheet';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
-import ProductHeading from './ProductHeading';
+import ProductHeading from '../products/ProductHeading';
 
 /** A product id, as a row of an unpadded Card. Other props go to ProductPickerSheet. */
 export default function ProductField({

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { readNumberInput } from '../../utils/numberInput';
 import QuantityField from '../forms/QuantityField';
 import SwipeToRemove from '../forms/SwipeToRemove';
-import ProductHeading from './ProductHeading';
+import ProductHeading from '../products/ProductHeading';
 import StockChangeRow from './StockChangeRow';
 
 export default function TransferLine({ form, index, onRemove }) {

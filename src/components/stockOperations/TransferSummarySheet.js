@@ -10,8 +10,8 @@ import { radius, spacing, useColors } from '../../theme';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import DividedRows from '../DividedRows';
+import ProductHeading from '../products/ProductHeading';
 import QuantityText from '../QuantityText';
-import ProductHeading from './ProductHeading';
 import StockChangeRow from './StockChangeRow';
 
 function SummaryLine({ form, line, fromWarehouse, toWarehouse }) {

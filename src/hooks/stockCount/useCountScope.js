@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectInitialWarehouseId } from '../../store/selectors/warehouseStock';
+import { selectInitialCountWarehouseId } from '../../store/selectors/stockCounts';
 import { selectWarehouseById } from '../../store/selectors/warehouses';
 
 /** Returns the route's CountScope, which is also the params of the other count routes. */
@@ -10,7 +10,7 @@ export function useCountScope() {
   const params = useRoute().params ?? {};
   const { productId, failedClientId } = params;
   const suggestedId = useSelector(state =>
-    selectInitialWarehouseId(state, params),
+    selectInitialCountWarehouseId(state, params),
   );
   // The suggestion follows the stock, but an open count must not change its warehouse.
   const [initialId, setInitialId] = useState(suggestedId);

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
 import FormScreen from '../../components/forms/FormScreen';
@@ -8,8 +9,10 @@ import ProductGlassFields from '../../components/products/ProductGlassFields';
 import ProductIdentityFields from '../../components/products/ProductIdentityFields';
 import ProductPriceFields from '../../components/products/ProductPriceFields';
 import ProductThumbnail from '../../components/ProductThumbnail';
+import { useProductForm } from '../../hooks/products/useProductForm';
 import { useFormat } from '../../hooks/useFormat';
-import { useProductForm } from '../../hooks/useProductForm';
+import { useLayout } from '../../hooks/useLayout';
+import { sizes, spacing } from '../../theme';
 import { convertSheetsToArea, hasSize } from '../../utils/area';
 import { readGlassSpec } from '../../utils/productForm';
 import { joinDetails } from '../../utils/text';
@@ -17,6 +20,7 @@ import { joinDetails } from '../../utils/text';
 export default function ProductFormScreen() {
   const { t } = useTranslation();
   const { formatQtyWithUnit, formatSize } = useFormat();
+  const { hasDetailPane: hasTwoColumns } = useLayout();
   const params = useRoute().params ?? {};
   const { form, priceNames, changeGlassSpec } = useProductForm(params);
   const { name, sku, barcode } = form.values;
@@ -28,6 +32,7 @@ export default function ProductFormScreen() {
   ]
     .filter(Boolean)
     .join('\n');
+  const columnStyle = [styles.column, hasTwoColumns && styles.halfColumn];
 
   return (
     <FormScreen
@@ -35,21 +40,34 @@ export default function ProductFormScreen() {
       title={t(
         params.productId ? 'productForm.editTitle' : 'productForm.newTitle',
       )}
+      maxWidth={hasTwoColumns ? sizes.pageMaxWidth : sizes.formMaxWidth}
     >
-      <Card>
-        <ListRow
-          leading={<ProductThumbnail product={spec} size={64} />}
-          title={name || t('productForm.previewTitle')}
-          subtitle={summary || t('productForm.previewHint')}
-        />
-      </Card>
-      <ProductGlassFields spec={spec} onChange={changeGlassSpec} />
-      <ProductIdentityFields form={form} />
-      <ProductPriceFields
-        form={form}
-        productId={params.productId}
-        priceNames={priceNames}
-      />
+      <View style={[styles.column, hasTwoColumns && styles.row]}>
+        <View style={columnStyle}>
+          <Card>
+            <ListRow
+              leading={<ProductThumbnail product={spec} size={64} />}
+              title={name || t('productForm.previewTitle')}
+              subtitle={summary || t('productForm.previewHint')}
+            />
+          </Card>
+          <ProductGlassFields spec={spec} onChange={changeGlassSpec} />
+        </View>
+        <View style={columnStyle}>
+          <ProductIdentityFields form={form} />
+          <ProductPriceFields
+            form={form}
+            productId={params.productId}
+            priceNames={priceNames}
+          />
+        </View>
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.md },
+  halfColumn: { flex: 1 },
+});

@@ -12,6 +12,7 @@ import MovementDetail from '../../components/stock/MovementDetail';
 import MovementFilterBar from '../../components/stock/MovementFilterBar';
 import MovementRow from '../../components/stock/MovementRow';
 import StockShortcuts from '../../components/stock/StockShortcuts';
+import UnfinishedCountCard from '../../components/stockCount/UnfinishedCountCard';
 import { useMovementHistory } from '../../hooks/stock/useMovementHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
@@ -75,6 +76,7 @@ export default function StockScreen({ navigation }) {
       header={
         <>
           <StockShortcuts />
+          <UnfinishedCountCard />
           <MovementFilterBar
             filters={filters}
             onChange={changeFilters}

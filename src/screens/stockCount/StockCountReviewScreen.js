@@ -55,6 +55,7 @@ export default function StockCountReviewScreen({ navigation }) {
         getSectionTitle={line => t(`stockCount.review.groups.${line.group}`)}
         renderRow={line => <CountReviewRow scope={scope} line={line} />}
         scrollResetKey={staleLines.length}
+        hasInputs
         footer={
           <>
             <AppText variant="secondary" tone="secondary">

@@ -11,7 +11,11 @@ import { selectDraft } from '../draftsSlice';
 import { selectWriteByClientId } from '../queueSlice';
 import { selectActiveProducts } from './products';
 import { selectWarehouseStockLevels } from './stock';
-import { selectStockedProductIds } from './warehouseStock';
+import { selectActiveWarehouses } from './warehouses';
+import {
+  selectInitialWarehouseId,
+  selectStockedProductIds,
+} from './warehouseStock';
 
 /**
  * Identifies a count: of a warehouse, of one product in it, or the one that failed in the queue.
@@ -41,6 +45,28 @@ export function selectCountEntries(state, scope) {
     selectCountDraft(state, scope)?.value ??
     (failedWrite ? getFailedEntries(failedWrite.payload.lines) : NO_ENTRIES)
   );
+}
+
+/** Returns the first warehouse whose count was started and not posted, or undefined. */
+export function selectUnfinishedCountWarehouse(state) {
+  return selectActiveWarehouses(state).find(
+    ({ id }) =>
+      Object.keys(selectCountEntries(state, { warehouseId: id })).length > 0,
+  );
+}
+
+/** As selectInitialWarehouseId, but a count of no particular product resumes an unfinished one. */
+export function selectInitialCountWarehouseId(
+  state,
+  { productId, warehouseId },
+) {
+  const unfinishedId = productId
+    ? undefined
+    : selectUnfinishedCountWarehouse(state)?.id;
+  return selectInitialWarehouseId(state, {
+    productId,
+    warehouseId: warehouseId ?? unfinishedId,
+  });
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   selectProductByBarcode,
   selectProductById,
   selectProductBySku,
-} from '../store/selectors/products';
+} from '../../store/selectors/products';
 import {
   buildPriceUnits,
   buildProductSchema,
@@ -13,13 +13,13 @@ import {
   hasPriceUnitChoice,
   listPriceNames,
   readGlassSpec,
-} from '../utils/productForm';
-import { suggestSku } from '../utils/productSuggestions';
-import { addCheck } from '../utils/validation';
-import { useFormat } from './useFormat';
-import { usePermissions } from './usePermissions';
-import { useReturnResult } from './useScreenResult';
-import { useWriteForm } from './useWriteForm';
+} from '../../utils/productForm';
+import { suggestSku } from '../../utils/productSuggestions';
+import { addCheck } from '../../utils/validation';
+import { useFormat } from '../useFormat';
+import { usePermissions } from '../usePermissions';
+import { useReturnResult } from '../useScreenResult';
+import { useWriteForm } from '../useWriteForm';
 
 /**
  * The form that edits product `productId`, or creates one that starts with `name`, `barcode` and
