@@ -1,7 +1,9 @@
 const { expect, test } = require('./support/fixtures');
+const { openOrder } = require('./support/orderActions');
 const { addLine, chooseContact } = require('./support/orderForm');
 const {
   createCustomer,
+  createOrder,
   createProduct,
   postStockIn,
 } = require('./support/records');
@@ -96,5 +98,26 @@ test('a queued counter sale that lacks stock is corrected from the queue', async
   await expect(device.getText('Sale shipped and paid')).toBeVisible();
   expect(await listRecords(owner, '/orders')).toMatchObject([
     { status: 'completed', paid: '1095.00' },
+  ]);
+});
+
+test('an accepted quotation is shipped and paid in two taps', async ({
+  openDevice,
+  owner,
+}) => {
+  const { customer, product } = await createShop(owner);
+  const quotation = await createOrder(owner, customer, {
+    status: 'draft',
+    lines: [{ productId: product.id, qty: '3', unitPrice: '170.00' }],
+  });
+  const device = await openDevice({ account: owner });
+  await openOrder(device, quotation);
+
+  await device.pressButton(device.t('orderDetail.counterSaleOffer'));
+  await device.pressButton('Complete sale');
+
+  await expect(device.getText('Sale shipped and paid')).toBeVisible();
+  expect(await listRecords(owner, '/orders')).toMatchObject([
+    { number: quotation.number, status: 'completed', paid: '510.00' },
   ]);
 });

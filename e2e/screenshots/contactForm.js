@@ -30,6 +30,17 @@ defineScenarios('contactForm', {
     },
   },
 
+  duplicateName: {
+    role: 'sales',
+    async run(context) {
+      await openCustomerForm(context);
+      await context.device.fillField(
+        context.t('contactForm.name'),
+        'Eastside Windows',
+      );
+    },
+  },
+
   unsavedChanges: {
     role: 'sales',
     async run(context) {

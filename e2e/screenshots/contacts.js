@@ -43,11 +43,6 @@ defineScenarios('contacts', {
 
   detailAttributes: buildDetailTabScenario('common.details'),
 
-  async form({ device, t }) {
-    await openCustomer(device, DEMO_CUSTOMER_NAME);
-    await device.pressButton(t('common.edit'));
-  },
-
   longContent: {
     createAccount: createLongContentOwner,
     run: ({ device }) => openCustomer(device, LONG_NAME),

@@ -1,9 +1,11 @@
 const { createEmployee, createOwner } = require('../support/accounts');
+const { openCustomer } = require('../support/finance');
 const { pressMenuAction } = require('../support/orderActions');
 const {
   buildOrderScenario,
   createPartlyShippedSale,
   createPurchase,
+  createQuotation,
   createSale,
   postReceipt,
 } = require('../support/orderSamples');
@@ -55,13 +57,20 @@ function buildMenuScenario(createSample, labelKey) {
   );
 }
 
+/** Answers a sync as if every order were too old for the cache. */
+async function omitOrders(route) {
+  const response = await route.fetch();
+  await route.fulfill({ json: { ...(await response.json()), orders: [] } });
+}
+
 function openShipment({ device, t }) {
   return device.pressButton(t('orderDetail.events.fulfillment_sale'));
 }
 
 defineScenarios('orderDetail', {
-  draft: buildOrderScenario(account =>
-    createSale(account, { status: 'draft' }),
+  draft: buildOrderScenario(createQuotation),
+  share: buildOrderScenario(createQuotation, ({ device, t }) =>
+    device.pressButton(t('common.share')),
   ),
   purchase: buildOrderScenario(createPurchase),
   partlyShipped: buildOrderScenario(createPartlyShippedSale, null, {
@@ -92,6 +101,20 @@ defineScenarios('orderDetail', {
     await device.pressButton(t('orderDetail.purchase.fulfill'));
     await device.pressButton(t('fulfillment.fulfilled.submit_purchase'));
   }),
+  uncachedOffline: {
+    createAccount: createOwner,
+    async run({ account, device, page, t }) {
+      await page.route('**/sync?*', omitOrders);
+      await createSale(account);
+      await openCustomer(device, 'Riverside Glazing');
+      await device.pressButton(t('statement.title'));
+      await device.getText(/^SO-/).waitFor();
+      await page.route('**/orders/*', route => route.abort());
+      await device.getText(/^SO-/).click();
+      await device.setOffline(true);
+      await device.getText(t('orderDetail.offline')).waitFor();
+    },
+  },
   warehouseRole: {
     async createAccount(stack) {
       const owner = await createOwner(stack);

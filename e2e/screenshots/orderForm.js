@@ -7,6 +7,10 @@ const {
   typeCutSizes,
 } = require('../support/orderForm');
 const {
+  buildOrderScenario,
+  createQuotation,
+} = require('../support/orderSamples');
+const {
   createCustomer,
   createOrder,
   createProduct,
@@ -135,6 +139,27 @@ defineScenarios('orderForm', {
     await selectCounterSale(context);
     await context.device.pressButton(context.t('orderForm.completeSale'));
   }),
+  locked: buildScenario(async context => {
+    const { device, page, t } = context;
+    await fillSale(context);
+    await page.route('**/orders', route => route.fulfill({ status: 504 }));
+    await device.pressButton(t('common.confirm'));
+    await device.getButton(t('forms.leavePending')).waitFor();
+  }),
+  acceptedQuotation: buildOrderScenario(
+    createQuotation,
+    ({ device, t }) => device.pressButton(t('orderDetail.counterSaleOffer')),
+    { height: 1400 },
+  ),
+  notDraft: buildOrderScenario(
+    createQuotation,
+    async ({ account: { api }, device, t }) => {
+      await device.pressButton(t('common.edit'));
+      const [draft] = (await api.get('/orders')).results;
+      await api.post(`/orders/${draft.id}/confirm`);
+      await device.getText(t('orderForm.notDraft')).waitFor();
+    },
+  ),
   longContent: buildScenario(({ device }) =>
     addLine(device, LONG_NAMED_PRODUCT, '9999'),
   ),

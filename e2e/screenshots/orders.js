@@ -14,6 +14,14 @@ defineScenarios('orders', {
       await selectScope(page, t('orders.unpaid'));
     },
   },
+  async maskedPurchases({ device, t }) {
+    await device.openRoute('Purchases');
+    await device.pressButton(t('common.hideCosts'));
+  },
+  async cancelled({ device, page, t }) {
+    await device.openRoute('Sales');
+    await selectScope(page, t('orders.status.cancelled'));
+  },
   async noResults({ device, page, t }) {
     await device.openRoute('Sales');
     await page

@@ -48,6 +48,10 @@ async function createSale(account, fields, customerFields) {
   });
 }
 
+function createQuotation(account) {
+  return createSale(account, { status: 'draft' });
+}
+
 function postReceipt({ api }, order, fields) {
   return api.post('/finance-entries', {
     type: 'receipt',
@@ -95,6 +99,7 @@ module.exports = {
   buildOrderScenario,
   createPartlyShippedSale,
   createPurchase,
+  createQuotation,
   createSale,
   postReceipt,
   SHEET_NAME,

@@ -1,5 +1,5 @@
-// A correction is {title, message, confirmLabel, write}: a destructive action on an order and its
-// consequence in figures. `context` is {order, products, t, format}.
+// Each export returns the `correction` of a CorrectionSheet: a destructive action on an order and
+// its consequence in figures. `context` is {order, products, t, format}.
 
 import { isPositive, sumMoney } from './decimal';
 import { formatMeasures, measureOrder, sumMeasures } from './measures';
@@ -53,6 +53,7 @@ export function describeClosing(context) {
   return {
     title: t('orderDetail.close.title'),
     message: appendRelease(message, releasedAmount, context),
+    reasonHint: t('documents.printedOnStatement'),
     confirmLabel: t('writes.order.close'),
     write: {
       type: 'closeOrder',

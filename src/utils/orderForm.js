@@ -84,10 +84,13 @@ export function buildOrderSchema(values, context) {
 }
 
 /** Returns the write's {type, payload}. `lines` are payload lines; a counter sale has no status. */
-export function buildOrderWrite(values, { id, kind, status, lines, isEdit }) {
+export function buildOrderWrite(
+  values,
+  { id, kind, status, lines, isEdit, isCounterSale },
+) {
   const { contactId, warehouseId, date, note, method, discountAmount } = values;
   const fields = { id, contactId, warehouseId, date, note, lines };
-  if (values.isCounterSale) {
+  if (isCounterSale) {
     const receipt = { method, discountAmount };
     const type = isEdit ? 'convertDraftToCounterSale' : 'createCounterSale';
     return { type, payload: { ...fields, receipt } };

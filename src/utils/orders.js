@@ -7,7 +7,6 @@ import {
   toDecimal,
 } from './decimal';
 import { canManageOrderKind } from './permissions';
-import { isCutLine } from './pricing';
 
 export const CONTACT_KIND_BY_ORDER_KIND = {
   sale: 'customer',
@@ -26,22 +25,8 @@ export function getRemainingQty(line) {
   return subtractQty(line.qty, sumQty([line.fulfilledQty, line.cancelledQty]));
 }
 
-/** Returns null unless `line` has a cut size. */
-export function getRemainingPieceCount(line) {
-  return isCutLine(line)
-    ? line.pieceCount - line.fulfilledPieceCount - line.cancelledPieceCount
-    : null;
-}
-
 export function getReturnableQty(line) {
   return subtractQty(line.fulfilledQty, line.returnedQty);
-}
-
-/** Returns null unless `line` has a cut size. */
-export function getReturnablePieceCount(line) {
-  return isCutLine(line)
-    ? line.fulfilledPieceCount - line.returnedPieceCount
-    : null;
 }
 
 export function hasRemainingQty(line) {
@@ -107,7 +92,6 @@ export function getOrderActions(order, permissions, contact) {
   const isConfirmed = order.status === 'confirmed';
   const canRecordPayment = canManage && isOrderUnpaid(order);
   return {
-    canEdit: canManage && isDraft,
     canDelete: canManage && isDraft,
     canConfirm: canManage && isDraft,
     canSellAtCounter: canManage && isDraft && order.kind === 'sale',
@@ -119,6 +103,7 @@ export function getOrderActions(order, permissions, contact) {
     canAdjustPrice: permissions.canManageCompany && isOrderPosted(order),
     canRecordPayment,
     canAllocateCredit: canRecordPayment && isPositive(contact?.availableCredit),
+    canPrintLabels: order.kind === 'purchase' && isOrderPosted(order),
     canDuplicate: canManage,
   };
 }

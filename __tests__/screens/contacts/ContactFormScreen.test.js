@@ -43,3 +43,25 @@ test('clearing the phone sends only a null phone', async () => {
   const { clientId, updatedAt, ...fields } = server.committedWrites[0].data;
   expect(fields).toEqual({ phone: null });
 });
+
+test('warns that a customer already has the name', async () => {
+  renderScreen(<ContactFormScreen />, {
+    params: { kind: 'customer' },
+    records: { contacts: [buildContact()] },
+  });
+
+  await fillField('Name', 'riverside glazing ');
+
+  expect(screen.getByText(/already have a customer/)).toBeOnTheScreen();
+});
+
+test('does not warn about the edited customer’s own name', async () => {
+  renderScreen(<ContactFormScreen />, {
+    params: { kind: 'customer', contactId: 'contact-1' },
+    records: { contacts: [buildContact()] },
+  });
+
+  await fillField('Name', 'Riverside Glazing');
+
+  expect(screen.queryByText(/already have a customer/)).not.toBeOnTheScreen();
+});

@@ -154,13 +154,29 @@ test('keeps the typed values when another device deletes the draft', async () =>
   expect(screen.getByLabelText(QTY_LABEL)).toHaveDisplayValue('7');
 });
 
-test('does not edit a confirmed order', async () => {
-  await renderOrderForm({
+test('says that another device has confirmed the draft', async () => {
+  const { server, store } = await renderOrderForm(DRAFT_OPTIONS);
+
+  server.saveRecords({ orders: [buildOrder()] });
+  await act(() => store.dispatch(requestSync()));
+
+  expect(screen.getByText(/^No longer a draft/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Confirm')).not.toBeOnTheScreen();
+});
+
+test('saves the edits of an order that is no longer a draft as a new draft', async () => {
+  const { server } = await renderOrderForm({
     ...DRAFT_OPTIONS,
     records: { orders: [buildOrder()] },
   });
+  await fillField(QTY_LABEL, '7');
 
-  expect(screen.getByText('No longer a draft')).toBeOnTheScreen();
+  await pressButton('Save as a new draft');
+
+  const [{ url, data }] = server.committedWrites;
+  expect(url).toBe('/orders');
+  expect(data).toMatchObject({ status: 'draft', lines: [{ qty: '7.000' }] });
+  expect(data.lines[0].id).not.toBe('line-1');
 });
 
 test('duplicates an order with today’s date and new line ids', async () => {

@@ -69,3 +69,15 @@ test('an order with a queued change is not shared', async () => {
     screen.getByText('You can share this once it has synced.'),
   ).toBeOnTheScreen();
 });
+
+test('a purchase opens the labels of its products', async () => {
+  const { getCurrentRoute } = renderDetail(buildOrder({ kind: 'purchase' }));
+  await pressButton('More actions');
+
+  await pressButton('Print labels');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'Labels',
+    params: { productIds: ['product-1'] },
+  });
+});

@@ -6,10 +6,10 @@ import AppText from '../AppText';
 import FormSheet from './FormSheet';
 import NoteField from './NoteField';
 
-/** Confirms `correction`, which is {title, message, confirmLabel, write}, and records its reason. */
+/** Confirms `correction`, {title, message, reasonHint?, confirmLabel, write}, with a reason. */
 export default function CorrectionSheet({ correction, onClose }) {
   const { t } = useTranslation();
-  const { title, message, confirmLabel, write } = correction;
+  const { title, message, reasonHint, confirmLabel, write } = correction;
   const form = useWriteForm({
     initialValues: { note: '' },
     schema: { note: buildNoteRule() },
@@ -35,6 +35,7 @@ export default function CorrectionSheet({ correction, onClose }) {
       <NoteField
         label={t('forms.correction.reason')}
         placeholder={t('forms.correction.reasonPlaceholder')}
+        hint={reasonHint}
       />
     </FormSheet>
   );

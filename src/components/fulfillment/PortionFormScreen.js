@@ -25,6 +25,7 @@ export default function PortionFormScreen({
   form,
   items,
   renderRowFooter,
+  noteHint,
   footerContent,
 }) {
   const { t } = useTranslation();
@@ -92,7 +93,7 @@ export default function PortionFormScreen({
             {renderRowFooter(item, `rows.${index}`)}
           </PortionRow>
         )}
-        footer={<NoteField />}
+        footer={<NoteField hint={noteHint} />}
       />
     </FormScreen>
   );

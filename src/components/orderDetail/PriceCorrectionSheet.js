@@ -72,6 +72,7 @@ export default function PriceCorrectionSheet({ order, onClose }) {
         name="note"
         label={t('forms.correction.reason')}
         placeholder={t('orderDetail.price.reasonPlaceholder')}
+        hint={t('documents.printedOnStatement')}
       />
     </FormSheet>
   );

@@ -5,9 +5,14 @@ import { useSelector } from 'react-redux';
 
 import { useOrderForm } from '../../hooks/orderForm/useOrderForm';
 import { useLayout } from '../../hooks/useLayout';
-import { selectOrderFormSummary } from '../../store/selectors/orderForm';
+import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
+import {
+  selectIsDraftObsolete,
+  selectOrderFormSummary,
+} from '../../store/selectors/orderForm';
 import { sizes, spacing } from '../../theme';
 import { CONTACT_KIND_BY_ORDER_KIND } from '../../utils/orders';
+import Banner from '../Banner';
 import Card from '../Card';
 import Divider from '../Divider';
 import ContactField from '../forms/ContactField';
@@ -22,6 +27,18 @@ import OrderLineList from './OrderLineList';
 
 const SIDE_PANE_WIDTH = 360;
 
+function listButtons({ isDraftObsolete, isCounterSale }, t) {
+  if (isDraftObsolete) {
+    return [{ label: t('orderForm.saveDraftCopy'), intent: 'draftCopy' }];
+  }
+  return isCounterSale
+    ? [{ label: t('orderForm.completeSale'), intent: 'counterSale' }]
+    : [
+        { label: t('orderForm.saveDraft'), intent: 'draft' },
+        { label: t('common.confirm'), intent: 'confirmed' },
+      ];
+}
+
 /** `source` is described in useOrderForm. */
 export default function OrderForm({ source }) {
   const { t } = useTranslation();
@@ -33,6 +50,13 @@ export default function OrderForm({ source }) {
   const summary = useSelector(state =>
     selectOrderFormSummary(state, form.values.lines),
   );
+  const isDraftObsolete = useValueBeforeWrite(
+    form,
+    useSelector(
+      state => Boolean(source.id) && selectIsDraftObsolete(state, source.id),
+    ),
+  );
+  const { isCounterSale } = form.values;
 
   const leadingFields = (
     <Card>
@@ -52,18 +76,12 @@ export default function OrderForm({ source }) {
           isQuotation={Boolean(source.id)}
         />
       )}
-      <NoteField />
+      <NoteField hint={t(`orderForm.noteHint.${source.kind}`)} />
     </>
   );
-  const draftTitleKey = form.values.isCounterSale
+  const draftTitleKey = isCounterSale
     ? 'orderForm.counterSale'
     : 'orderForm.editDraft';
-  const buttons = form.values.isCounterSale
-    ? [{ label: t('orderForm.completeSale'), intent: 'counterSale' }]
-    : [
-        { label: t('orderForm.saveDraft'), intent: 'draft' },
-        { label: t('common.confirm'), intent: 'confirmed' },
-      ];
 
   return (
     <FormScreen
@@ -72,8 +90,19 @@ export default function OrderForm({ source }) {
       subtitle={source.number}
       isScrollable={false}
       maxWidth={hasDetailPane ? sizes.pageMaxWidth : sizes.formMaxWidth}
-      buttons={buttons}
-      footerContent={<OrderFormTotals summary={summary} values={form.values} />}
+      buttons={listButtons({ isDraftObsolete, isCounterSale }, t)}
+      footerContent={
+        <>
+          {isDraftObsolete && (
+            <Banner
+              tone="warning"
+              icon="lock-outline"
+              message={t('orderForm.notDraft')}
+            />
+          )}
+          <OrderFormTotals summary={summary} values={form.values} />
+        </>
+      }
     >
       <View style={styles.panes}>
         {hasDetailPane && (

@@ -94,7 +94,7 @@ export function useContactActions(contact) {
       buildLink(t(`finance.record.${entryType}`), 'FinanceEntryForm', {
         type: entryType,
       }),
-      buildLink(t(`contacts.${kind}.newOrder`), 'OrderForm', {
+      buildLink(t(`orders.${orderKind}.add`), 'OrderForm', {
         kind: orderKind,
       }),
     ],

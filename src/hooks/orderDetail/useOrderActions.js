@@ -28,6 +28,7 @@ export function useOrderActions({ order, products, contact, sheets }) {
   }
 
   const { id: orderId, kind, contactId } = order;
+  const entryType = ENTRY_TYPE_BY_ORDER_KIND[kind];
   const allowed = getOrderActions(order, permissions, contact);
   const context = { order, products, t, format };
   const lastShipment =
@@ -63,8 +64,8 @@ export function useOrderActions({ order, products, contact, sheets }) {
     !allowed.canFulfill && duplicateButton,
     deliveryNoteButton,
     allowed.canRecordPayment &&
-      buildLink(t(`orderDetail.${kind}.recordPayment`), 'FinanceEntryForm', {
-        type: ENTRY_TYPE_BY_ORDER_KIND[kind],
+      buildLink(t(`finance.record.${entryType}`), 'FinanceEntryForm', {
+        type: entryType,
         contactId,
         orderId,
       }),
@@ -97,6 +98,12 @@ export function useOrderActions({ order, products, contact, sheets }) {
       deliveryNoteButton && {
         icon: 'file-document-outline',
         ...deliveryNoteButton,
+      },
+      allowed.canPrintLabels && {
+        icon: 'qrcode',
+        ...buildLink(t('documents.labels.title'), 'Labels', {
+          productIds: Object.keys(products),
+        }),
       },
       allowed.canAdjustPrice && {
         icon: 'tag-edit-outline',

@@ -19,7 +19,7 @@ import { useWriteForm } from '../useWriteForm';
 
 /**
  * The form of `source`: a draft, or the fields that a new order starts with. The intent of a
- * submission is 'draft', 'confirmed' or 'counterSale'.
+ * submission is 'draft', 'confirmed', 'counterSale', or 'draftCopy' for a new draft in place of `source`.
  */
 export function useOrderForm(source, onInvalid) {
   const { t } = useTranslation();
@@ -29,7 +29,6 @@ export function useOrderForm(source, onInvalid) {
   const [initialValues] = useState(() =>
     buildOrderFormValues(store.getState(), source),
   );
-  const isEdit = Boolean(source.id);
 
   function buildSchema(values) {
     const state = store.getState();
@@ -43,11 +42,15 @@ export function useOrderForm(source, onInvalid) {
 
   function buildWrite(values, { intent, recordId }) {
     const summary = selectOrderFormSummary(store.getState(), values.lines);
+    const lines = summary.savedItems.map(item => item.payloadLine);
+    const isEdit = Boolean(source.id) && intent !== 'draftCopy';
     const write = buildOrderWrite(values, {
-      id: source.id ?? recordId,
+      id: isEdit ? source.id : recordId,
       kind: source.kind,
-      status: intent,
-      lines: summary.savedItems.map(item => item.payloadLine),
+      status: intent === 'confirmed' ? 'confirmed' : 'draft',
+      isCounterSale: intent === 'counterSale',
+      lines:
+        intent === 'draftCopy' ? lines.map(({ id, ...line }) => line) : lines,
       isEdit,
     });
     return { ...write, successMessage: t(`orderForm.saved.${intent}`) };
@@ -60,7 +63,7 @@ export function useOrderForm(source, onInvalid) {
     getRefusedFieldName: getRefusedLineFieldName,
     onInvalid,
     onSaved: ({ payload }) =>
-      isEdit
+      payload.id === source.id
         ? navigation.goBack()
         : navigation.replace('OrderDetail', { orderId: payload.id }),
   });

@@ -10,8 +10,12 @@ import SwitchField from '../../components/forms/SwitchField';
 import TextField from '../../components/forms/TextField';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useReturnResult } from '../../hooks/useScreenResult';
+import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
 import { useWriteForm } from '../../hooks/useWriteForm';
-import { selectContactById } from '../../store/selectors/contacts';
+import {
+  selectContactById,
+  selectContactsByName,
+} from '../../store/selectors/contacts';
 import { ZERO_MONEY } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
 import {
@@ -80,6 +84,14 @@ export default function ContactFormScreen() {
     buildWrite,
     onSaved: ({ payload }) => returnResult(payload?.id),
   });
+  const isNameTaken = useValueBeforeWrite(
+    form,
+    useSelector(state =>
+      selectContactsByName(state, kind, form.values.name).some(
+        ({ id }) => id !== (contactId ?? form.recordId),
+      ),
+    ),
+  );
 
   return (
     <FormScreen
@@ -92,6 +104,7 @@ export default function ContactFormScreen() {
           label={t('contactForm.name')}
           placeholder={t('contactForm.namePlaceholder')}
           autoCapitalize="words"
+          hint={isNameTaken && t(`contactForm.${kind}.nameTaken`)}
           autoFocus={!contactId && !name}
         />
         <TextField
@@ -111,6 +124,7 @@ export default function ContactFormScreen() {
           label={t('contactForm.address')}
           placeholder={t('forms.optional')}
         />
+        <NoteField isLabelHidden={false} placeholder={t('forms.optional')} />
         {kind === 'customer' && (
           <SwitchField
             name="showsPricesOnDeliveryNote"
@@ -129,7 +143,6 @@ export default function ContactFormScreen() {
           />
         </Card>
       )}
-      <NoteField />
     </FormScreen>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
+import FooterSummary from '../../components/FooterSummary';
 import ExcessOffer from '../../components/fulfillment/ExcessOffer';
-import FooterSummary from '../../components/fulfillment/FooterSummary';
 import PortionFormGate from '../../components/fulfillment/PortionFormGate';
 import PortionFormScreen from '../../components/fulfillment/PortionFormScreen';
-import OrderLoader from '../../components/orderDetail/OrderLoader';
-import { usePortionForm } from '../../hooks/orderDetail/usePortionForm';
+import OrderLoader from '../../components/orders/OrderLoader';
+import { usePortionForm } from '../../hooks/fulfillment/usePortionForm';
 import { useFormat } from '../../hooks/useFormat';
 import {
   buildFulfillmentRows,
@@ -26,7 +27,8 @@ function FulfillmentSummary({ items }) {
 
   return (
     <FooterSummary
-      caption={format.formatGlassTotals({ areaM2, weightKg })}
+      variant="heading"
+      captions={[format.formatGlassTotals({ areaM2, weightKg })]}
       figure={formatMeasures(measures, format)}
     />
   );
@@ -34,6 +36,7 @@ function FulfillmentSummary({ items }) {
 
 function FulfillmentForm({ context, rows }) {
   const { order } = context;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { warehouseId } = useRoute().params;
   const { form, items } = usePortionForm({
@@ -65,6 +68,7 @@ function FulfillmentForm({ context, rows }) {
           onChange={row => form.setFieldValue(rowName, row)}
         />
       )}
+      noteHint={order.kind === 'sale' && t('documents.printedOnDeliveryNote')}
       footerContent={<FulfillmentSummary items={items} />}
     />
   );

@@ -1,37 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import EmptyState from '../../components/EmptyState';
 import FirstLoadGate from '../../components/FirstLoadGate';
-import OrderLoader from '../../components/orderDetail/OrderLoader';
 import OrderForm from '../../components/orderForm/OrderForm';
+import OrderFallback from '../../components/orders/OrderFallback';
 import Screen from '../../components/Screen';
-import { useOrder } from '../../hooks/orderDetail/useOrder';
+import { useOrder } from '../../hooks/orders/useOrder';
 import { selectIsFirstLoad } from '../../store/cacheSlice';
 import { copyOrderFields } from '../../utils/orderForm';
 
-function NotDraftScreen({ order }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen title={t('orderForm.editDraft')} subtitle={order.number}>
-      <EmptyState
-        icon="lock-outline"
-        title={t('orderForm.notDraft.title')}
-        message={t('orderForm.notDraft.message')}
-        action={{ label: t('common.done'), onPress: navigation.goBack }}
-      />
-    </Screen>
-  );
-}
-
 function StoredOrderForm({ orderId, isDuplicate, isCounterSale }) {
-  const { order } = useOrder(orderId);
+  const { order, isLoading, error, refetch } = useOrder(orderId);
   // The order is read once, so that a later change or deletion keeps what was typed.
   const [source, setSource] = useState(null);
-  if (!source && order && (isDuplicate || order.status === 'draft')) {
+  if (!source && order) {
     setSource(
       isDuplicate ? copyOrderFields(order) : { ...order, isCounterSale },
     );
@@ -39,7 +22,7 @@ function StoredOrderForm({ orderId, isDuplicate, isCounterSale }) {
   return source ? (
     <OrderForm source={source} />
   ) : (
-    <OrderLoader orderId={orderId} Content={NotDraftScreen} />
+    <OrderFallback isLoading={isLoading} error={error} refetch={refetch} />
   );
 }
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import FooterSummary from '../../components/FooterSummary';
 import SwitchField from '../../components/forms/SwitchField';
-import FooterSummary from '../../components/fulfillment/FooterSummary';
 import PortionFormGate from '../../components/fulfillment/PortionFormGate';
 import PortionFormScreen from '../../components/fulfillment/PortionFormScreen';
-import OrderLoader from '../../components/orderDetail/OrderLoader';
-import { usePortionForm } from '../../hooks/orderDetail/usePortionForm';
+import OrderLoader from '../../components/orders/OrderLoader';
+import { usePortionForm } from '../../hooks/fulfillment/usePortionForm';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
 import { isPositive, sumMoney } from '../../utils/decimal';
@@ -65,9 +65,10 @@ function ReturnForm({ context, rows }) {
           />
         )
       }
+      noteHint={t('documents.printedOnStatement')}
       footerContent={
         <FooterSummary
-          caption={t(`fulfillment.returned.credit.${order.kind}`)}
+          captions={[t(`fulfillment.returned.credit.${order.kind}`)]}
           figure={formatMoney(creditAmount)}
         />
       }

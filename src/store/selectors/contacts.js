@@ -80,3 +80,10 @@ export const selectContactById = (state, contactId) =>
 export const selectReceivables = createDebtTotalSelector('customer');
 
 export const selectPayables = createDebtTotalSelector('supplier');
+
+/** (state, kind, name): the contacts with this name, whatever its case and surrounding spaces. */
+export const selectContactsByName = createSelector(
+  [selectContacts, (state, kind, name) => name.trim().toLowerCase()],
+  (contacts, name) =>
+    contacts.filter(contact => contact.name.toLowerCase() === name),
+);

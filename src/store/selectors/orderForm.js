@@ -10,11 +10,13 @@ import {
   isBlankCutRow,
   isSameCutGroup,
 } from '../../utils/orderFormLines';
+import { selectCachedTable } from '../cacheSlice';
 import { findStockLevel } from '../recordIndexes';
 import { getRecord } from '../table';
 import { selectCompany, selectToday } from './company';
 import { selectContactById } from './contacts';
 import { selectDefaultPaymentMethod } from './finance';
+import { selectOrderById } from './orders';
 import { selectProductById } from './products';
 import { selectRecords } from './records';
 import { selectDefaultWarehouseId, selectWarehouseById } from './warehouses';
@@ -29,6 +31,14 @@ export function buildFormLine(state, source, kind) {
     kind,
     minBillableAreaM2: selectCompany(state).minBillableAreaM2,
   });
+}
+
+/** Whether the server has confirmed, cancelled or deleted the draft. Queued writes do not count. */
+export function selectIsDraftObsolete(state, orderId) {
+  const syncedOrder = getRecord(selectCachedTable(state, 'orders'), orderId);
+  return syncedOrder
+    ? syncedOrder.status !== 'draft'
+    : !selectOrderById(state, orderId);
 }
 
 function getActiveId(record) {

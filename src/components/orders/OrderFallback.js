@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useOrder } from '../../hooks/orderDetail/useOrder';
 import { selectIsOnline } from '../../store/connectionSlice';
 import EmptyState from '../EmptyState';
 import FirstLoadGate from '../FirstLoadGate';
 import Screen from '../Screen';
 import ServerQueryFallback from '../ServerQueryFallback';
 
-/** Renders <Content order products /> once the order has loaded, and its load state until then. */
-export default function OrderLoader({ orderId, Content }) {
+/** The loading, offline, error or not-found screen of a useOrder result that has no order. */
+export default function OrderFallback({ isLoading, error, refetch }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  const { order, products, isLoading, error, refetch } = useOrder(orderId);
 
-  if (order) {
-    return <Content key={orderId} order={order} products={products} />;
-  }
   return (
     <Screen title={t('orderDetail.order')}>
       <FirstLoadGate>
