@@ -70,6 +70,25 @@ def test_recorded_opening_stock_is_skipped(shop):
     assert list_fields(shop, "stockLevels", "qty", "stockValue") == [("50.000", "6000.00")]
 
 
+def test_opening_stock_is_not_added_to_a_counted_level(shop):
+    shop.product = shop.create_product(sku="CL-6")
+    shop.count_stock(expected_qty="0", counted_qty="48")
+
+    job = import_file(shop, build_file())
+
+    assert job["openingStock"]["skippedCount"] == 1
+    assert shop.get_level()["qty"] == "48.000"
+
+
+def test_opening_stock_is_added_to_goods_received_before_the_import(shop):
+    shop.product = shop.create_product(sku="CL-6")
+    shop.receive_purchase("20", "120.00")
+
+    import_file(shop, build_file())
+
+    assert shop.get_level()["qty"] == "70.000"
+
+
 @pytest.mark.parametrize("cells", [{"qty": "60"}, {"cost": "110"}])
 def test_different_second_opening_stock_is_an_error(shop, cells):
     import_file(shop, build_file())

@@ -39,6 +39,8 @@ class OpeningStockPlanner:
         }
         levels = get_company_records(StockLevel, job.member)
         self._moved_product_ids = set(levels.values_list("product_id", flat=True))
+        counted_levels = levels.filter(warehouse=self._warehouse, counted_at__isnull=False)
+        self._counted_product_ids = set(counted_levels.values_list("product_id", flat=True))
 
     def add_opening_stock(
         self, planned_row: PlannedRow, product: Product, values: Mapping[str, Any]
@@ -62,7 +64,8 @@ class OpeningStockPlanner:
     def _is_recorded(self, product: Product, qty: Decimal, values: Mapping[str, Any]) -> bool:
         """Raises CellError if the recorded opening stock differs from what the row states."""
         if product.id not in self._recorded_openings:
-            return False
+            # A count has booked all that was in the warehouse, the opening stock included.
+            return product.id in self._counted_product_ids
         recorded_qty, recorded_value = self._recorded_openings[product.id]
         states_cost = "opening_cost" in values or "stock_value" in values
         if qty != recorded_qty or (
