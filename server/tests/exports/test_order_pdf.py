@@ -41,6 +41,14 @@ def test_sheet_line_has_size_pieces_area_weight_and_amount(shop):
     assert "2440 × 1830 50 223.260 3,348.9 40.00/m² 8,930.40" in read_order(shop, order)
 
 
+def test_billed_area_is_kept_when_the_sheet_size_is_edited(shop):
+    order = shop.create_order("sale", lines=[shop.build_line("50", "40.00", priceUnit="m2")])
+
+    shop.owner.patch(f"/products/{shop.product['id']}", widthMm=3300)
+
+    assert "50 223.260 3,348.9 40.00/m² 8,930.40" in read_order(shop, order)
+
+
 def test_area_of_whole_sheets_is_counted_in_pieces(shop):
     shop.product = shop.create_product(unit="m2")
 

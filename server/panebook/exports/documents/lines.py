@@ -41,9 +41,12 @@ class DocumentLine:
 
     @property
     def area_m2(self) -> Decimal:
-        product = self.order_line.product
+        order_line, product = self.order_line, self.order_line.product
         if product.unit == Unit.M2:
             return self.qty
+        if order_line.price_unit == Unit.M2:
+            # The area must explain the amount, also after the product's size is edited.
+            return order_line.billed_qty * self.qty / order_line.qty
         return self.qty * get_sheet_area(product) if has_size(product) else ZERO
 
     @property
