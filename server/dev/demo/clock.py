@@ -21,16 +21,16 @@ class BusinessClock:
     def start_day(self, days_ago: int) -> None:
         self.days_ago = days_ago
         self.date = self.now.date() - datetime.timedelta(days=days_ago)
-        self.end_time = min(self._combine(CLOSING_TIME), self.now)
+        self.end_time = min(self._build_timestamp(CLOSING_TIME), self.now)
         # Today starts earlier than usual if the shop has only just opened, or not yet.
-        start_time = min(self._combine(OPENING_TIME), self.end_time - MIN_DAY_DURATION)
-        self._move_to(max(start_time, self._combine(datetime.time.min)))
+        start_time = min(self._build_timestamp(OPENING_TIME), self.end_time - MIN_DAY_DURATION)
+        self._move_to(max(start_time, self._build_timestamp(datetime.time.min)))
 
-    def advance(self) -> None:
+    def advance_time(self) -> None:
         """Skip a random fraction of the rest of the day, so that any number of writes fits."""
         self._move_to(self.time + (self.end_time - self.time) * self.random.uniform(0.04, 0.2))
 
-    def _combine(self, time: datetime.time) -> datetime.datetime:
+    def _build_timestamp(self, time: datetime.time) -> datetime.datetime:
         return datetime.datetime.combine(self.date, time, TIME_ZONE)
 
     def _move_to(self, time: datetime.datetime) -> None:

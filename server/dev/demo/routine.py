@@ -69,12 +69,12 @@ class Routine:
             self._sell_at_counter()
         restock_index, remainder = divmod(days_ago, RESTOCK_INTERVAL_DAYS)
         if remainder == 2:
-            self._restock(*CATEGORY_SUPPLIERS[restock_index % len(CATEGORY_SUPPLIERS)])
+            self._restock_category(*CATEGORY_SUPPLIERS[restock_index % len(CATEGORY_SUPPLIERS)])
         if monthly_entry := MONTHLY_ENTRIES.get(self.shop.clock.date.day):
             entry_type, amount, method, note = monthly_entry
             actions.record_entry(self.shop, Role.OWNER, entry_type, amount, method, note=note)
 
-    def _schedule(self, delay_days: int, write: Callable[[], object]) -> None:
+    def _schedule_write(self, delay_days: int, write: Callable[[], object]) -> None:
         self.scheduled_writes[self.shop.clock.days_ago - delay_days].append(write)
 
     def _sell_on_account(self) -> None:
@@ -88,7 +88,7 @@ class Routine:
             role=Role.OWNER if self.random.random() < 0.3 else Role.SALES,
         )
         actions.deliver_order(self.shop, order)
-        self._schedule(self.random.randint(1, 18), partial(self._collect_receipt, order))
+        self._schedule_write(self.random.randint(1, 18), partial(self._collect_receipt, order))
 
     def _draw_line(self, sku: str) -> OrderLineInput:
         qty = self.random.randint(2, self.shop.target_quantities[sku] // 6)
@@ -135,7 +135,7 @@ class Routine:
             ],
         )
 
-    def _restock(self, category: str, supplier_name: str) -> None:
+    def _restock_category(self, category: str, supplier_name: str) -> None:
         quantities = {}
         for sku, qty in self.shop.get_quantities(self.shop.main_warehouse).items():
             missing_qty = (self.shop.target_quantities[sku] - qty) // 5 * 5
@@ -145,5 +145,5 @@ class Routine:
             return
         lines = actions.build_purchase_lines(self.shop, quantities)
         order = actions.place_order(self.shop, supplier_name, lines)
-        self._schedule(2, partial(actions.deliver_order, self.shop, order))
-        self._schedule(12, partial(actions.pay_order, self.shop, order, order.total))
+        self._schedule_write(2, partial(actions.deliver_order, self.shop, order))
+        self._schedule_write(12, partial(actions.pay_order, self.shop, order, order.total))

@@ -38,21 +38,21 @@ def settle_opening_balances(shop: DemoShop) -> None:
 
 
 def close_part_shipped_sale(shop: DemoShop) -> None:
-    order = _sell(shop, "Sunrise Greenhouses", {"CL-4-2440": 40})
+    order = _place_sale(shop, "Sunrise Greenhouses", {"CL-4-2440": 40})
     order = deliver_order(shop, order, is_partial=True)
     shop.write(Role.SALES, close_order, order, note="The second greenhouse is postponed")
     pay_order(shop, order, order.outstanding_amount)
 
 
 def return_to_supplier(shop: DemoShop) -> None:
-    order = deliver_order(shop, _buy(shop, "Coastal Glass Imports", {"LI-5-2440": 20}))
+    order = deliver_order(shop, _place_purchase(shop, "Coastal Glass Imports", {"LI-5-2440": 20}))
     lines = [{"line_id": order.lines.get().id, "qty": Decimal(3)}]
     shop.write(Role.PURCHASER, return_order_lines, order, lines=lines, note="Water stains")
     pay_order(shop, order, order.outstanding_amount)
 
 
 def correct_sale_price(shop: DemoShop) -> None:
-    order = deliver_order(shop, _sell(shop, "Golden Gate Doors", {"CL-6-2440": 30}))
+    order = deliver_order(shop, _place_sale(shop, "Golden Gate Doors", {"CL-6-2440": 30}))
     note = "Agreed 168.00 a sheet"
     shop.write(Role.OWNER, adjust_order_price, order, amount=Decimal(-360), note=note)
 
@@ -92,7 +92,7 @@ def sell_against_prepayment(shop: DemoShop) -> None:
 
 
 def cancel_sale(shop: DemoShop) -> None:
-    order = _sell(shop, "Metro Shopfitters", {"TP-10-2440": 6})
+    order = _place_sale(shop, "Metro Shopfitters", {"TP-10-2440": 6})
     shop.write(Role.SALES, cancel_order, order, note="The customer changed the design")
 
 
@@ -105,7 +105,7 @@ def void_mistyped_expense(shop: DemoShop) -> None:
 
 def take_customer_return(shop: DemoShop) -> None:
     order = deliver_order(
-        shop, _sell(shop, "Brightway Interiors", {"FR-5-2440": 8, "MR-4-2440": 6})
+        shop, _place_sale(shop, "Brightway Interiors", {"FR-5-2440": 8, "MR-4-2440": 6})
     )
     frosted_line, mirror_line = order.lines.all()
     lines = [
@@ -147,15 +147,15 @@ def sell_down_to_low_stock(shop: DemoShop) -> None:
     }
     stock = shop.get_quantities(shop.main_warehouse)
     quantities = {sku: stock[sku] - qty for sku, qty in remaining_quantities.items()}
-    order = deliver_order(shop, _sell(shop, "Red Maple Builders", quantities))
+    order = deliver_order(shop, _place_sale(shop, "Red Maple Builders", quantities))
     pay_order(shop, order, 10_000)
 
 
 def start_partial_deliveries(shop: DemoShop) -> None:
-    sale = _sell(shop, "Pearl River Facades", {"LE-6-3300": 12, "LM-638-2440": 8})
+    sale = _place_sale(shop, "Pearl River Facades", {"LE-6-3300": 12, "LM-638-2440": 8})
     pay_order(shop, sale, 5_000)
     deliver_order(shop, sale, is_partial=True)
-    purchase = _buy(shop, "Anchor Safety Glass", {"TP-8-1830": 30, "LM-638-2440": 20})
+    purchase = _place_purchase(shop, "Anchor Safety Glass", {"TP-8-1830": 30, "LM-638-2440": 20})
     deliver_order(shop, purchase, is_partial=True)
 
 
@@ -177,21 +177,21 @@ def scan_at_shop_floor(shop: DemoShop) -> None:
 def place_open_orders(shop: DemoShop) -> None:
     lines = build_purchase_lines(shop, {"FR-8-2440": 25, "PT-5-2440": 30})
     place_order(shop, "Silver Lake Mirrors", lines, status=OrderStatus.DRAFT)
-    _buy(shop, "Skyline Coated Glass", {"BL-5-2440": 30, "BZ-5-2440": 30})
+    _place_purchase(shop, "Skyline Coated Glass", {"BL-5-2440": 30, "BZ-5-2440": 30})
     lines = [
         build_cut_line(shop, "LI-8-CUT", (900, 350), 12),
         build_cut_line(shop, "CL-6-CUT", (425, 308), 10),
     ]
     note = "Waiting for the final measurements"
     place_order(shop, "Oakline Furniture", lines, status=OrderStatus.DRAFT, note=note)
-    _sell(shop, "Eastside Windows", {"CL-5-2440": 20, "IG-24-1830": 6})
+    _place_sale(shop, "Eastside Windows", {"CL-5-2440": 20, "IG-24-1830": 6})
 
 
-def _sell(shop: DemoShop, customer_name: str, quantities: Quantities) -> Order:
+def _place_sale(shop: DemoShop, customer_name: str, quantities: Quantities) -> Order:
     return place_order(shop, customer_name, build_sale_lines(shop, quantities))
 
 
-def _buy(shop: DemoShop, supplier_name: str, quantities: Quantities) -> Order:
+def _place_purchase(shop: DemoShop, supplier_name: str, quantities: Quantities) -> Order:
     return place_order(shop, supplier_name, build_purchase_lines(shop, quantities))
 
 

@@ -63,7 +63,7 @@ class DemoShop:
         self, role: Role, service: Callable[..., ResultT], /, *args: Any, **kwargs: Any
     ) -> ResultT:
         """Call service as the member with role, a little later than the previous write."""
-        self.clock.advance()
+        self.clock.advance_time()
         with open_write(self.members[role]) as write_context:
             return service(write_context, *args, **kwargs)
 
