@@ -41,7 +41,7 @@ test('a receipt of 400.00 on a sale of 900.00 leaves a balance of 500.00', async
   expect(await getBalance(owner, customer)).toBe('500.00');
 });
 
-test('a refused overpayment of an order is recorded as a prepayment', async ({
+test('an overpayment settles the order, and its excess becomes credit', async ({
   openDevice,
   owner,
 }) => {
@@ -54,12 +54,14 @@ test('a refused overpayment of an order is recorded as a prepayment', async ({
   await device.pressButton('Save');
   await expect(device.getText('Only ¥900.00 is outstanding.')).toBeVisible();
 
-  await device.pressButton('Record as a prepayment');
-  await saveEntry(device, 'Prepayment');
+  await device.page
+    .getByLabel('Keep the extra ¥100.00 as a prepayment')
+    .click();
+  await saveEntry(device, 'Receipt');
 
   expect(await owner.api.get(`/contacts/${customer.id}`)).toMatchObject({
     balance: '-100.00',
-    availableCredit: '1000.00',
+    availableCredit: '100.00',
   });
 });
 

@@ -3702,6 +3702,10 @@ components:
           maxItems: 500
         isPrepayment:
           type: boolean
+        settlesDebts:
+          type: boolean
+          description: 'With isPrepayment: the entry settles debts, and only its excess
+            is credit.'
         note:
           type: string
           nullable: true

@@ -132,8 +132,21 @@ defineScenarios('finance', {
     device.pressButton(t('common.save')),
   ),
 
-  prepayment: buildReceiptFormScenario('25000', ({ device, t }) =>
-    device.pressButton(t('financeEntryForm.recordAsPrepayment.receipt')),
+  excessKept: buildReceiptFormScenario('25000', ({ page, t }) =>
+    page
+      .getByLabel(
+        t('financeEntryForm.keepExcess.receipt', { amount: '¥4,950.00' }),
+      )
+      .click(),
+  ),
+
+  prepayment: buildReceiptFormScenario('25000', ({ page, t }) =>
+    page
+      .getByRole('switch', {
+        name: t('finance.prepayment.receipt'),
+        exact: true,
+      })
+      .click(),
   ),
 
   roundOff: buildReceiptFormScenario('20000', ({ device, t }) =>

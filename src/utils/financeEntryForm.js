@@ -40,18 +40,20 @@ function readMoneyInput(text) {
 
 /**
  * Returns what the typed amounts would settle. unpaidAmount is owedAmount less the cash, and is
- * negative on an overpayment.
+ * negative on an overpayment. isExcessKept tells that the user keeps that as a prepayment.
  */
 export function previewSettlement(values, account) {
   const debts = listAccountDebts(account, values.orderIds);
   const amount = readMoneyInput(values.amount);
   const discountAmount = readMoneyInput(values.discountAmount);
   const owedAmount = sumDebts(debts);
+  const unpaidAmount = subtractMoney(owedAmount, amount);
   return {
     amount,
     discountAmount,
     owedAmount,
-    unpaidAmount: subtractMoney(owedAmount, amount),
+    unpaidAmount,
+    isExcessKept: values.keepsExcess && isNegative(unpaidAmount),
     settlements: spreadEntry({ amount, discountAmount }, debts),
   };
 }
@@ -72,9 +74,9 @@ function classifyAmount(amount, kind, negativeKind) {
 
 /** Returns what the entry leaves: {kind: 'debt' | 'credit' | 'opening' | 'excess', amount}. */
 export function getEntryOutcome(values, contact, preview) {
-  const { amount, discountAmount, unpaidAmount } = preview;
+  const { amount, discountAmount, unpaidAmount, isExcessKept } = preview;
   const mode = getEntryMode(values);
-  if (mode === 'settlement') {
+  if (mode === 'settlement' && !isExcessKept) {
     const debt = subtractMoney(unpaidAmount, discountAmount);
     return classifyAmount(debt, 'debt', 'excess');
   }
@@ -82,8 +84,10 @@ export function getEntryOutcome(values, contact, preview) {
     const credit = subtractMoney(contact.availableCredit, amount);
     return classifyAmount(credit, 'credit', 'excess');
   }
+  const prepaidAmount =
+    mode === 'prepayment' ? amount : negateMoney(unpaidAmount);
   const netCredit = subtractMoney(
-    sumMoney([contact.availableCredit, amount]),
+    sumMoney([contact.availableCredit, prepaidAmount]),
     contact.openingOutstandingAmount,
   );
   return classifyAmount(netCredit, 'credit', 'opening');
@@ -124,6 +128,7 @@ export function buildEntryValues(
     contactId: account.contact?.id ?? '',
     orderIds: orderId ? [orderId] : [],
     isPrepayment: Boolean(isPrepayment) || isDebtFree(account),
+    keepsExcess: false,
     amount: formatMoneyInput(amount),
     isAmountEdited: amount !== undefined,
     ...NO_ROUND_OFF,
@@ -134,14 +139,19 @@ export function buildEntryValues(
   return prefillAmount(values, account);
 }
 
-/** `values` are the converted values of the form. */
-export function buildEntryPayload(values) {
+/** Takes the converted values of the form, and the result of previewSettlement. */
+export function buildEntryPayload(values, { isExcessKept }) {
   const { type, amount, method, date, note } = values;
   const { contactId, orderIds, discountAmount } = values;
   const orderFields =
     orderIds.length > 1 ? { orderIds } : { orderId: orderIds[0] ?? null };
   const fieldsByMode = {
-    settlement: { contactId, discountAmount, ...orderFields },
+    settlement: {
+      contactId,
+      discountAmount,
+      ...orderFields,
+      ...(isExcessKept && { isPrepayment: true, settlesDebts: true }),
+    },
     prepayment: { contactId, isPrepayment: true },
     refund: { contactId, ...orderFields },
     other: {},

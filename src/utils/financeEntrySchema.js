@@ -23,9 +23,9 @@ function addMaximum(rule, maxAmount, errorKey, formatMoney) {
 
 function buildSettlementRules(values, { account, discountLimit, formatMoney }) {
   const preview = previewSettlement(values, account);
-  const amountSign = isPositive(preview.discountAmount)
-    ? 'nonNegative'
-    : 'positive';
+  const amountRule = buildAmountRule({
+    sign: isPositive(preview.discountAmount) ? 'nonNegative' : 'positive',
+  });
   const discountRule = addMaximum(
     buildAmountRule({
       isRequired: false,
@@ -37,12 +37,14 @@ function buildSettlementRules(values, { account, discountLimit, formatMoney }) {
     formatMoney,
   );
   return {
-    amount: addMaximum(
-      buildAmountRule({ sign: amountSign }),
-      preview.owedAmount,
-      'exceedsOutstanding',
-      formatMoney,
-    ),
+    amount: preview.isExcessKept
+      ? amountRule
+      : addMaximum(
+          amountRule,
+          preview.owedAmount,
+          'exceedsOutstanding',
+          formatMoney,
+        ),
     discountAmount: addCheck(
       discountRule,
       () =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import FinanceEntryFormScreen from '../../../src/screens/finance/FinanceEntryFormScreen';
 import { selectContactById } from '../../../src/store/selectors/contacts';
@@ -62,18 +62,6 @@ describe('a receipt for an order', () => {
     expect(server.committedWrites).toEqual([]);
   });
 
-  test('records an overpayment as a prepayment without an order', async () => {
-    const { server } = renderForm();
-
-    await fillField('Amount', '1000');
-    await pressButton('Record as a prepayment');
-    await pressButton('Save');
-
-    const { data } = server.committedWrites[0];
-    expect(data).toMatchObject({ amount: '1000.00', isPrepayment: true });
-    expect(data).not.toHaveProperty('orderId');
-  });
-
   test('keeps the amount when the server refuses it', async () => {
     const { server } = renderForm();
     server.respond(
@@ -109,6 +97,64 @@ describe('a receipt for an order', () => {
     await pressButton('Save');
 
     expect(screen.getByText('¥500.00 left')).toBeOnTheScreen();
+  });
+});
+
+describe('an overpayment', () => {
+  function enableSwitch(label) {
+    return act(async () =>
+      fireEvent(screen.getByLabelText(label), 'valueChange', true),
+    );
+  }
+
+  async function enterOverpayment() {
+    await fillField('Amount', '1000');
+    await enableSwitch('Keep the extra ¥100.00 as a prepayment');
+  }
+
+  test('is sent as a prepayment that settles the order', async () => {
+    const { server } = renderForm();
+
+    await enterOverpayment();
+    await pressButton('Save');
+
+    expect(server.committedWrites[0].data).toMatchObject({
+      amount: '1000.00',
+      orderId: 'order-1',
+      isPrepayment: true,
+      settlesDebts: true,
+    });
+  });
+
+  test('previews only its excess as credit', async () => {
+    renderForm();
+
+    await enterOverpayment();
+
+    expect(screen.getByText('Credit after this')).toBeOnTheScreen();
+    expect(screen.getByText('¥100.00')).toBeOnTheScreen();
+  });
+
+  test('is a plain receipt once the amount is corrected', async () => {
+    const { server } = renderForm();
+
+    await enterOverpayment();
+    await fillField('Amount', '900');
+    await pressButton('Save');
+
+    expect(server.committedWrites[0].data).not.toHaveProperty('isPrepayment');
+  });
+
+  test('can be kept whole as a prepayment without an order', async () => {
+    const { server } = renderForm();
+
+    await fillField('Amount', '1000');
+    await enableSwitch('Prepayment');
+    await pressButton('Save');
+
+    const { data } = server.committedWrites[0];
+    expect(data).toMatchObject({ amount: '1000.00', isPrepayment: true });
+    expect(data).not.toHaveProperty('orderId');
   });
 });
 

@@ -21,6 +21,11 @@ function buildEntryWrite(amount, fields) {
 const orderId = 'order-1';
 const orderReceipt = buildEntryWrite('400', { orderId });
 const prepayment = buildEntryWrite('500', { isPrepayment: true });
+const overpayment = buildEntryWrite('1000', {
+  orderId,
+  isPrepayment: true,
+  settlesDebts: true,
+});
 const voidWrite = ['voidFinanceEntry', { entryId: 'entry-2' }];
 
 const twoOrders = {
@@ -85,6 +90,12 @@ test.each([
       voidWrite,
     ],
     ['0.00', '0.00', '0.00'],
+  ],
+  ['an overpayment', [overpayment], ['0.00', '-100.00', '100.00']],
+  [
+    'voiding an overpayment',
+    [overpayment, voidWrite],
+    ['900.00', '900.00', '0.00'],
   ],
   ['a prepayment', [prepayment], ['900.00', '400.00', '500.00']],
   [

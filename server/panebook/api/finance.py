@@ -61,6 +61,10 @@ class FinanceEntryCreateSerializer(CreateSerializer):
         child=serializers.UUIDField(), max_length=MAX_ORDER_LINE_COUNT, required=False
     )
     is_prepayment = serializers.BooleanField(required=False)
+    settles_debts = serializers.BooleanField(
+        required=False,
+        help_text="With isPrepayment: the entry settles debts, and only its excess is credit.",
+    )
     note = NoteField()
 
 

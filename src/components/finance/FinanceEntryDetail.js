@@ -48,7 +48,7 @@ export default function FinanceEntryDetail({ entry, onClose }) {
   const content = (
     <>
       <EntrySummaryCard entry={entry} />
-      {entry.contactId && !entry.isPrepayment && <EntryOrders entry={entry} />}
+      {entry.contactId && <EntryOrders entry={entry} />}
     </>
   );
 

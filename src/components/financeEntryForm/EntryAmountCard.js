@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { fonts, sizes, spacing, typography } from '../../theme';
-import { isNegative, isPositive } from '../../utils/decimal';
+import { isNegative, isPositive, negateMoney } from '../../utils/decimal';
 import {
   getEntryMode,
   getSuggestedDiscount,
 } from '../../utils/financeEntryForm';
 import Banner from '../Banner';
-import Button from '../Button';
 import Card from '../Card';
 import Divider from '../Divider';
 import MoneyField from '../forms/MoneyField';
@@ -31,10 +30,11 @@ export default function EntryAmountCard({
   const isSettlement = mode === 'settlement' && Boolean(contact);
   const isOverpaid = isSettlement && isNegative(preview.unpaidAmount);
   const credit = { amount: formatMoney(contact?.availableCredit) };
+  const owed = { amount: formatMoney(preview.owedAmount) };
+  const canPrepayAll =
+    mode === 'prepayment' || (isSettlement && !preview.isExcessKept);
   const hintsByMode = {
-    settlement: t('financeEntryForm.outstanding', {
-      amount: formatMoney(preview.owedAmount),
-    }),
+    settlement: t('financeEntryForm.outstanding', owed),
     refund: t('financeEntryForm.refundable', credit),
   };
 
@@ -49,11 +49,12 @@ export default function EntryAmountCard({
         onValueChange={amount => onChange({ amount, isAmountEdited: true })}
       />
       {isOverpaid && (
-        <Button
-          variant="secondary"
-          icon="cash-plus"
-          label={t(`financeEntryForm.recordAsPrepayment.${values.type}`)}
-          onPress={() => onChange({ isPrepayment: true, isAmountEdited: true })}
+        <SwitchField
+          name="keepsExcess"
+          label={t(`financeEntryForm.keepExcess.${values.type}`, {
+            amount: formatMoney(negateMoney(preview.unpaidAmount)),
+          })}
+          hint={t('financeEntryForm.keepExcess.hint', owed)}
         />
       )}
       {isSettlement && (values.hasRoundOff || !isOverpaid) && (
@@ -67,7 +68,7 @@ export default function EntryAmountCard({
       {isSettlement && isPositive(contact.availableCredit) && (
         <Banner message={t('financeEntryForm.unusedCredit', credit)} />
       )}
-      {(isSettlement || mode === 'prepayment') && (
+      {canPrepayAll && (
         <>
           <Divider />
           <SwitchField

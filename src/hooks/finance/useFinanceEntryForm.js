@@ -16,6 +16,7 @@ import {
   isDebtFree,
   NO_ROUND_OFF,
   prefillAmount,
+  previewSettlement,
 } from '../../utils/financeEntryForm';
 import { buildEntrySchema } from '../../utils/financeEntrySchema';
 import { useFormat } from '../useFormat';
@@ -50,18 +51,20 @@ export function useFinanceEntryForm(params) {
     selectContactAccount(state, form.values.contactId),
   );
   const account = useValueBeforeWrite(form, currentAccount);
+  const preview = previewSettlement(form.values, account);
 
   function buildSchema(values) {
     return buildEntrySchema(values, { account, discountLimit, formatMoney });
   }
 
   function buildWrite(values, { recordId }) {
-    const payload = { id: recordId, ...buildEntryPayload(values) };
+    const payload = { id: recordId, ...buildEntryPayload(values, preview) };
+    const kind = payload.settlesDebts ? payload.type : getEntryKind(payload);
     return {
       type: 'createFinanceEntry',
       payload,
       successMessage: t('financeEntryForm.recorded', {
-        kind: t(`finance.kinds.${getEntryKind(payload)}`),
+        kind: t(`finance.kinds.${kind}`),
       }),
     };
   }
@@ -82,5 +85,5 @@ export function useFinanceEntryForm(params) {
     );
   }
 
-  return { form, account, discountLimit, changeValues, changeContact };
+  return { form, account, preview, discountLimit, changeValues, changeContact };
 }

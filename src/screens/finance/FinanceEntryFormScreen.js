@@ -13,17 +13,16 @@ import NoteField from '../../components/forms/NoteField';
 import PaymentMethodField from '../../components/forms/PaymentMethodField';
 import { useFinanceEntryForm } from '../../hooks/finance/useFinanceEntryForm';
 import { selectToday } from '../../store/selectors/company';
-import { getEntryMode, previewSettlement } from '../../utils/financeEntryForm';
+import { getEntryMode } from '../../utils/financeEntryForm';
 
 export default function FinanceEntryFormScreen({ route: { params } }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const { form, account, discountLimit, changeValues, changeContact } =
+  const { form, account, preview, discountLimit, changeValues, changeContact } =
     useFinanceEntryForm(params);
   const { values } = form;
   const { contact, unpaidOrders } = account;
   const mode = getEntryMode(values);
-  const preview = previewSettlement(values, account);
   const defaultKind = params.type === 'payment' ? 'supplier' : 'customer';
 
   return (

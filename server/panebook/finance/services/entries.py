@@ -47,12 +47,13 @@ def create_finance_entry(
     *,
     date: datetime.date | None = None,
     order_ids: Sequence[UUID] = (),
+    settles_debts: bool = False,
     **values: Any,
 ) -> FinanceEntry:
     """Create an entry from values.
 
     A receipt or payment settles its order_id, or else order_ids, or else all that the contact
-    owes. A prepayment settles no order.
+    owes. A prepayment does so only with settles_debts, may exceed them, and has no order_id.
     """
     member = write_context.member
     entry = FinanceEntry(
@@ -63,7 +64,8 @@ def create_finance_entry(
     _check_applicable_fields(entry, order_ids)
     if entry.type not in (EntryType.INCOME, EntryType.EXPENSE):
         orders = list(get_records_by_id(Order, member, order_ids).values())
-        _post_to_contact(write_context, entry, _get_contact(member, entry, orders), orders)
+        contact = _get_contact(member, entry, orders)
+        _post_to_contact(write_context, entry, contact, orders, settles_debts=settles_debts)
     entry.direction = CASH_DIRECTIONS[entry.type, entry.contact_kind]
     save_record(write_context, entry)
     return entry
@@ -98,17 +100,22 @@ def _get_contact(member: Member, entry: FinanceEntry, orders: Sequence[Order]) -
 
 
 def _post_to_contact(
-    write_context: WriteContext, entry: FinanceEntry, contact: Contact, orders: Sequence[Order]
+    write_context: WriteContext,
+    entry: FinanceEntry,
+    contact: Contact,
+    orders: Sequence[Order],
+    *,
+    settles_debts: bool,
 ) -> None:
     entry.contact = contact
     entry.contact_kind = contact.kind
     events = []
     if entry.type == EntryType.REFUND:
         _check_refund(entry, contact, orders)
-    elif entry.is_prepayment:
-        entry.order = None
-    else:
+    elif settles_debts or not entry.is_prepayment:
         events = build_payment_events(write_context, entry, contact, orders)
+    if entry.is_prepayment:
+        entry.order = None
     add_cash_to_contact(contact, entry)
     post_events(write_context, contact, events)
 

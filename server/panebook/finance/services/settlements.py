@@ -44,7 +44,7 @@ def build_payment_events(
     opening_amount = ZERO if orders else contact.opening_outstanding_amount
     orders = orders or list(get_unpaid_orders(contact))
     owed_amount = opening_amount + sum_decimals(order.outstanding_amount for order in orders)
-    if entry.amount + entry.discount_amount > owed_amount:
+    if entry.amount + entry.discount_amount > owed_amount and not entry.is_prepayment:
         raise ExceedsOutstandingAmountError(outstanding_amount=owed_amount)
 
     opening_cash = min(entry.amount, opening_amount)

@@ -51,6 +51,13 @@ def record_prepayment(simulation):
     post_entry(simulation, entry_type, amount, contactId=contact["id"], isPrepayment=True)
 
 
+def overpay_order(simulation):
+    order = simulation.choose_record("orders", status=BILLED_STATUSES)
+    amount = Decimal(order["outstandingAmount"]) + Decimal(simulation.choose(AMOUNTS))
+    fields = {"orderId": order["id"], "isPrepayment": True, "settlesDebts": True}
+    post_entry(simulation, ENTRY_TYPES[order["kind"]], str(amount), **fields)
+
+
 def allocate_credit(simulation):
     order = simulation.choose_record("orders", status=BILLED_STATUSES)
     contact = simulation.choose_record("contacts", id=order["contactId"])
@@ -88,6 +95,7 @@ MONEY_OPERATIONS = {
     pay_chosen_orders: 2,
     pay_contact: 2,
     record_prepayment: 1,
+    overpay_order: 1,
     allocate_credit: 6,
     refund_credit: 3,
     record_income_or_expense: 0.5,

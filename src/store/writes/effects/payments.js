@@ -44,19 +44,21 @@ function buildEntry(overlay, payload) {
 }
 
 /** Returns the order payments of `entry`, or null if it exceeds the debt or credit. */
-function buildPayments(overlay, entry, contact, orderIds = []) {
+function buildPayments(overlay, entry, contact, payload) {
+  const { orderId, orderIds = [], settlesDebts } = payload;
   if (entry.type === 'refund') {
     return toDecimal(contact.availableCredit).gte(entry.amount) ? [] : null;
   }
-  if (entry.isPrepayment) {
+  if (entry.isPrepayment && !settlesDebts) {
     return [];
   }
   const debts = listDebts(
     contact,
     overlay.listContactOrders(contact.id),
-    entry.orderId ? [entry.orderId] : orderIds,
+    orderId ? [orderId] : orderIds,
   );
-  return sumDecimals([entry.amount, entry.discountAmount]).lte(sumDebts(debts))
+  const settledAmount = sumDecimals([entry.amount, entry.discountAmount]);
+  return entry.isPrepayment || settledAmount.lte(sumDebts(debts))
     ? spreadEntry(entry, debts).filter(payment => payment.order)
     : null;
 }
@@ -77,7 +79,7 @@ export function applyFinanceEntry(overlay, write, payload) {
   const entry = buildEntry(overlay, payload);
   const contact = overlay.get('contacts', entry.contactId);
   const payments = contact
-    ? buildPayments(overlay, entry, contact, payload.orderIds)
+    ? buildPayments(overlay, entry, contact, payload)
     : [];
   overlay.insert('financeEntries', { ...entry, isUnapplied: !payments });
   if (!payments) {
