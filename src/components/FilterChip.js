@@ -1,7 +1,9 @@
+import { use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useColors } from '../theme';
 import AppText from './AppText';
+import { RevealChipContext } from './FilterBar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -19,11 +21,21 @@ export default function FilterChip({
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.card, borderColor: colors.fieldBorder };
+
+  const revealChip = use(RevealChipContext);
+  const [frame, setFrame] = useState(null);
+  useEffect(() => {
+    if (isSelected && frame) {
+      revealChip?.(frame);
+    }
+  }, [isSelected, frame, revealChip]);
+
   return (
     <Touchable
       label={label}
       aria-selected={isSelected}
       disabled={disabled}
+      onLayout={event => setFrame(event.nativeEvent.layout)}
       onPress={() => onPress()}
       style={styles.target}
     >

@@ -45,6 +45,11 @@ export function layOutBars(bars, domain, plot) {
   });
 }
 
+/** Returns the index of the bar whose slot is nearest to `x`. */
+export function getBarIndex(x, barCount, plotWidth) {
+  return clampOffset(Math.floor((x / plotWidth) * barCount), 1, barCount);
+}
+
 /** Returns {index, x, width} for each bar whose axis label has room. */
 export function layOutLabels(barCount, plotWidth) {
   const slotWidth = plotWidth / barCount;

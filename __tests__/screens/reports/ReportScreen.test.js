@@ -1,4 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import ReportScreen from '../../../src/screens/reports/ReportScreen';
 import { requestSync } from '../../../src/store/syncThunks';
@@ -70,6 +74,22 @@ test('pressing a day without trade shows its value', async () => {
   expect(
     screen.getByText('¥0.00', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+test('dragging past the end of the chart selects its last bar', async () => {
+  await renderLoadedReport();
+  const lastBar = screen.getByRole('button', { name: /^8 Jan 2027/ });
+  fireEvent(lastBar, 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('chart-drag'), [
+      { x: 10 },
+      { x: 20 },
+      { x: 310 },
+    ]),
+  );
+
+  expect(lastBar).toBeSelected();
 });
 
 test('a single day is charted with the six days before it', async () => {

@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { spacing, typography } from '../../theme';
-import { getBarEnd, layOutBars, layOutLabels } from '../../utils/chartLayout';
+import {
+  getBarEnd,
+  getBarIndex,
+  layOutBars,
+  layOutLabels,
+} from '../../utils/chartLayout';
 import { calculateScale } from '../../utils/chartScale';
 import AppText from '../AppText';
 import BarPlot from './BarPlot';
@@ -54,7 +60,8 @@ function CategoryAxis({ bars, plotWidth }) {
 
 /**
  * Each of `bars` is {key, label, title, value, base?}: `label` is on the axis, and `title`
- * is in the tooltip of the selected bar. A bar's whole column is a button that selects it.
+ * is in the tooltip of the selected bar. A bar's whole column is a button that selects it,
+ * and so does dragging across the plot, since a column can be narrower than a finger.
  */
 export default function BarChart({
   bars,
@@ -65,6 +72,13 @@ export default function BarChart({
 }) {
   const [plotWidth, measurePlot] = useMeasuredWidth();
   const [pressedKey, setPressedKey] = useState(null);
+  const panGesture = usePanGesture({
+    testID: 'chart-drag',
+    activeOffsetX: [-spacing.sm, spacing.sm],
+    failOffsetY: [-spacing.md, spacing.md],
+    onUpdate: ({ x }) =>
+      setPressedKey(bars[getBarIndex(x, bars.length, plotWidth)].key),
+  });
 
   const selectedKey = bars.some(bar => bar.key === pressedKey)
     ? pressedKey
@@ -97,18 +111,20 @@ export default function BarChart({
             scale={scale}
             selectedIndex={selectedIndex}
           />
-          <View style={[StyleSheet.absoluteFill, styles.targets]}>
-            {bars.map(bar => (
-              <Pressable
-                key={bar.key}
-                role="button"
-                aria-label={`${bar.title}, ${formatBarValue(bar)}`}
-                aria-selected={bar.key === selectedKey}
-                onPress={() => setPressedKey(bar.key)}
-                style={styles.fill}
-              />
-            ))}
-          </View>
+          <GestureDetector gesture={panGesture}>
+            <View style={[StyleSheet.absoluteFill, styles.targets]}>
+              {bars.map(bar => (
+                <Pressable
+                  key={bar.key}
+                  role="button"
+                  aria-label={`${bar.title}, ${formatBarValue(bar)}`}
+                  aria-selected={bar.key === selectedKey}
+                  onPress={() => setPressedKey(bar.key)}
+                  style={styles.fill}
+                />
+              ))}
+            </View>
+          </GestureDetector>
         </View>
         <View aria-hidden style={styles.categoryAxis}>
           {plotWidth > 0 && <CategoryAxis bars={bars} plotWidth={plotWidth} />}
