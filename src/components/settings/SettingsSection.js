@@ -1,7 +1,5 @@
-import { Fragment } from 'react';
-
 import Card from '../Card';
-import Divider from '../Divider';
+import DividedRows from '../DividedRows';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
 import SectionTitle from '../SectionTitle';
@@ -12,16 +10,16 @@ export default function SettingsSection({ title, rows }) {
     <>
       <SectionTitle title={title} />
       <Card>
-        {rows.filter(Boolean).map(({ icon, tone, ...rowProps }, index) => (
-          <Fragment key={icon}>
-            {index > 0 && <Divider isInset />}
+        <DividedRows>
+          {rows.filter(Boolean).map(({ icon, tone, ...rowProps }) => (
             <ListRow
+              key={icon}
               leading={<IconBadge icon={icon} tone={tone} />}
               hasChevron={Boolean(rowProps.onPress)}
               {...rowProps}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </Card>
     </>
   );

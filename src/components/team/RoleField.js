@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import { useFormField } from '../../hooks/useFormField';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
-import Divider from '../Divider';
+import DividedRows from '../DividedRows';
 import Icon from '../Icon';
 import IconBadge from '../IconBadge';
 import SectionTitle from '../SectionTitle';
@@ -56,16 +55,16 @@ export default function RoleField() {
     <>
       <SectionTitle title={t('team.role')} />
       <Card role="radiogroup" aria-label={t('team.role')}>
-        {Object.keys(ROLE_ICONS).map((role, index) => (
-          <Fragment key={role}>
-            {index > 0 && <Divider isInset />}
+        <DividedRows>
+          {Object.keys(ROLE_ICONS).map(role => (
             <RoleOption
+              key={role}
               role={role}
               isChecked={role === field.value}
               onPress={() => field.setValue(role)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </Card>
     </>
   );
