@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { selectCachedTable, selectHistoryBoundary } from '../store/cacheSlice';
 import { selectIsOnline } from '../store/connectionSlice';
 import { useGetOlderRecordsInfiniteQuery } from '../store/endpoints/history';
+import { selectUncachedRecords } from '../store/selectors/records';
 import { BY_NEWEST_CREATION } from '../store/sortOrders';
 import { getRecord } from '../store/table';
 import { sortRecords } from '../store/tableIndex';
@@ -56,14 +57,21 @@ export function usePagedHistory({
   );
   const pages = currentData?.pages;
 
-  const records = useMemo(() => {
-    const olderRecords = pages?.flatMap(page =>
-      listUncachedRecords(page, table),
-    );
-    return olderRecords?.length
-      ? sortRecords([...cachedRecords, ...olderRecords], BY_NEWEST_CREATION)
-      : cachedRecords;
-  }, [cachedRecords, pages, table]);
+  const fetchedRecords = useMemo(
+    () => pages?.flatMap(page => listUncachedRecords(page, table)) ?? [],
+    [pages, table],
+  );
+  const olderRecords = useSelector(
+    state => selectUncachedRecords(state, resource, fetchedRecords),
+    shallowEqual,
+  );
+  const records = useMemo(
+    () =>
+      olderRecords.length > 0
+        ? sortRecords([...cachedRecords, ...olderRecords], BY_NEWEST_CREATION)
+        : cachedRecords,
+    [cachedRecords, olderRecords],
+  );
 
   /** Loads the next page, or retries after an error. */
   function loadMore() {

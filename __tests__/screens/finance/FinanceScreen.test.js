@@ -9,6 +9,7 @@ import {
 } from '../../support/factories';
 import { buildErrorResponse, createFakeServer } from '../../support/fakeServer';
 import { fillField, pressButton } from '../../support/formActions';
+import { buildHistoryRecords } from '../../support/historyRecords';
 import { renderScreen } from '../../support/renderScreen';
 import {
   PHONE_WIDTH,
@@ -197,6 +198,30 @@ describe('the detail of an entry', () => {
       isOnline: false,
       writes: [{ type: 'voidFinanceEntry', payload: { entryId: 'entry-2' } }],
     });
+
+    expect(queryRow('Expense')).toHaveTextContent(/Void.*Pending/);
+  });
+
+  test('an uncached entry voided offline is listed as void and pending', async () => {
+    const { server } = await renderFinance({
+      records: { financeEntries: buildHistoryRecords(buildFinanceEntry, 500) },
+    });
+    const oldExpense = {
+      ...records.financeEntries[1],
+      createdAt: '2025-12-01T02:00:00Z',
+    };
+    server.respond('GET /finance-entries', {
+      data: { results: [oldExpense], next: null },
+    });
+    await pressButton('Last month');
+    await screen.findByRole('button', { name: 'Expense' });
+    server.isReachable = false;
+
+    await pressButton('Expense');
+    await pressButton('Void entry');
+    await fillField('Reason', 'Entered twice');
+    await pressButton('Void entry');
+    await pressButton('Close');
 
     expect(queryRow('Expense')).toHaveTextContent(/Void.*Pending/);
   });

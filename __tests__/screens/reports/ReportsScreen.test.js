@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import ReportsScreen from '../../../src/screens/reports/ReportsScreen';
+import { requestSync } from '../../../src/store/syncThunks';
+import { buildOrder } from '../../support/factories';
 import { buildErrorResponse, createFakeServer } from '../../support/fakeServer';
 import { pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
@@ -11,6 +13,8 @@ const HEADER_LABELS = [
   'Hide costs',
   'Offline. Reports update when you reconnect.',
 ];
+
+jest.useFakeTimers();
 
 test.each([
   [
@@ -57,3 +61,28 @@ test('a card with a total opens its report', async () => {
     params: { type: 'sales' },
   });
 });
+
+test.each([
+  [50, 1],
+  [300, 2],
+])(
+  'within %i s, five syncs with changes refresh a card %i times',
+  async (elapsedSeconds, expectedCount) => {
+    const server = createFakeServer({ role: 'sales' });
+    const handleRequest = jest.fn(buildSalesResponse);
+    server.respond('GET /reports/sales', handleRequest);
+    server.respond('GET /reports/receivables-aging', buildErrorResponse(500));
+    const { store } = renderScreen(<ReportsScreen />, { server });
+    await screen.findByText('¥1,200.00');
+    handleRequest.mockClear();
+
+    for (let syncCount = 0; syncCount < 5; syncCount += 1) {
+      server.saveRecords({ orders: [buildOrder()] });
+      await act(() => store.dispatch(requestSync()));
+      await act(() => jest.advanceTimersByTimeAsync(100));
+    }
+    await act(() => jest.advanceTimersByTimeAsync(elapsedSeconds * 1000));
+
+    expect(handleRequest).toHaveBeenCalledTimes(expectedCount);
+  },
+);

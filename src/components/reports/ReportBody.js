@@ -24,7 +24,7 @@ export default function ReportBody({
   const { isOnline } = summary;
   const error = summary.error ?? chart.error;
 
-  if (!summary.report || !chart.report) {
+  if (!summary.data || !chart.data) {
     return (
       <ServerQueryFallback
         query={{ isOnline, error, refetch: refresh }}
@@ -34,7 +34,7 @@ export default function ReportBody({
     );
   }
 
-  const isStale = !isOnline || Boolean(error ?? (table.report && table.error));
+  const isStale = !isOnline || Boolean(error ?? (table.data && table.error));
   const overview = (
     <>
       {isStale && (
@@ -48,8 +48,8 @@ export default function ReportBody({
       <ReportSummaryCard
         type={type}
         dateRange={filters.dateRange}
-        report={summary.report}
-        chartReport={chart.report}
+        report={summary.data}
+        chartReport={chart.data}
       />
     </>
   );

@@ -19,6 +19,9 @@ import ListRow from '../ListRow';
 import Touchable from '../Touchable';
 import ChangeChip from './ChangeChip';
 
+// The owner's list has seven cards, each with a request of its own.
+const MIN_REFRESH_INTERVAL_MS = 60000;
+
 function FigureSkeleton() {
   const { t } = useTranslation();
   const colors = useColors();
@@ -39,11 +42,14 @@ export default function ReportCard({ type, dateRange, isPaused, style }) {
   const format = useFormat();
   const { areCostsMasked } = useCostMask();
   const { icon, figureName, dateFilter, hasCosts } = REPORT_TYPES[type];
-  const { report, error } = useReportQuery(
-    type,
-    buildReportParameters(type, { dateRange }),
-    { isPaused },
-  );
+  const {
+    data: report,
+    error,
+    isOnline,
+  } = useReportQuery(type, buildReportParameters(type, { dateRange }), {
+    isPaused,
+    minRefreshIntervalMs: MIN_REFRESH_INTERVAL_MS,
+  });
 
   const title = t(`reports.types.${type}.title`);
   const description = t(`reports.types.${type}.description`);
@@ -66,7 +72,7 @@ export default function ReportCard({ type, dateRange, isPaused, style }) {
           subtitle={description}
         />
         <View style={styles.preview}>
-          {report || error ? (
+          {report || error || !isOnline ? (
             <View style={styles.figureLine}>
               <AppText variant="title">{figure}</AppText>
               {hasTrend && <ChangeChip type={type} report={report} />}

@@ -38,7 +38,7 @@ function choosePercentName(type, rows) {
 
 function TablePlaceholder({ type, query }) {
   const { t } = useTranslation();
-  if (query.report) {
+  if (query.data) {
     return (
       <EmptyState
         isCompact
@@ -66,7 +66,7 @@ export default function ReportTable({
   onRefresh,
 }) {
   const { t } = useTranslation();
-  const { report } = query;
+  const report = query.data;
   const { grouping } = filters;
   const rows = useMemo(
     () => listTableRows(report, REPORT_TYPES[type].figureName, grouping),

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useGetEntryTotalsQuery } from '../../store/endpoints/finance';
+import { getEntryTotals } from '../../store/endpoints/finance';
 import { selectFinanceEntries } from '../../store/selectors/finance';
 import { matchesEntryFilters } from '../../utils/financeEntries';
 import { usePagedHistory } from '../usePagedHistory';
@@ -18,14 +18,15 @@ export function useFilteredEntries(type, { startDate, endDate }) {
     () => cachedEntries.filter(entry => matchesEntryFilters(entry, filters)),
     [cachedEntries, filters],
   );
+  const history = usePagedHistory({
+    resource: 'financeEntries',
+    filters,
+    cachedRecords,
+  });
   return {
     hasEntries: cachedEntries.length > 0,
-    hasUnsyncedEntries: cachedRecords.some(entry => entry.syncStatus),
-    history: usePagedHistory({
-      resource: 'financeEntries',
-      filters,
-      cachedRecords,
-    }),
-    totalsQuery: useServerQuery(useGetEntryTotalsQuery, filters),
+    hasUnsyncedEntries: history.records.some(entry => entry.syncStatus),
+    history,
+    totalsQuery: useServerQuery(getEntryTotals, filters),
   };
 }

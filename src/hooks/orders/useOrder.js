@@ -1,15 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { ErrorCode } from '../../api/apiError';
 import { selectCachedTable, selectIsFirstLoad } from '../../store/cacheSlice';
 import { selectIsOnline } from '../../store/connectionSlice';
 import { useGetOrderQuery } from '../../store/endpoints/order';
-import {
-  selectLineProducts,
-  selectUncachedOrder,
-} from '../../store/selectors/orderDetail';
+import { selectLineProducts } from '../../store/selectors/orderDetail';
 import { selectOrderById } from '../../store/selectors/orders';
+import { selectUncachedRecords } from '../../store/selectors/records';
 import { getRecord } from '../../store/table';
 import { isOrderOpen } from '../../utils/orders';
 
@@ -38,9 +36,10 @@ export function useOrder(orderId) {
   }, [shouldRetry, refetch]);
 
   const isDeleted = error?.status === 404;
+  const fetchedOrders = useMemo(() => [currentData], [currentData]);
   const currentOrder = useSelector(state =>
     currentData && !isDeleted
-      ? selectUncachedOrder(state, currentData)
+      ? selectUncachedRecords(state, 'orders', fetchedOrders)[0]
       : selectOrderById(state, orderId),
   );
 

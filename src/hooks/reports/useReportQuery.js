@@ -1,37 +1,48 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../../store/connectionSlice';
 import { getReport } from '../../store/endpoints/reports';
+import { useServerQuery } from '../useServerQuery';
+
+const DEFAULT_MIN_REFRESH_INTERVAL_MS = 5000;
 
 /**
- * Loads a report. Unlike the data of useServerQuery, `report` stays readable offline and after
- * a failed refresh, which the next sync repeats. With `isPaused`, only the cached result is read.
+ * A useServerQuery for a report. The first sync with changes refreshes it at once, and further
+ * ones at most every `minRefreshIntervalMs`.
  */
-export function useReportQuery(type, parameters, { isPaused = false } = {}) {
+export function useReportQuery(
+  type,
+  parameters,
+  {
+    isPaused = false,
+    minRefreshIntervalMs = DEFAULT_MIN_REFRESH_INTERVAL_MS,
+  } = {},
+) {
   const { i18n } = useTranslation();
-  const lastSyncedAt = useSelector(state => state.connection.lastSyncedAt);
-  const isOnline = useSelector(selectIsOnline);
-  const query = { type, parameters, language: i18n.language };
-  const { refetch } = getReport.useQuerySubscription(query, { skip: isPaused });
-  const { currentData, error, isError, fulfilledTimeStamp } =
-    getReport.useQueryState(query);
+  const query = useServerQuery(
+    getReport,
+    { type, parameters, language: i18n.language },
+    { keepsStaleData: true, isPaused },
+  );
+  const { data, error, isOnline, isFetching, refetch } = query;
+  const isOutdated = useSelector(
+    state => Boolean(data) && data.syncCursor !== state.cache.cursor,
+  );
+  const needsRefresh =
+    isOutdated && isOnline && !isPaused && !isFetching && !error;
 
-  const retryFailedRequest = useEffectEvent(() => {
-    if (isError && !isPaused) {
-      refetch();
-    }
-  });
+  const nextRefreshTimeRef = useRef(0);
   useEffect(() => {
-    retryFailedRequest();
-  }, [lastSyncedAt]);
+    if (!needsRefresh) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      nextRefreshTimeRef.current = Date.now() + minRefreshIntervalMs;
+      refetch();
+    }, Math.max(0, nextRefreshTimeRef.current - Date.now()));
+    return () => clearTimeout(timeoutId);
+  }, [needsRefresh, data, minRefreshIntervalMs, refetch]);
 
-  return {
-    report: currentData,
-    error: isError ? error : undefined,
-    isOnline,
-    loadedAt: fulfilledTimeStamp && new Date(fulfilledTimeStamp).toISOString(),
-    refetch,
-  };
+  return query;
 }

@@ -16,7 +16,7 @@ import { useCostMask } from '../../hooks/useCostMask';
 import { useDateRange } from '../../hooks/useDateRange';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { useGetStatementQuery } from '../../store/endpoints/finance';
+import { getStatement } from '../../store/endpoints/finance';
 import { selectContactById } from '../../store/selectors/contacts';
 
 const DATE_PRESETS = [
@@ -37,7 +37,7 @@ export default function StatementScreen({ route }) {
   const [isSharing, setIsSharing] = useState(false);
   const { startDate, endDate } = dateRange;
   const parameters = { contactId, startDate, endDate };
-  const query = useServerQuery(useGetStatementQuery, parameters);
+  const query = useServerQuery(getStatement, parameters);
   const statement = contact && query.data;
 
   return (

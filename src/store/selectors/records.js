@@ -1,4 +1,5 @@
-import { getRecord } from '../table';
+import { createSelector } from '@reduxjs/toolkit';
+import { getRecord, upsertRecords } from '../table';
 import { applyWrite } from '../writes/applyWrite';
 import { createRecordBuffer } from '../writes/recordBuffer';
 
@@ -17,7 +18,7 @@ function startsWithWrites(writes, prefixWrites) {
   );
 }
 
-export function overlayWrites(cache, writes, previous) {
+function overlayWrites(cache, writes, previous) {
   // The queue can outlive the cache, until the next snapshot arrives.
   if (writes.length === 0 || !cache.company) {
     return cache;
@@ -55,3 +56,21 @@ export const selectRecords = createRecordsSelector();
 export function selectRecordById(state, tableName, id) {
   return getRecord(selectRecords(state)[tableName], id);
 }
+
+/** (state, tableName, records): `records` from outside the cache, with the queued writes applied. */
+export const selectUncachedRecords = createSelector(
+  [
+    state => state.cache,
+    state => state.queue.writes,
+    (state, tableName) => tableName,
+    (state, tableName, records) => records,
+  ],
+  (cache, writes, tableName, records) => {
+    if (writes.length === 0 || records.length === 0) {
+      return records;
+    }
+    const table = upsertRecords(cache[tableName], records);
+    const tables = overlayWrites({ ...cache, [tableName]: table }, writes, {});
+    return records.flatMap(({ id }) => getRecord(tables[tableName], id) ?? []);
+  },
+);
