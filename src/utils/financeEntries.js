@@ -13,6 +13,14 @@ export function getSignedAmount({ direction, amount }) {
   return direction === 'in' ? amount : negateMoney(amount);
 }
 
+/** Returns 'customer', 'supplier', or null for income and expenses. */
+export function getEntryContactKind({ type, direction }) {
+  if (type === 'refund') {
+    return direction === 'in' ? 'supplier' : 'customer';
+  }
+  return { receipt: 'customer', payment: 'supplier' }[type] ?? null;
+}
+
 /** Returns the types that the role can record. A refund is omitted: it starts from a contact. */
 export function listRecordableTypes(permissions) {
   return [

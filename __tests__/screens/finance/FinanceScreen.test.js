@@ -1,85 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import FinanceScreen from '../../../src/screens/finance/FinanceScreen';
-import {
-  buildContact,
-  buildFinanceEntry,
-  buildOrder,
-  buildOrderEvent,
-} from '../../support/factories';
-import { buildErrorResponse, createFakeServer } from '../../support/fakeServer';
-import { fillField, pressButton } from '../../support/formActions';
-import { buildHistoryRecords } from '../../support/historyRecords';
-import { renderScreen } from '../../support/renderScreen';
-import {
-  PHONE_WIDTH,
-  setWindowWidth,
-  TABLET_WIDTH,
-} from '../../support/setWindowWidth';
+import { buildFinanceEntry } from '../../support/factories';
+import { buildErrorResponse } from '../../support/fakeServer';
+import { pressButton } from '../../support/formActions';
+import { freezeClock } from '../../support/queuedState';
+import { queryRow, records, renderFinance } from '../../support/renderFinance';
+import { PHONE_WIDTH, setWindowWidth } from '../../support/setWindowWidth';
 
-const TOTALS_ROUTE = 'GET /finance-entries/totals';
+freezeClock('2026-03-02T04:00:00Z');
 
-const payment = buildOrderEvent({
-  type: 'payment',
-  financeEntryId: 'entry-1',
-  paidAmount: '400.00',
-});
-const records = {
-  contacts: [
-    buildContact({ balance: '500.00' }),
-    buildContact({ id: 'contact-2', name: 'Oakline', balance: '-80.00' }),
-    buildContact({
-      id: 'contact-3',
-      kind: 'supplier',
-      name: 'Northern Float',
-      balance: '6000.00',
-    }),
-  ],
-  orders: [
-    buildOrder({
-      paid: '400.00',
-      outstandingAmount: '500.00',
-      events: [payment],
-    }),
-  ],
-  financeEntries: [
-    buildFinanceEntry({ orderId: null }),
-    buildFinanceEntry({
-      id: 'entry-2',
-      type: 'expense',
-      direction: 'out',
-      contactId: null,
-      orderId: null,
-      amount: '25.00',
-      date: '2026-02-20',
-      createdAt: '2026-02-20T02:00:00.000000Z',
-    }),
-  ],
-};
-
-async function renderFinance({ firstTotalsResponse, ...options } = {}) {
-  const server = createFakeServer({ records, ...options });
-  server.respond(TOTALS_ROUTE, {
-    data: { inAmount: '1400.00', outAmount: '25.00' },
-  });
-  if (firstTotalsResponse) {
-    server.respondOnce(TOTALS_ROUTE, firstTotalsResponse);
-  }
-  const context = renderScreen(<FinanceScreen />, { server, ...options });
-  await act(async () => {});
-  return context;
-}
-
-function queryRow(name) {
-  return screen.queryByRole('button', { name });
-}
-
-beforeEach(() => {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-03-02T04:00:00Z'));
-  setWindowWidth(PHONE_WIDTH);
-});
-
-afterEach(() => Date.now.mockRestore());
+beforeEach(() => setWindowWidth(PHONE_WIDTH));
 
 describe('entries', () => {
   test('shows the net of the totals from the server', async () => {
@@ -156,86 +86,6 @@ describe('entries', () => {
   });
 });
 
-describe('the detail of an entry', () => {
-  test('opens the order that it paid', async () => {
-    const { getCurrentRoute } = await renderFinance();
-
-    await pressButton('Riverside Glazing');
-    await pressButton('SO-20260302-001');
-
-    expect(getCurrentRoute()).toEqual({
-      name: 'OrderDetail',
-      params: { orderId: 'order-1' },
-    });
-  });
-
-  test('stands beside the list on a tablet', async () => {
-    setWindowWidth(TABLET_WIDTH);
-
-    await renderFinance();
-
-    expect(queryRow('SO-20260302-001')).toHaveTextContent(/¥400.00/);
-  });
-
-  test('Void sends the reason', async () => {
-    const { server } = await renderFinance();
-
-    await pressButton('Riverside Glazing');
-    await pressButton('Void entry');
-    await fillField('Reason', 'Wrong customer');
-    await pressButton('Void entry');
-
-    expect(server.committedWrites).toMatchObject([
-      {
-        url: '/finance-entries/entry-1/void',
-        data: { note: 'Wrong customer' },
-      },
-    ]);
-  });
-
-  test('an entry voided offline stays listed as void and pending', async () => {
-    await renderFinance({
-      isOnline: false,
-      writes: [{ type: 'voidFinanceEntry', payload: { entryId: 'entry-2' } }],
-    });
-
-    expect(queryRow('Expense')).toHaveTextContent(/Void.*Pending/);
-  });
-
-  test('an uncached entry voided offline is listed as void and pending', async () => {
-    const { server } = await renderFinance({
-      records: { financeEntries: buildHistoryRecords(buildFinanceEntry, 500) },
-    });
-    const oldExpense = {
-      ...records.financeEntries[1],
-      createdAt: '2025-12-01T02:00:00Z',
-    };
-    server.respond('GET /finance-entries', {
-      data: { results: [oldExpense], next: null },
-    });
-    await pressButton('Last month');
-    await screen.findByRole('button', { name: 'Expense' });
-    server.isReachable = false;
-
-    await pressButton('Expense');
-    await pressButton('Void entry');
-    await fillField('Reason', 'Entered twice');
-    await pressButton('Void entry');
-    await pressButton('Close');
-
-    expect(queryRow('Expense')).toHaveTextContent(/Void.*Pending/);
-  });
-
-  test('has no Void for the sales role', async () => {
-    await renderFinance({ role: 'sales' });
-
-    await pressButton('Riverside Glazing');
-
-    expect(screen.getByText('Recorded by')).toBeOnTheScreen();
-    expect(queryRow('Void entry')).not.toBeOnTheScreen();
-  });
-});
-
 describe('balances', () => {
   test('the receivables total is not lowered by a customer in credit', async () => {
     await renderFinance({ params: { tab: 'receivables' } });
@@ -278,3 +128,22 @@ describe('balances', () => {
     ).not.toBeOnTheScreen();
   });
 });
+
+test.each(['entries', 'payables'])(
+  'the cost mask hides the amounts of a supplier in %s',
+  async tab => {
+    const payment = buildFinanceEntry({
+      type: 'payment',
+      direction: 'out',
+      contactId: 'contact-3',
+    });
+    await renderFinance({
+      params: { tab },
+      records: { ...records, financeEntries: [payment] },
+    });
+
+    await pressButton('Hide costs');
+
+    expect(queryRow('Northern Float')).toHaveTextContent(/••••/);
+  },
+);

@@ -16,6 +16,7 @@ import Card from '../Card';
 import CardList from '../CardList';
 import ContactDetail from '../contacts/ContactDetail';
 import ContactRow from '../contacts/ContactRow';
+import CostScope from '../CostScope';
 import Divider from '../Divider';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';
@@ -107,7 +108,7 @@ export default function BalancesView({ kind, ...frameProps }) {
 
   return (
     <SplitView
-      list={list}
+      list={<CostScope kind={kind}>{list}</CostScope>}
       detail={detailId && <ContactDetail key={detailId} contactId={detailId} />}
       isListOnly={!detailId}
     />

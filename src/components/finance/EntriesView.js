@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEntrySelection } from '../../hooks/finance/useEntrySelection';
 import { useFilteredEntries } from '../../hooks/finance/useFilteredEntries';
-import { useLayout } from '../../hooks/useLayout';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { listRecordableTypes } from '../../utils/financeEntries';
@@ -35,16 +34,17 @@ export default function EntriesView({
   ...frameProps
 }) {
   const { t } = useTranslation();
-  const { hasDetailPane } = useLayout();
   const { refresh } = useSyncStatus();
   const types = [...listRecordableTypes(usePermissions()), 'refund'];
   const { hasEntries, hasUnsyncedEntries, history, totalsQuery } =
     useFilteredEntries(type, dateRange);
-  const [selectedId, setSelectedId] = useState(null);
-  const selectedEntry = history.records.find(({ id }) => id === selectedId);
-  const paneEntry = hasDetailPane
-    ? selectedEntry ?? history.records[0]
-    : undefined;
+  const {
+    selectedEntry,
+    highlightedId,
+    isSheetVisible,
+    openEntry,
+    closeSheet,
+  } = useEntrySelection(history.records);
 
   function clearFilters() {
     onTypeChange(null);
@@ -80,8 +80,8 @@ export default function EntriesView({
           <FinanceEntryRow
             entry={entry}
             hasContactName
-            isSelected={entry === paneEntry}
-            onPress={setSelectedId}
+            isSelected={entry.id === highlightedId}
+            onPress={openEntry}
           />
         )}
         emptyContent={
@@ -106,17 +106,14 @@ export default function EntriesView({
           </FinanceFrame>
         }
         detail={
-          paneEntry && (
-            <FinanceEntryDetail key={paneEntry.id} entry={paneEntry} />
+          selectedEntry && (
+            <FinanceEntryDetail key={selectedEntry.id} entry={selectedEntry} />
           )
         }
         isListOnly={!hasEntries}
       />
-      {selectedEntry && !hasDetailPane && (
-        <FinanceEntryDetail
-          entry={selectedEntry}
-          onClose={() => setSelectedId(null)}
-        />
+      {isSheetVisible && (
+        <FinanceEntryDetail entry={selectedEntry} onClose={closeSheet} />
       )}
     </>
   );

@@ -14,7 +14,7 @@ import StatRow from '../StatRow';
 /** `query` is the result of useServerQuery for /finance-entries/totals. */
 export default function EntryTotalsCard({ query, hasUnsyncedEntries }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatCost, formatMoney } = useFormat();
 
   if (!query.isOnline) {
     return (
@@ -50,13 +50,13 @@ export default function EntryTotalsCard({ query, hasUnsyncedEntries }) {
               value: formatMoney(inAmount),
               tone: 'success',
             },
-            { label: t('finance.totals.out'), value: formatMoney(outAmount) },
+            { label: t('finance.totals.out'), value: formatCost(outAmount) },
           ]}
         />
         <Divider />
         <DetailRow
           label={t('finance.totals.net')}
-          value={formatMoney(subtractMoney(inAmount, outAmount), {
+          value={formatCost(subtractMoney(inAmount, outAmount), {
             isSigned: true,
           })}
         />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
-import { getEntryKind } from '../../utils/financeEntries';
+import { getEntryContactKind, getEntryKind } from '../../utils/financeEntries';
 import BottomSheet from '../BottomSheet';
+import CostScope from '../CostScope';
 import CorrectionSheet from '../forms/CorrectionSheet';
 import Screen from '../Screen';
 import EntryOrders from './EntryOrders';
@@ -46,10 +47,10 @@ export default function FinanceEntryDetail({ entry, onClose }) {
     footerButtons: canVoid ? [voidButton] : undefined,
   };
   const content = (
-    <>
+    <CostScope kind={getEntryContactKind(entry)}>
       <EntrySummaryCard entry={entry} />
       {entry.contactId && <EntryOrders entry={entry} />}
-    </>
+    </CostScope>
   );
 
   return (

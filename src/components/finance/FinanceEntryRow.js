@@ -5,9 +5,10 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { selectContactById } from '../../store/selectors/contacts';
-import { getEntryKind } from '../../utils/financeEntries';
+import { getEntryContactKind, getEntryKind } from '../../utils/financeEntries';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
+import CostScope from '../CostScope';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
@@ -15,13 +16,7 @@ import SyncStatusChip from '../SyncStatusChip';
 import EntryAmount from './EntryAmount';
 import { ENTRY_BADGES_BY_TYPE, VOID_BADGE } from './entryBadges';
 
-/** Calls onPress(entry.id). `hasContactName` suits a list of many contacts' entries. */
-function FinanceEntryRow({
-  entry,
-  hasContactName = false,
-  isSelected,
-  onPress,
-}) {
+function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
   const { t } = useTranslation();
   const { formatMoney, formatPaymentMethod, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
@@ -73,6 +68,15 @@ function FinanceEntryRow({
         </AppText>
       )}
     </ListRow>
+  );
+}
+
+/** Calls onPress(entry.id). `hasContactName` suits a list of many contacts' entries. */
+function FinanceEntryRow({ entry, ...rowProps }) {
+  return (
+    <CostScope kind={getEntryContactKind(entry)}>
+      <EntryListRow entry={entry} {...rowProps} />
+    </CostScope>
   );
 }
 

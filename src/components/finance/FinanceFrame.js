@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCostMask } from '../../hooks/useCostMask';
 import { usePermissions } from '../../hooks/usePermissions';
 import { listRecordableTypes } from '../../utils/financeEntries';
 import ActionSheet from '../ActionSheet';
@@ -20,6 +21,7 @@ export default function FinanceFrame({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const permissions = usePermissions();
+  const { toggleAction } = useCostMask();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const recordActions = listRecordableTypes(permissions).map(type => ({
@@ -39,6 +41,7 @@ export default function FinanceFrame({
   return (
     <Screen
       title={t('common.routes.Finance')}
+      headerActions={[toggleAction]}
       primaryAction={{ label, onPress }}
     >
       <TabStrip
