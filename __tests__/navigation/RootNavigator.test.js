@@ -102,6 +102,16 @@ test('a pushed screen keeps its input when the sidebar appears', () => {
   expect(screen.getByLabelText('Settings input')).toHaveDisplayValue('6mm');
 });
 
+test('a screen that the sidebar lists has no back button', () => {
+  setWindowWidth(TABLET_WIDTH);
+  renderNavigator();
+
+  pressTab('Team');
+
+  expect(screen.getByRole('heading', { name: 'Team' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
+});
+
 test('a pushed screen navigates to a tab with params', () => {
   renderNavigator();
   openSettings();

@@ -3,6 +3,12 @@ const { defineScenarios } = require('../support/scenarios');
 
 const SIGNED_OUT = { createAccount: () => undefined };
 
+async function enterCode({ device, t }, code) {
+  await device.fillField(t('auth.signIn.email'), createEmail('lin'));
+  await device.pressButton(t('auth.signIn.sendCode'));
+  await device.fillField(t('auth.code.label'), code);
+}
+
 defineScenarios('auth', {
   signIn: SIGNED_OUT,
 
@@ -14,13 +20,24 @@ defineScenarios('auth', {
     },
   },
 
-  code: {
+  offline: {
     ...SIGNED_OUT,
     async run({ device, t }) {
-      await device.fillField(t('auth.signIn.email'), createEmail('lin'));
-      await device.pressButton(t('auth.signIn.sendCode'));
-      await device.fillField(t('auth.code.label'), '4829');
+      await device.getField(t('auth.signIn.email')).waitFor();
+      await device.setOffline(true);
+      await device.getText(t('auth.signIn.offline')).waitFor();
     },
+  },
+
+  code: { ...SIGNED_OUT, run: context => enterCode(context, '4829') },
+
+  wrongCode: {
+    ...SIGNED_OUT,
+    run: context =>
+      Promise.all([
+        context.page.waitForResponse('**/auth/verify'),
+        enterCode(context, '000000'),
+      ]),
   },
 
   companySetup: { createAccount: signInThroughApi },

@@ -5,6 +5,7 @@ const {
   openCustomer,
   selectTab,
 } = require('../support/finance');
+const { createLongContentOwner } = require('../support/longContent');
 const { defineScenarios } = require('../support/scenarios');
 
 const CUSTOMER_NAME = 'Riverside Glazing';
@@ -78,6 +79,26 @@ defineScenarios('finance', {
 
   payables: { role: 'purchaser', run: buildTabScenario('payables') },
 
+  async masked({ device, t }) {
+    await device.openRoute('Finance');
+    await device.pressButton(t('common.hideCosts'));
+  },
+
+  longContent: {
+    async createAccount(stack) {
+      const owner = await createLongContentOwner(stack);
+      const { results } = await owner.api.get('/contacts');
+      const customer = results.find(({ kind }) => kind === 'customer');
+      await createReceipt(owner, customer, {
+        amount: '999999999.99',
+        isPrepayment: true,
+        settlesDebts: true,
+      });
+      return owner;
+    },
+    run: buildTabScenario('entries'),
+  },
+
   empty: { createAccount: createOwner, run: buildTabScenario('entries') },
 
   noReceivables: {
@@ -117,6 +138,17 @@ defineScenarios('finance', {
   }),
 
   expenseForm: enterExpense,
+
+  async invalidForm(context) {
+    await openRecordSheet(context);
+    await context.device.pressButton(context.t('finance.record.receipt'));
+    await context.device.pressButton(context.t('common.save'));
+  },
+
+  async unsavedChanges(context) {
+    await enterExpense(context);
+    await context.device.pressButton(context.t('common.back'));
+  },
 
   receiptForm: buildReceiptFormScenario('10000'),
 

@@ -42,6 +42,15 @@ defineScenarios('home', {
     },
   },
 
+  // A tablet has the sidebar in place of the menu.
+  async menu({ device, t }) {
+    const menuButton = device.getButton(t('common.menu'));
+    await device.waitUntilLoaded();
+    if (await menuButton.isVisible()) {
+      await menuButton.click();
+    }
+  },
+
   async maskedOffline({ device, t }) {
     await device.pressButton(t('common.hideCosts'));
     await device.setOffline(true);

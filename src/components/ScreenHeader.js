@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,12 +28,15 @@ export default function ScreenHeader({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const route = useRoute();
   const { isWide } = useLayout();
-  const { isTab, isDetailPane, openMenu } = useScreenPlacement();
+  const { isTab, isDetailPane, sidebarRouteKey, openMenu } =
+    useScreenPlacement();
   const [isActionSheetVisible, setIsActionSheetVisible] = useState(false);
 
   const iconTone = isWide ? 'brand' : 'onBrand';
-  const hasBackButton = !isTab && !isDetailPane && navigation.canGoBack();
+  const isTopLevel = isTab || route.key === sidebarRouteKey;
+  const hasBackButton = !isTopLevel && !isDetailPane && navigation.canGoBack();
   const iconActions = [
     ...actions,
     menuActions.some(Boolean) && {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import StatusBarBackground from '../components/StatusBarBackground';
 import { useLayout } from '../hooks/useLayout';
+import { SidebarRouteKeyContext } from '../hooks/useScreenPlacement';
 import { TABS_ROUTE_NAME } from './routeRegistry';
 import Sidebar from './Sidebar';
 import { useMemberRoutes } from './useMemberRoutes';
@@ -50,7 +51,11 @@ export default function SidebarLayout({ state, navigation, children }) {
           { marginLeft: leftInset, marginRight: insets.right },
         ]}
       >
-        {children}
+        <SidebarRouteKeyContext
+          value={isWide && activeMenuRoute ? firstPushedRoute.key : null}
+        >
+          {children}
+        </SidebarRouteKeyContext>
       </View>
       {isWide && <StatusBarBackground />}
     </View>

@@ -6,8 +6,13 @@ import {
   buildOrder,
   buildProduct,
 } from '../../support/factories';
-import { fillField } from '../../support/formActions';
+import { fillField, pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
+import {
+  PHONE_WIDTH,
+  setWindowWidth,
+  TABLET_WIDTH,
+} from '../../support/setWindowWidth';
 
 function renderToDos(params) {
   renderScreen(<ToDoScreen />, {
@@ -42,6 +47,8 @@ function listToDoTexts() {
     .map(text => text.props.children);
 }
 
+beforeEach(() => setWindowWidth(PHONE_WIDTH));
+
 test('the type param selects its to-dos', () => {
   renderToDos({ type: 'receive' });
 
@@ -63,6 +70,17 @@ test.each(['northern', '007'])('the query "%s" finds an order', async query => {
   await fillField('Name or order number', query);
 
   expect(listToDoTexts()).toEqual(['Receive PO-20260302-007']);
+});
+
+test('a pressed order opens beside the list on a tablet', async () => {
+  setWindowWidth(TABLET_WIDTH);
+  renderToDos();
+
+  await pressButton('Northern Float');
+
+  expect(
+    screen.getByRole('heading', { name: 'PO-20260302-007' }),
+  ).toBeOnTheScreen();
 });
 
 test('says so when nothing is waiting', () => {

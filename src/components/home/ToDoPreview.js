@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -14,6 +15,10 @@ export default function ToDoPreview() {
   const navigation = useNavigation();
   const groups = useSelector(selectToDoGroups);
   const toDos = listPreviewToDos(groups);
+  const openOrder = useCallback(
+    orderId => navigation.navigate('OrderDetail', { orderId }),
+    [navigation],
+  );
 
   if (toDos.length === 0) {
     return <NoToDos isCompact />;
@@ -21,7 +26,12 @@ export default function ToDoPreview() {
   return (
     <DividedRows>
       {toDos.map(({ id, type, record }) => (
-        <ToDoRow key={id} type={type} record={record} />
+        <ToDoRow
+          key={id}
+          type={type}
+          record={record}
+          onOrderPress={openOrder}
+        />
       ))}
       {countToDos(groups) > toDos.length && (
         <Button

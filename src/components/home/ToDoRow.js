@@ -46,9 +46,8 @@ function RemainingQuantities({ order }) {
   ));
 }
 
-function OrderToDoRow({ type, order }) {
+function OrderToDoRow({ type, order, isSelected, onOrderPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const contactName = useSelector(
     state => selectContactById(state, order.contactId)?.name,
   );
@@ -67,7 +66,8 @@ function OrderToDoRow({ type, order }) {
           <SyncStatusChip status={order.syncStatus} />
         </>
       }
-      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      isSelected={isSelected}
+      onPress={() => onOrderPress(order.id)}
     />
   );
 }
@@ -99,11 +99,12 @@ function StockToDoRow({ type, level: { productId, warehouseId, qty } }) {
   );
 }
 
-function ToDoRow({ type, record }) {
+/** An order's row takes `isSelected` and calls onOrderPress(order.id). A stock row opens its form. */
+function ToDoRow({ type, record, ...orderRowProps }) {
   return type in STOCK_ROUTE_NAMES ? (
     <StockToDoRow type={type} level={record} />
   ) : (
-    <OrderToDoRow type={type} order={record} />
+    <OrderToDoRow type={type} order={record} {...orderRowProps} />
   );
 }
 

@@ -1,26 +1,34 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import CardList from '../../components/CardList';
-import FilterBar from '../../components/FilterBar';
-import FilterChip from '../../components/FilterChip';
 import NoToDos from '../../components/home/NoToDos';
+import ToDoFilterBar from '../../components/home/ToDoFilterBar';
 import ToDoRow from '../../components/home/ToDoRow';
 import NoResults from '../../components/NoResults';
+import OrderDetail from '../../components/orderDetail/OrderDetail';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import { useFormat } from '../../hooks/useFormat';
+import SplitView from '../../components/SplitView';
+import { useListSelection } from '../../hooks/useListSelection';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { selectOrderById } from '../../store/selectors/orders';
 import {
   selectMatchingToDos,
   selectToDoGroups,
 } from '../../store/selectors/toDos';
-import { countToDos } from '../../utils/toDos';
+
+const ORDER_TYPES = ['ship', 'receive'];
+
+function listOrders(toDos) {
+  return toDos
+    .filter(({ type }) => ORDER_TYPES.includes(type))
+    .map(({ record }) => record);
+}
 
 export default function ToDoScreen({ route }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const { refresh } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [selectedType, setSelectedType] = useState(route.params?.type);
@@ -30,15 +38,16 @@ export default function ToDoScreen({ route }) {
   const toDos = useSelector(state =>
     selectMatchingToDos(state, activeType, query),
   );
+  const orders = useMemo(() => listOrders(toDos), [toDos]);
+  const { detailId, highlightedId, openRecord } = useListSelection({
+    records: orders,
+    filterKey: `${selectedType}:${query}`,
+    selectRecordById: selectOrderById,
+    routeName: 'OrderDetail',
+    paramName: 'orderId',
+  });
 
-  if (groups.length === 0) {
-    return (
-      <Screen title={t('home.toDo.title')}>
-        <NoToDos />
-      </Screen>
-    );
-  }
-  return (
+  const list = (
     <Screen
       title={t('home.toDo.title')}
       headerContent={
@@ -49,29 +58,21 @@ export default function ToDoScreen({ route }) {
         />
       }
     >
-      <FilterBar>
-        <FilterChip
-          label={`${t('common.all')} ${formatNumber(countToDos(groups))}`}
-          isSelected={!activeType}
-          onPress={() => setSelectedType(undefined)}
-        />
-        {groups.map(group => (
-          <FilterChip
-            key={group.type}
-            label={[
-              t(`home.toDo.types.${group.type}`),
-              formatNumber(group.toDos.length),
-            ].join(' ')}
-            isSelected={group.type === activeType}
-            onPress={() => setSelectedType(group.type)}
-          />
-        ))}
-      </FilterBar>
+      <ToDoFilterBar
+        groups={groups}
+        type={activeType}
+        onChange={setSelectedType}
+      />
       {toDos.length > 0 ? (
         <CardList
           records={toDos}
           renderRow={({ type, record }) => (
-            <ToDoRow type={type} record={record} />
+            <ToDoRow
+              type={type}
+              record={record}
+              isSelected={record.id === highlightedId}
+              onOrderPress={openRecord}
+            />
           )}
           getSectionTitle={({ type }) => t(`home.toDo.types.${type}`)}
           onRefresh={refresh}
@@ -82,5 +83,18 @@ export default function ToDoScreen({ route }) {
         <NoResults query={query} onClear={() => setQuery('')} />
       )}
     </Screen>
+  );
+  const emptyList = (
+    <Screen title={t('home.toDo.title')}>
+      <NoToDos />
+    </Screen>
+  );
+
+  return (
+    <SplitView
+      list={groups.length > 0 ? list : emptyList}
+      detail={detailId && <OrderDetail key={detailId} orderId={detailId} />}
+      isListOnly={!detailId && query === ''}
+    />
   );
 }
