@@ -114,7 +114,7 @@ def _open_write_context(member: Member, client_id: UUID) -> Iterator[WriteContex
 
 
 def _find_response(user_id: UUID | None, *client_ids: UUID | None) -> StoredResponse | None:
-    responses = StoredResponse.objects.filter(user=user_id, client_id__in=client_ids)
+    responses = StoredResponse.objects.filter(user=user_id, client_id__in=filter(None, client_ids))
     # A committed write takes precedence over the refusal of an earlier attempt.
     return min(responses, key=attrgetter("status_code"), default=None)
 
