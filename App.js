@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,6 +18,19 @@ import { createStore } from './src/store/createStore';
 import { restoreSession } from './src/store/sessionThunks';
 import { useColors } from './src/theme';
 
+let appStore;
+
+// Android mounts App again when it recreates the activity. A second store would
+// share the storage of the first, whose retry timer still sends the queue.
+function getStore(apiUrl) {
+  appStore ??= createStore({
+    apiUrl,
+    storage: createAsyncStorage('panebook'),
+    getLanguage: () => i18n.language,
+  });
+  return appStore;
+}
+
 function StoreEffects({ apiUrl }) {
   const dispatch = useDispatch();
   useLanguagePreference();
@@ -31,13 +44,7 @@ function StoreEffects({ apiUrl }) {
 
 export default function App({ adapters, apiUrl }) {
   const colors = useColors();
-  const [store] = useState(() =>
-    createStore({
-      apiUrl,
-      storage: createAsyncStorage('panebook'),
-      getLanguage: () => i18n.language,
-    }),
-  );
+  const store = getStore(apiUrl);
 
   return (
     <GestureHandlerRootView
