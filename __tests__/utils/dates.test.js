@@ -13,6 +13,17 @@ test.each([
   expect(getZonedDateTime(timestamp, timeZone)).toEqual({ date, time });
 });
 
+test('reads the hour 24 of Hermes on Android as 00', () => {
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockReturnValueOnce({ format: () => '02/01/2027, 24:05' });
+
+  expect(getZonedDateTime('2027-01-31T16:05:00Z', 'Asia/Taipei')).toEqual({
+    date: '2027-02-01',
+    time: '00:05',
+  });
+});
+
 test('adds days across a year boundary', () => {
   expect(addDays('2027-01-01', -1)).toBe('2026-12-31');
 });

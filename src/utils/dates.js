@@ -28,7 +28,9 @@ export function getZonedDateTime(timestamp, timeZone) {
   const [month, day, year, hour, minute] = getZonedFormatter(timeZone)
     .format(new Date(timestamp))
     .match(/\d+/g);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android can format the first hour of a day as 24, despite hourCycle.
+  const time = `${hour === '24' ? '00' : hour}:${minute}`;
+  return { date: `${year}-${month}-${day}`, time };
 }
 
 export function getToday(timeZone) {
