@@ -61,3 +61,11 @@ test('reports a device without a back camera as unavailable', async () => {
 
   expect(result.current.status).toBe('unavailable');
 });
+
+test.each([true, false])('reports a hasTorch of %s', async hasTorch => {
+  getDefaultCameraDevice.mockResolvedValue({ id: 'back', hasTorch });
+
+  const { result } = await renderHookAsync(useCameraAccess);
+
+  expect(result.current.hasTorch).toBe(hasTorch);
+});

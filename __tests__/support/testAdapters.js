@@ -11,8 +11,15 @@ function DatePicker(props) {
 }
 
 /** @returns {import('../../src/hooks/useAdapters').Adapters} Every function is a jest.fn. */
-export function createTestAdapters({ cameraStatus = 'granted' } = {}) {
-  const cameraAccess = { status: cameraStatus, requestAccess: jest.fn() };
+export function createTestAdapters({
+  cameraStatus = 'granted',
+  hasTorch = true,
+} = {}) {
+  const cameraAccess = {
+    status: cameraStatus,
+    hasTorch,
+    requestAccess: jest.fn(),
+  };
   return {
     camera: { useCameraAccess: jest.fn(() => cameraAccess), CodeScanner },
     DatePicker,

@@ -41,5 +41,5 @@ async function requestAccess() {
 }
 
 export function useCameraAccess() {
-  return { status: useCameraState().status, requestAccess };
+  return { status: useCameraState().status, hasTorch: true, requestAccess };
 }

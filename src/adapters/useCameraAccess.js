@@ -5,15 +5,16 @@ import {
 } from 'react-native-vision-camera';
 
 // useCameraDevice returns undefined both while it loads and when there is no camera.
-function useIsCameraMissing() {
-  const [isCameraMissing, setIsCameraMissing] = useState(false);
+function useBackCamera() {
+  const [camera, setCamera] = useState({ isMissing: false, hasTorch: false });
   useEffect(() => {
-    getDefaultCameraDevice('back').then(
-      device => setIsCameraMissing(!device),
-      () => setIsCameraMissing(true),
-    );
+    getDefaultCameraDevice('back')
+      .catch(() => undefined)
+      .then(device =>
+        setCamera({ isMissing: !device, hasTorch: Boolean(device?.hasTorch) }),
+      );
   }, []);
-  return isCameraMissing;
+  return camera;
 }
 
 /**
@@ -22,7 +23,7 @@ function useIsCameraMissing() {
  * @returns {import('../hooks/useAdapters').CameraAccess}
  */
 export function useCameraAccess() {
-  const isCameraMissing = useIsCameraMissing();
+  const { isMissing, hasTorch } = useBackCamera();
   const { hasPermission, canRequestPermission, requestPermission } =
     useCameraPermission();
   // Android still reports 'not-determined' after the first refusal.
@@ -34,7 +35,7 @@ export function useCameraAccess() {
   }, [requestPermission]);
 
   function getStatus() {
-    if (isCameraMissing) {
+    if (isMissing) {
       return 'unavailable';
     }
     if (hasPermission) {
@@ -43,5 +44,5 @@ export function useCameraAccess() {
     return canRequestPermission && !hasRequested ? 'undetermined' : 'denied';
   }
 
-  return { status: getStatus(), requestAccess };
+  return { status: getStatus(), hasTorch, requestAccess };
 }

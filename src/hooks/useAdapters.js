@@ -20,6 +20,7 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} CameraAccess
  * @property {'undetermined' | 'granted' | 'denied' | 'unavailable'} status
+ * @property {boolean} hasTorch
  * @property {() => Promise<void>} requestAccess
  *
  * @typedef {object} CodeScannerProps

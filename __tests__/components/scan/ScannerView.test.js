@@ -37,6 +37,14 @@ test('turns the torch on', async () => {
   expect(getCamera()).toHaveProp('isTorchOn', true);
 });
 
+test('has no torch button on a camera without a torch', () => {
+  const adapters = createTestAdapters({ hasTorch: false });
+
+  renderScreen(<ScannerView onCode={jest.fn()} />, { adapters });
+
+  expect(screen.queryByRole('button', { name: 'Turn torch on' })).toBeNull();
+});
+
 test('stops the camera when the screen loses the focus', () => {
   const { navigation } = renderScanner();
 

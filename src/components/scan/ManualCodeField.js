@@ -1,11 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import BoxInput from '../forms/BoxInput';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
+
+// A Chinese input method would compose the letters of a code and consume its Enter key.
+const ASCII_KEYBOARD_TYPE = Platform.select({
+  ios: 'ascii-capable',
+  android: 'visible-password',
+});
 
 /**
  * Takes a code from the user, or from a Bluetooth or USB scanner that acts as a keyboard. It
@@ -46,6 +52,7 @@ export default function ManualCodeField({ isListening, onCode, style }) {
       onPress={() => setHasSoftKeyboard(true)}
       autoFocus={isListening}
       showSoftInputOnFocus={hasSoftKeyboard}
+      keyboardType={ASCII_KEYBOARD_TYPE}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -70,7 +70,7 @@ export default function ScannerView({
       <View style={[styles.topBar, !header && styles.floatingTopBar]}>
         {header}
         <View style={styles.torch}>
-          {hasCamera && (
+          {hasCamera && access.hasTorch && (
             <IconButton
               icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
               tone="onBrand"
