@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useKeypadButtonLabel } from '../../hooks/useKeypadButtonLabel';
 import { radius, spacing, useColors } from '../../theme';
 import { convertToHalfWidth } from '../../utils/numberInput';
 import AppText from '../AppText';
@@ -15,6 +16,7 @@ export default function CodeInput({
   ...inputProps
 }) {
   const colors = useColors();
+  const keypadButtonLabel = useKeypadButtonLabel(inputProps.returnKeyType);
 
   function handleChangeText(text) {
     const digits = convertToHalfWidth(text).replace(/\D/g, '');
@@ -47,6 +49,7 @@ export default function CodeInput({
         value={value}
         onChangeText={handleChangeText}
         keyboardType="number-pad"
+        inputAccessoryViewButtonLabel={keypadButtonLabel}
         autoComplete="one-time-code"
         autoFocus
         caretHidden

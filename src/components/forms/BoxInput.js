@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useKeypadButtonLabel } from '../../hooks/useKeypadButtonLabel';
 import {
   fonts,
   radius,
@@ -26,6 +27,7 @@ export default function BoxInput({
   ...inputProps
 }) {
   const colors = useColors();
+  const keypadButtonLabel = useKeypadButtonLabel(inputProps.returnKeyType);
   const [isFocused, setIsFocused] = useState(false);
   const validColor = isFocused ? colors.text.brand : colors.fieldBorder;
   const borderColor = isInvalid ? colors.text.error : validColor;
@@ -53,6 +55,7 @@ export default function BoxInput({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.text.inactive}
+        inputAccessoryViewButtonLabel={keypadButtonLabel}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[
