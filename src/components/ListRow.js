@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../theme';
@@ -5,7 +6,10 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `subtitle` is a string or an element; `children` are further lines below it. */
+/**
+ * `subtitle` is a string or an element; `children` are further lines below it. A screen reader
+ * reads all of the row's text, unless `label` replaces it.
+ */
 export default function ListRow({
   leading,
   title,
@@ -14,7 +18,7 @@ export default function ListRow({
   trailing,
   children,
   onPress,
-  label = title,
+  label,
   isSelected = false,
   hasChevron = false,
   isDense = false,
@@ -23,6 +27,7 @@ export default function ListRow({
   ...touchableProps
 }) {
   const colors = useColors();
+  const titleId = useId();
   const rowStyle = [
     styles.row,
     isDense && styles.dense,
@@ -35,7 +40,12 @@ export default function ListRow({
       {leading}
       <View style={styles.columns}>
         <View style={[styles.text, { flexBasis: minTextWidth }]}>
-          <AppText variant="bodyBold" tone={titleTone} numberOfLines={2}>
+          <AppText
+            nativeID={titleId}
+            variant="bodyBold"
+            tone={titleTone}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           {isTextSubtitle
@@ -59,7 +69,8 @@ export default function ListRow({
   return (
     <Touchable
       label={label}
-      accessibilityHint={isTextSubtitle ? subtitle : undefined}
+      // With aria-label, VoiceOver and TalkBack would skip the row's figures.
+      aria-labelledby={label ? undefined : titleId}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={rowStyle}

@@ -62,6 +62,7 @@ export function useFormField(name, onValueChange) {
       ref: inputRef,
       value: value ?? '',
       isInvalid: Boolean(error),
+      accessibilityHint: error,
       editable: !form.isLocked,
       returnKeyType: registry.lastInputName === name ? 'done' : 'next',
       submitBehavior: 'submit',

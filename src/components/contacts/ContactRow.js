@@ -5,7 +5,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { getBalanceStatus } from '../../utils/contacts';
 import { toDecimal } from '../../utils/decimal';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
@@ -46,10 +45,6 @@ function ContactRow({ contact, isSelected, onPress }) {
           <SyncStatusChip status={contact.syncStatus} />
         </>
       }
-      accessibilityHint={joinDetails([
-        balance && `${balance.label} ${balance.amount}`,
-        subtitle,
-      ])}
       isSelected={isSelected}
       onPress={() => onPress(contact.id)}
     />

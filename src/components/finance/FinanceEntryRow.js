@@ -18,7 +18,7 @@ import { ENTRY_BADGES_BY_TYPE, VOID_BADGE } from './entryBadges';
 
 function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { formatMoney, formatPaymentMethod, formatRelativeDate } = useFormat();
+  const { formatPaymentMethod, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
   const contactName = useSelector(
     state => hasContactName && selectContactById(state, entry.contactId)?.name,
@@ -53,12 +53,6 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
           <SyncStatusChip status={entry.syncStatus} />
         </>
       }
-      accessibilityHint={joinDetails([
-        formatMoney(entry.amount),
-        entry.isVoid && t('finance.void.status'),
-        subtitle,
-        date,
-      ])}
       isSelected={isSelected}
       onPress={onPress && (() => onPress(entry.id))}
     >

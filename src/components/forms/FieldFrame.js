@@ -26,7 +26,7 @@ export default function FieldFrame({
       {Boolean(field.error) && (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="secondaryBold"
           tone="error"
         >

@@ -16,7 +16,8 @@ export default function SwitchRow({ label, hint, value, onChange, style }) {
         )}
       </View>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={spacing.md}

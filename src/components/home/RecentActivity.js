@@ -32,20 +32,23 @@ function OrderActivity({ record: order }) {
   const isSale = order.kind === 'sale';
   const formatTotal = isSale ? formatMoney : formatCost;
   const number = order.number ?? t('orders.unnumbered');
+  const date = formatRelativeDate(order.date);
+  const total = canViewPrices && formatTotal(getAdjustedTotal(order));
 
   return (
     <ListRow
       leading={<IconBadge icon={isSale ? 'tag-outline' : 'cart-outline'} />}
       title={contactName}
       label={joinDetails([number, contactName])}
-      subtitle={joinDetails([number, formatRelativeDate(order.date)])}
+      accessibilityHint={joinDetails([
+        t(`orders.status.${order.status}`),
+        date,
+        total,
+      ])}
+      subtitle={joinDetails([number, date])}
       trailing={
         <>
-          {canViewPrices && (
-            <AppText variant="bodyBold">
-              {formatTotal(getAdjustedTotal(order))}
-            </AppText>
-          )}
+          {canViewPrices && <AppText variant="bodyBold">{total}</AppText>}
           <OrderStatusChip order={order} />
           <SyncStatusChip status={order.syncStatus} />
         </>

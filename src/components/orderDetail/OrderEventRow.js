@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectFinanceEntryById } from '../../store/selectors/finance';
 import { selectMemberById } from '../../store/selectors/team';
 import { isZero, sumMoney } from '../../utils/decimal';
-import { formatMeasures, sumMeasures } from '../../utils/measures';
+import { sumMeasures } from '../../utils/measures';
 import { listEventItems } from '../../utils/orderEvents';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -102,10 +102,6 @@ function OrderEventRow({ order, event, products, onPress }) {
       title={t(`orderDetail.events.${event.type}`, { context: order.kind })}
       subtitle={subtitle}
       trailing={<EventFigures event={event} measures={measures} />}
-      accessibilityHint={joinDetails([
-        formatMeasures(measures, format),
-        subtitle,
-      ])}
       hasChevron={hasSheet}
       onPress={hasSheet ? () => onPress(event) : undefined}
     >

@@ -6,7 +6,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { isPositive } from '../../utils/decimal';
 import { measurePortion } from '../../utils/measures';
 import { getPortion, getRemainingPortion } from '../../utils/portions';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
 import OrderLineSummary from '../orders/OrderLineSummary';
@@ -16,7 +15,7 @@ import StatusChip from '../StatusChip';
 function OrderLineRow({ line, product, kind, isConfirmed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatNumber, formatQtyWithUnit } = useFormat();
+  const { formatMoney, formatNumber } = useFormat();
 
   function buildChip(labelKey, tone, portion) {
     const { qty } = measurePortion(line, portion, product);
@@ -61,11 +60,6 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
           ))}
         </>
       }
-      accessibilityHint={joinDetails([
-        formatQtyWithUnit(line.qty, product.unit),
-        amount,
-        ...chips.map(chip => chip.label),
-      ])}
       onPress={() =>
         navigation.navigate('ProductDetail', { productId: product.id })
       }

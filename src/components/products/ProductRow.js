@@ -13,7 +13,7 @@ import QuantityText from '../QuantityText';
 import ProductStockChip from './ProductStockChip';
 
 function ProductRow({ product, isSelected, onPress }) {
-  const { formatQtyWithUnit, formatSize, formatThickness } = useFormat();
+  const { formatSize, formatThickness } = useFormat();
   const { isNarrow } = useLayout();
   const onHandQty = useSelector(state => selectOnHandQty(state, product.id));
   const dimensions = joinDetails([
@@ -37,10 +37,6 @@ function ProductRow({ product, isSelected, onPress }) {
           {!isNarrow && <ProductStockChip product={product} />}
         </>
       }
-      accessibilityHint={joinDetails([
-        formatQtyWithUnit(onHandQty, product.unit),
-        dimensions,
-      ])}
       isSelected={isSelected}
       onPress={() => onPress(product.id)}
     >

@@ -17,7 +17,7 @@ export default function ScannerCaption({ message, isSuccess = false }) {
         />
       )}
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondaryBold"
         tone="onBrand"
         numberOfLines={2}

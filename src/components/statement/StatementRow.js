@@ -72,12 +72,6 @@ function StatementRow({ row }) {
             </AppText>
           </>
         }
-        accessibilityHint={joinDetails([
-          orderNumber,
-          amount,
-          subtitle,
-          balance,
-        ])}
         onPress={
           orderId && (() => navigation.navigate('OrderDetail', { orderId }))
         }

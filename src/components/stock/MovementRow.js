@@ -43,8 +43,7 @@ function MovementRow({
   isSelected,
   onPress,
 }) {
-  const { formatDate, formatQtyWithUnit, formatShortDate, formatTime } =
-    useFormat();
+  const { formatDate, formatShortDate, formatTime } = useFormat();
   const today = useSelector(selectToday);
   const { product, kindLabel, reasonLabel, location, memberName } =
     useMovementLabels(movement);
@@ -80,11 +79,6 @@ function MovementRow({
           isTransferSigned={isTransferSigned}
         />
       }
-      accessibilityHint={joinDetails([
-        product && formatQtyWithUnit(movement.qty, product.unit),
-        subtitle,
-        context,
-      ])}
       isSelected={isSelected}
       onPress={() => onPress(movement)}
     >
