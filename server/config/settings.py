@@ -57,6 +57,11 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=4),
     "timeout": 10,
 }
+# Every query is too short to repay JIT compilation. The planner assumes an SSD, and a report's
+# joins and groups fit in memory.
+DATABASES["default"]["OPTIONS"].setdefault(
+    "options", "-c jit=off -c random_page_cost=1.1 -c work_mem=32MB"
+)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from rest_framework import serializers
 from rest_framework.generics import GenericAPIView
@@ -89,7 +89,8 @@ class FinanceEntryFilter(RecordFilter):
     ) -> QuerySet[FinanceEntry]:
         # An entry that paid several orders has no order_id.
         paying_entry_ids = OrderEvent.objects.filter(order_id=value).values("finance_entry_id")
-        return entries.filter(Q(order_id=value) | Q(id__in=paying_entry_ids))
+        naming_entry_ids = FinanceEntry.objects.filter(order_id=value).values("id")
+        return entries.filter(id__in=naming_entry_ids.union(paying_entry_ids))
 
 
 class FinanceEntryListView(RecordListView):

@@ -11,7 +11,7 @@ from panebook.companies.roles import Permission
 ALL_RECORDS = Q(pk__isnull=False)
 
 # By model name. A member sees the records that match a condition of one of their permissions.
-# Every role sees every record of a model that is absent here.
+# An owner sees every record, as does every role of a model that is absent here.
 RECORD_CONDITIONS: dict[str, dict[Permission, Q]] = {
     "Contact": {
         Permission.MANAGE_SALES: Q(kind="customer"),
@@ -38,7 +38,6 @@ RECORD_CONDITIONS: dict[str, dict[Permission, Q]] = {
         ),
     },
     "FinanceEntry": {
-        Permission.MANAGE_COMPANY: ALL_RECORDS,
         Permission.MANAGE_SALES: Q(contact_kind="customer"),
         Permission.MANAGE_PURCHASES: Q(contact_kind="supplier"),
     },
@@ -108,7 +107,7 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 def filter_visible_records(records: QuerySet[ModelT], member: Member) -> QuerySet[ModelT]:
     conditions = RECORD_CONDITIONS.get(records.model.__name__)
-    if conditions is None:
+    if conditions is None or Permission.MANAGE_COMPANY in member.permissions:
         return records
     visible_condition = Q(pk__in=[])
     for permission, condition in conditions.items():

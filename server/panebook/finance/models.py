@@ -62,6 +62,9 @@ class FinanceEntry(CompanyRecord):
         indexes = [
             *CompanyRecord.Meta.indexes,
             models.Index(fields=["company", "date"], name="financeentry_date"),
+            # A page of a past period skips the newer entries without reading their rows.
+            models.Index(fields=["company", "created_at", "date"], name="financeentry_period"),
+            models.Index(fields=["company", "type", "created_at"], name="financeentry_type"),
             models.Index(fields=["contact", "created_at"], name="financeentry_contact"),
         ]
         constraints = [

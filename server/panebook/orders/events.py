@@ -42,6 +42,7 @@ def build_event(
     return OrderEvent(
         id=event_id or uuid4(),
         order=order,
+        order_kind=order.kind,
         type=event_type,
         member_id=write_context.member.id,
         date=date or write_context.company.get_today(),

@@ -1,6 +1,7 @@
 import uuid
 from decimal import Decimal
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import F, Q
 from django.utils.translation import gettext_lazy as _
@@ -54,6 +55,7 @@ ADJUSTMENT_EVENT_TYPES = [
 ]
 IS_UNFINISHED = Q(status__in=UNFINISHED_ORDER_STATUSES)
 IS_OPEN = IS_UNFINISHED | Q(outstanding_amount__gt=0)
+HAS_DISCOUNT = ~Q(discount_amount=0)
 
 
 class Order(CompanyRecord):
@@ -79,6 +81,8 @@ class Order(CompanyRecord):
             models.Index(fields=["company", "kind", "date"], name="order_date"),
             models.Index(fields=["contact", "created_at"], name="order_contact"),
             models.Index(fields=["company", "contact"], condition=IS_OPEN, name="order_open"),
+            # Needs the pg_trgm extension, which the first migration creates.
+            GinIndex(fields=["number"], opclasses=["gin_trgm_ops"], name="order_number_search"),
         ]
         constraints = [
             models.UniqueConstraint(fields=["company", "number"], name="order_unique_number"),
@@ -152,13 +156,13 @@ class OrderEvent(CompanyRecord):
     """
 
     order = models.ForeignKey(Order, models.PROTECT, related_name="events")
+    # Repeats order.kind, which saves reports a join.
+    order_kind = models.TextField(choices=OrderKind)
     type = models.TextField(choices=OrderEventType)
     date = models.DateField()
     member = models.ForeignKey(Member, models.PROTECT, related_name="+", db_index=False)
     note = models.TextField(null=True)
-    warehouse = models.ForeignKey(
-        Warehouse, models.PROTECT, null=True, related_name="+", db_index=False
-    )
+    warehouse = models.ForeignKey(Warehouse, models.PROTECT, null=True, related_name="+")
     reverses = models.OneToOneField("self", models.PROTECT, null=True, related_name="+")
     is_reversed = models.BooleanField(default=False)
     finance_entry_id = models.UUIDField(null=True, db_index=True)
@@ -170,7 +174,12 @@ class OrderEvent(CompanyRecord):
 
     class Meta:
         ordering = ["created_at"]
-        indexes = [models.Index(fields=["company", "type", "date"], name="orderevent_date")]
+        indexes = [
+            models.Index(fields=["company", "type", "date"], name="orderevent_date"),
+            models.Index(
+                fields=["company", "date"], condition=HAS_DISCOUNT, name="orderevent_discount"
+            ),
+        ]
 
 
 class OrderEventLine(models.Model):

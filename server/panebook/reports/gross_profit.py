@@ -5,7 +5,6 @@ from decimal import ROUND_HALF_UP, Decimal
 from django.db.models import Case, F, Q, Sum, When
 
 from panebook.companies.models import Member
-from panebook.companies.selectors import get_company_records
 from panebook.orders.models import OrderEvent, OrderEventLine, OrderEventType, OrderKind
 from panebook.reports.figures import FigureSource, Report, Row
 from panebook.reports.grouping import build_grouped_report
@@ -39,16 +38,20 @@ def get_gross_profit_report(member: Member, *, date_range: DateRange, group_by: 
 def build_gross_profit_sources(
     member: Member, date_range: DateRange, group_by: str
 ) -> list[FigureSource]:
-    events = get_company_records(OrderEvent, member).filter(
-        type__in=DELIVERY_EVENT_TYPES, date__range=date_range, order__kind=OrderKind.SALE
-    )
+    conditions = {
+        "company_id": member.company_id,
+        "type__in": DELIVERY_EVENT_TYPES,
+        "date__range": date_range,
+        "order_kind": OrderKind.SALE,
+    }
     if group_by == "product":
         is_shipment = Q(event__type=OrderEventType.FULFILLMENT)
         net_qty = Sum(Case(When(is_shipment, then="qty"), default=-F("qty")))
-        event_lines = OrderEventLine.objects.filter(event__in=events)
+        event_conditions = {f"event__{lookup}": value for lookup, value in conditions.items()}
+        event_lines = OrderEventLine.objects.filter(**event_conditions)
         return [FigureSource(event_lines, "product_id", {**AGGREGATES, "qty": net_qty})]
     key_field = "order__contact_id" if group_by == "customer" else "date"
-    return [FigureSource(events, key_field, AGGREGATES)]
+    return [FigureSource(OrderEvent.objects.filter(**conditions), key_field, AGGREGATES)]
 
 
 def _calculate_margin_percent(figures: Row) -> Decimal | None:

@@ -60,7 +60,7 @@ def _build_sources(
     adjustments = get_company_records(OrderEvent, member).filter(
         type__in=ADJUSTMENT_EVENT_TYPES,
         date__range=date_range,
-        order__kind=kind,
+        order_kind=kind,
         order__status__in=BILLED_STATUSES,
     )
     if group_by == "product":

@@ -16,12 +16,12 @@ from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member
 from panebook.companies.selectors import get_company_records
 from panebook.finance.models import EntryType, FinanceEntry
-from panebook.orders.models import OrderEvent, OrderEventType, OrderKind
+from panebook.orders.models import HAS_DISCOUNT, OrderEvent, OrderEventType, OrderKind
 from panebook.reports.figures import Figures, Report, Row, sum_by_key, sum_figures
 from panebook.reports.gross_profit import build_gross_profit_sources
 from panebook.reports.losses import IS_LOSS
 from panebook.reports.periods import DateRange
-from panebook.stock.models import SourceType, StockMovement
+from panebook.stock.models import IS_OUTSIDE_GROSS_PROFIT, SourceType, StockMovement
 
 RESULT_LABELS = {
     "gross_profit": _("Gross profit"),
@@ -39,19 +39,12 @@ EXCLUDED_LABELS = {
     "cost_corrections": _("Cost corrections"),
 }
 
-NON_TRADE_SOURCE_TYPES = [
-    SourceType.SCAN,
-    SourceType.COUNT,
-    SourceType.BREAKAGE,
-    SourceType.REVALUATION,
-]
-IS_OUTSIDE_GROSS_PROFIT = Q(source_type__in=NON_TRADE_SOURCE_TYPES) | ~Q(variance_amount=0)
 IS_SCAN = Q(source_type=SourceType.SCAN)
 # A reversal counts with the movement that it undoes.
 IS_STOCK_OUT = Q(qty__lt=0, reverses__isnull=True) | Q(qty__gt=0, reverses__isnull=False)
 # A stock-in's reversal can leave at average cost; with its variance, it cancels the stock-in.
 BOOKED_AMOUNT = F("cost_amount") + F("variance_amount")
-IS_PURCHASE = Q(order__kind=OrderKind.PURCHASE)
+IS_PURCHASE = Q(order_kind=OrderKind.PURCHASE)
 IS_PRICE_ADJUSTMENT = Q(type=OrderEventType.PRICE_ADJUSTMENT)
 
 
@@ -96,7 +89,7 @@ def _sum_movements(member: Member, date_range: DateRange) -> dict[str, Decimal |
 
 def _sum_order_events(member: Member, date_range: DateRange) -> dict[str, Decimal | None]:
     events = get_company_records(OrderEvent, member).filter(date__range=date_range)
-    return events.filter(IS_PRICE_ADJUSTMENT | ~Q(discount_amount=0)).aggregate(
+    return events.filter(IS_PRICE_ADJUSTMENT | HAS_DISCOUNT).aggregate(
         round_offs_given=-Sum("discount_amount", filter=~IS_PURCHASE),
         round_offs_received=Sum("discount_amount", filter=IS_PURCHASE),
         cost_variance=-Sum("adjustment_amount", filter=IS_PURCHASE & IS_PRICE_ADJUSTMENT),

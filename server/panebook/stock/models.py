@@ -37,6 +37,15 @@ class BreakageReason(models.TextChoices):
     DAMAGED_RETURN = "damaged_return", _("Returned damaged")
 
 
+NON_TRADE_SOURCE_TYPES = [
+    SourceType.SCAN,
+    SourceType.COUNT,
+    SourceType.BREAKAGE,
+    SourceType.REVALUATION,
+]
+IS_OUTSIDE_GROSS_PROFIT = Q(source_type__in=NON_TRADE_SOURCE_TYPES) | ~Q(variance_amount=0)
+
+
 class StockLevel(CompanyRecord):
     """One product in one warehouse. qty and stock_value equal the sums of its movements."""
 
@@ -93,7 +102,17 @@ class StockMovement(CompanyRecord):
             *CompanyRecord.Meta.indexes,
             models.Index(fields=["product", "created_at"], name="stockmovement_product"),
             models.Index(fields=["warehouse", "created_at"], name="stockmovement_warehouse"),
+            models.Index(
+                fields=["company", "source_type", "created_at"], name="stockmovement_source"
+            ),
             models.Index(fields=["company", "date"], name="stockmovement_date"),
+            # Holds every column that the losses report and the profit summary read.
+            models.Index(
+                fields=["company", "date", "source_type"],
+                include=["product", "qty", "cost_amount", "variance_amount", "reason", "reverses"],
+                condition=IS_OUTSIDE_GROSS_PROFIT,
+                name="stockmovement_result",
+            ),
         ]
         constraints = [
             models.CheckConstraint(

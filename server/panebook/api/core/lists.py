@@ -18,6 +18,7 @@ from panebook.api.core.serializers import CamelCaseSerializer, validate_input
 from panebook.api.core.views import COMPANY_ID_HEADER, get_request_member
 from panebook.common.errors import InvalidInputError
 from panebook.common.limits import MAX_PAGE_SIZE
+from panebook.common.lookups import match_ids
 from panebook.common.transactions import open_read_transaction
 from panebook.companies.roles import Permission
 from panebook.companies.selectors import get_visible_records
@@ -83,7 +84,7 @@ class RecordListView(ListAPIView):
                 member.require_permission(*self.list_permissions)
             records = get_visible_records(self.get_queryset().model, member)
             page = self.paginate_queryset(self.filter_queryset(records).values("id", "created_at"))
-            page_records = records.filter(id__in=[row["id"] for row in page or []])
+            page_records = records.filter(match_ids("id", (row["id"] for row in page or [])))
             return self.get_paginated_response(
                 serialize_records(
                     self.serializer_class, page_records.order_by(NEWEST_FIRST), member

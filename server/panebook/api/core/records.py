@@ -14,7 +14,9 @@ from django.db.models import Model, QuerySet
 from rest_framework import serializers
 
 from panebook.api.core.json import JsonObject
+from panebook.api.core.rows import fetch_json_rows
 from panebook.api.core.serializers import CamelCaseSerializer
+from panebook.common.lookups import match_ids
 from panebook.companies.models import Member
 from panebook.companies.roles import ROLE_PERMISSIONS
 from panebook.companies.visibility import filter_visible_records, get_hidden_field_names
@@ -45,9 +47,8 @@ def serialize_records(
 ) -> list[JsonObject]:
     """Return records with the fields that member sees, in one query per nesting level."""
     layout = _get_layout(serializer_class, member.role)
-    return _build_objects(
-        layout, records.model, records.values_list(*layout.columns.values()), member
-    )
+    rows = fetch_json_rows(records.values_list(*layout.columns.values()))
+    return _build_objects(layout, records.model, rows, member)
 
 
 def serialize_record(
@@ -91,11 +92,10 @@ def _embed_children(
 ) -> None:
     foreign_key = getattr(parent_model, relation_name).field
     parent_ids = [parent["id"] for parent in parents]
-    children = foreign_key.model.objects.filter(**{f"{foreign_key.attname}__in": parent_ids})
+    children = foreign_key.model.objects.filter(match_ids(foreign_key.attname, parent_ids))
     layout = _get_layout(serializer_class, member.role)
-    rows = filter_visible_records(children, member).values_list(
-        foreign_key.attname, *layout.columns.values()
-    )
+    columns = [foreign_key.attname, *layout.columns.values()]
+    rows = fetch_json_rows(filter_visible_records(children, member).values_list(*columns))
     child_objects = _build_objects(layout, foreign_key.model, (row[1:] for row in rows), member)
     children_by_parent_id = defaultdict(list)
     for row, child_object in zip(rows, child_objects, strict=True):

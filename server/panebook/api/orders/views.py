@@ -7,7 +7,7 @@ check on the order's kind.
 from functools import partial
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from rest_framework.views import APIView
 
@@ -15,7 +15,7 @@ from panebook.api.core.json import JsonObject
 from panebook.api.core.lists import RecordFilter, RecordListView
 from panebook.api.core.records import serialize_record
 from panebook.api.core.serializers import ReversalSerializer
-from panebook.api.core.views import read_endpoint, write_endpoint
+from panebook.api.core.views import get_request_member, read_endpoint, write_endpoint
 from panebook.api.orders.records import OrderSerializer
 from panebook.api.orders.serializers import (
     AllocationSerializer,
@@ -37,6 +37,7 @@ from panebook.finance.models import FinanceEntry
 from panebook.finance.services.counter_sales import create_counter_sale
 from panebook.finance.services.settlements import allocate_credit
 from panebook.orders.models import Order, OrderEvent, OrderKind, OrderLine, OrderStatus
+from panebook.orders.search import search_orders
 from panebook.orders.selectors import get_fulfillment
 from panebook.orders.services.drafts import create_order, delete_order, update_order
 from panebook.orders.services.fulfillments import fulfill_order, reverse_fulfillment
@@ -69,9 +70,7 @@ class OrderFilter(RecordFilter):
         return orders.filter(id__in=paid_order_ids.union(named_order_ids))
 
     def filter_by_text(self, orders: QuerySet[Order], name: str, value: str) -> QuerySet[Order]:
-        for word in value.split():
-            orders = orders.filter(Q(number__icontains=word) | Q(contact__name__icontains=word))
-        return orders
+        return search_orders(orders, get_request_member(self.request), value)
 
 
 class OrderListView(RecordListView):

@@ -3,6 +3,7 @@
 from datetime import datetime
 from typing import Any
 
+from django.db import connection
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from rest_framework import serializers
@@ -28,6 +29,8 @@ from panebook.stock.models import StockLevel, StockMovement
 
 SNAPSHOT_HISTORY_COUNT = 500
 MAX_DELTA_ROW_COUNT = 2000
+# Adjacent records that resemble each other compress better.
+SNAPSHOT_ORDERINGS: dict[type[CompanyRecord], str] = {Product: "name", StockLevel: "product_id"}
 
 
 class DeletedRecordSerializer(RecordSerializer):
@@ -53,6 +56,11 @@ COLLECTIONS: dict[str, tuple[type[CompanyRecord], type[RecordSerializer]]] = {
     "financeEntries": (FinanceEntry, FinanceEntrySerializer),
     "deletedRecords": (Tombstone, DeletedRecordSerializer),
 }
+CHANGED_COLLECTIONS_SQL = " UNION ALL ".join(
+    f"SELECT '{name}' FROM {model._meta.db_table}"
+    " WHERE company_id = %(company_id)s HAVING max(sync_timestamp) > %(since)s"
+    for name, (model, _) in COLLECTIONS.items()
+)
 
 
 class ChangeFilter(filters.FilterSet):
@@ -80,10 +88,9 @@ def _is_cursor_usable(member: Member, since: datetime) -> bool:
 
 def _read_delta(member: Member, since: datetime) -> JsonObject | None:
     """Return the records changed after since, or None if a collection has too many."""
-    if since == member.company.sync_timestamp:
-        return {name: [] for name in COLLECTIONS}
-    delta = {}
-    for name, (model, serializer_class) in COLLECTIONS.items():
+    delta: JsonObject = {name: [] for name in COLLECTIONS}
+    for name in _find_changed_collections(member, since):
+        model, serializer_class = COLLECTIONS[name]
         records = ChangeFilter({"since": since}, get_visible_records(model, member)).qs
         delta[name] = serialize_records(
             serializer_class, records[: MAX_DELTA_ROW_COUNT + 1], member
@@ -91,6 +98,15 @@ def _read_delta(member: Member, since: datetime) -> JsonObject | None:
         if len(delta[name]) > MAX_DELTA_ROW_COUNT:
             return None
     return delta
+
+
+def _find_changed_collections(member: Member, since: datetime) -> list[str]:
+    """Most writes change two or three collections, and building an ORM query costs the most."""
+    if since == member.company.sync_timestamp:
+        return []
+    with connection.cursor() as cursor:
+        cursor.execute(CHANGED_COLLECTIONS_SQL, {"company_id": member.company_id, "since": since})
+        return [name for (name,) in cursor]
 
 
 def _get_snapshot_records(model: type[CompanyRecord], member: Member) -> QuerySet[Any]:
@@ -103,5 +119,5 @@ def _get_snapshot_records(model: type[CompanyRecord], member: Member) -> QuerySe
         is_open = IS_OPEN if Permission.VIEW_PRICES in member.permissions else IS_UNFINISHED
         order_ids = records.values("id")
         latest_ids = order_ids.exclude(is_open).order_by(NEWEST_FIRST)[:SNAPSHOT_HISTORY_COUNT]
-        return records.filter(id__in=order_ids.filter(is_open).union(latest_ids, all=True))
-    return records
+        records = records.filter(id__in=order_ids.filter(is_open).union(latest_ids, all=True))
+    return records.order_by(SNAPSHOT_ORDERINGS.get(model, "created_at"))

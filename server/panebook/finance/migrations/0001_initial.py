@@ -113,6 +113,12 @@ class Migration(migrations.Migration):
                     models.Index(fields=["company", "sync_timestamp"], name="financeentry_sync"),
                     models.Index(fields=["company", "created_at"], name="financeentry_created"),
                     models.Index(fields=["company", "date"], name="financeentry_date"),
+                    models.Index(
+                        fields=["company", "created_at", "date"], name="financeentry_period"
+                    ),
+                    models.Index(
+                        fields=["company", "type", "created_at"], name="financeentry_type"
+                    ),
                     models.Index(fields=["contact", "created_at"], name="financeentry_contact"),
                 ],
                 "constraints": [

@@ -1,8 +1,10 @@
 import uuid
 from decimal import Decimal
 
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.db.models.expressions
+from django.contrib.postgres.operations import TrigramExtension
 from django.db import migrations, models
 
 
@@ -17,6 +19,8 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # order_number_search needs this, and makemigrations does not generate it.
+        TrigramExtension(),
         migrations.CreateModel(
             name="Order",
             fields=[
@@ -106,6 +110,10 @@ class Migration(migrations.Migration):
                 ("created_at", models.DateTimeField()),
                 ("sync_timestamp", models.DateTimeField()),
                 (
+                    "order_kind",
+                    models.TextField(choices=[("sale", "Sale"), ("purchase", "Purchase")]),
+                ),
+                (
                     "type",
                     models.TextField(
                         choices=[
@@ -185,7 +193,6 @@ class Migration(migrations.Migration):
                 (
                     "warehouse",
                     models.ForeignKey(
-                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="+",
@@ -394,6 +401,12 @@ class Migration(migrations.Migration):
                 name="order_open",
             ),
         ),
+        migrations.AddIndex(
+            model_name="order",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fields=["number"], name="order_number_search", opclasses=["gin_trgm_ops"]
+            ),
+        ),
         migrations.AddConstraint(
             model_name="order",
             constraint=models.UniqueConstraint(
@@ -412,6 +425,14 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="orderevent",
             index=models.Index(fields=["company", "type", "date"], name="orderevent_date"),
+        ),
+        migrations.AddIndex(
+            model_name="orderevent",
+            index=models.Index(
+                condition=models.Q(("discount_amount", 0), _negated=True),
+                fields=["company", "date"],
+                name="orderevent_discount",
+            ),
         ),
         migrations.AddConstraint(
             model_name="orderline",

@@ -204,7 +204,27 @@ class Migration(migrations.Migration):
                     models.Index(
                         fields=["warehouse", "created_at"], name="stockmovement_warehouse"
                     ),
+                    models.Index(
+                        fields=["company", "source_type", "created_at"], name="stockmovement_source"
+                    ),
                     models.Index(fields=["company", "date"], name="stockmovement_date"),
+                    models.Index(
+                        condition=models.Q(
+                            ("source_type__in", ["scan", "count", "breakage", "revaluation"]),
+                            models.Q(("variance_amount", 0), _negated=True),
+                            _connector="OR",
+                        ),
+                        fields=["company", "date", "source_type"],
+                        include=(
+                            "product",
+                            "qty",
+                            "cost_amount",
+                            "variance_amount",
+                            "reason",
+                            "reverses",
+                        ),
+                        name="stockmovement_result",
+                    ),
                 ],
                 "constraints": [
                     models.CheckConstraint(
