@@ -117,8 +117,18 @@ test('warns of a stock-out above the cached stock', async () => {
 
   await fillField('Quantity', '12');
 
+  expect(screen.getByText('Only 10 sheets on record here.')).toBeOnTheScreen();
+});
+
+test('a shortage names the warehouse that has the product', async () => {
+  const stockLevels = [
+    buildStockLevel({ warehouseId: 'warehouse-2', qty: '8.000' }),
+  ];
+
+  await renderEntry('out', { records: { stockLevels } });
+
   expect(
-    screen.getByText('More than the 10 sheets on record here.'),
+    screen.getByText('None on record here. Shop floor has 8 sheets.'),
   ).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import ScanScreen from '../../../src/screens/scan/ScanScreen';
+import { selectOnHandQty } from '../../../src/store/selectors/stock';
 import {
   buildContact,
   buildOrder,
@@ -66,6 +67,31 @@ test('counts the saved scans in continuous mode, also offline', async () => {
 
   expect(
     screen.getByText('2 saved · last: −12 Clear float 6 mm'),
+  ).toBeOnTheScreen();
+});
+
+async function undoSecondScanOffline() {
+  const context = await scanProductOut({ isOnline: false });
+  await pressButton('Save stock-out');
+  await scanFrame('CL-6-2440');
+  await fillField('Quantity', '12');
+  await pressButton('Save stock-out');
+  await pressButton('Undo last scan');
+  await pressButton('Reverse movement');
+  return context;
+}
+
+test('undoing the last scan returns its quantity to stock', async () => {
+  const { store } = await undoSecondScanOffline();
+
+  expect(selectOnHandQty(store.getState(), 'product-1')).toBe('54.000');
+});
+
+test('an undone scan leaves the running count', async () => {
+  await undoSecondScanOffline();
+
+  expect(
+    screen.getByText('1 saved · last: −1 Clear float 6 mm'),
   ).toBeOnTheScreen();
 });
 

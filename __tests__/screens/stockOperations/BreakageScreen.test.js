@@ -49,6 +49,18 @@ test('does not offer a product without stock', async () => {
   expect(screen.queryByText('Bronze 5 mm')).not.toBeOnTheScreen();
 });
 
+test('says why a product is not offered', async () => {
+  renderBreakage();
+
+  await pressButton('Choose a product');
+
+  expect(
+    screen.getByText(
+      'Only products with stock in this warehouse can be chosen.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('requires a reason', async () => {
   const { server } = renderBreakage({ productId: 'product-1' });
 

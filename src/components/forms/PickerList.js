@@ -18,6 +18,7 @@ export default function PickerList({
   onQueryChange,
   searchPlaceholder,
   searchTrailing,
+  hint,
   addButton,
   emptyMessage,
   onSelect,
@@ -40,6 +41,11 @@ export default function PickerList({
           trailing={searchTrailing}
           onSubmitEditing={selectOnlyResult}
         />
+        {hint && (
+          <AppText variant="secondary" tone="secondary">
+            {hint}
+          </AppText>
+        )}
         {addButton && (
           <Button
             variant="link"

@@ -45,6 +45,7 @@ function ProductOption({ product, warehouseId, onPress }) {
 function ProductPickerList({
   warehouseId,
   filterProduct,
+  filterHint,
   onSelect,
   onAdd,
   onScan,
@@ -58,6 +59,7 @@ function ProductPickerList({
       onQueryChange={setQuery}
       searchPlaceholder={t('forms.product.search')}
       searchTrailing={<ScanButton onPress={onScan} />}
+      hint={filterHint}
       addButton={
         onAdd && {
           label: t('forms.product.add'),
@@ -82,10 +84,12 @@ function ProductPickerList({
 /**
  * Choose, scan or add a product. Calls onClose, then onSelect(product). Rows show the stock
  * in `warehouseId`, or in all warehouses. Keep it mounted while closed: it receives the new product.
+ * `filterHint` tells the user which products `filterProduct` accepts.
  */
 export default function ProductPickerSheet({
   warehouseId,
   filterProduct = () => true,
+  filterHint,
   canAdd = true,
   onSelect,
   ...sheetProps
@@ -108,7 +112,10 @@ export default function ProductPickerSheet({
     if (filterProduct(product)) {
       onSelect(product);
     } else {
-      const message = t('scan.notSelectable', { name: product.name });
+      const message = t('scan.notSelectable', {
+        name: product.name,
+        reason: filterHint,
+      });
       showToast({ tone: 'warning', message });
     }
   }
@@ -141,6 +148,7 @@ export default function ProductPickerSheet({
       <ProductPickerList
         warehouseId={warehouseId}
         filterProduct={filterProduct}
+        filterHint={filterHint}
         onSelect={selectProduct}
         onAdd={canAdd && addProduct}
         onScan={scanProduct}

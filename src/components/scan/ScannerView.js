@@ -17,7 +17,8 @@ const VIBRATION_DURATION_MS = 60;
 /**
  * Fills its parent and calls onCode(code) once per scan, except while `isPaused`.
  * `header` is placed beside the torch and above `banner`, `successMessage` below the
- * viewfinder, `fieldAction` beside the manual field, and `panel` in place of that field.
+ * viewfinder, `footer` above the manual field and `fieldAction` beside it. `panel` replaces
+ * those three.
  */
 export default function ScannerView({
   onCode,
@@ -25,6 +26,7 @@ export default function ScannerView({
   header,
   banner,
   successMessage,
+  footer,
   fieldAction,
   panel,
   bottomInset = 0,
@@ -94,6 +96,7 @@ export default function ScannerView({
           </CameraNotice>
         )}
       </View>
+      {!panel && footer}
       {panel || (
         <View style={[styles.fieldRow, { marginBottom: bottomInset }]}>
           <ManualCodeField

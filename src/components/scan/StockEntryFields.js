@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
 import { selectProductStockLevels } from '../../store/selectors/stock';
-import { isNegative, ZERO_QTY } from '../../utils/decimal';
+import { isNegative, isPositive, ZERO_QTY } from '../../utils/decimal';
 import { readNumberInput } from '../../utils/numberInput';
 import { calculateQtyAfter } from '../../utils/stockEntry';
 import MoneyField from '../forms/MoneyField';
@@ -13,6 +13,7 @@ import QuantityField from '../forms/QuantityField';
 import WarehouseField from '../forms/WarehouseField';
 import StockChange from '../stock/StockChange';
 import ScannedProductRow from './ScannedProductRow';
+import ShortageNotice from './ShortageNotice';
 import WaitingOrderOffer from './WaitingOrderOffer';
 
 // A Bluetooth scanner types into the focused field and presses Enter, which must not save.
@@ -39,6 +40,7 @@ export default function StockEntryFields({ entry }) {
   const qty = readNumberInput(form.values.qty);
   const qtyBefore = getOnHandQty(warehouseId);
   const qtyAfter = calculateQtyAfter({ type, qty }, qtyBefore, product);
+  const isShortage = type === 'out' && isNegative(qtyAfter);
 
   return (
     <>
@@ -59,17 +61,21 @@ export default function StockEntryFields({ entry }) {
           onChoose={chooseOrder}
         />
       )}
+      {isShortage && (
+        <ShortageNotice
+          onHandQty={qtyBefore}
+          otherLevel={levels.find(
+            level => level.warehouseId !== warehouseId && isPositive(level.qty),
+          )}
+          unit={product.unit}
+        />
+      )}
       <QuantityField
         name="qty"
         product={product}
         isLabelHidden
         isLarge
         prefersSheets
-        // The cached stock can be out of date, so only the server refuses a stock-out.
-        hint={
-          isNegative(qtyAfter) &&
-          t('scan.shortage', { qty: formatOnHandQty(warehouseId) })
-        }
         {...RETURN_KEY_PROPS}
       />
       <WarehouseField

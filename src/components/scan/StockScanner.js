@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { useFormat } from '../../hooks/useFormat';
+import { useSavedScans } from '../../hooks/scan/useSavedScans';
 import { useScreenResult } from '../../hooks/useScreenResult';
 import { selectProductByCode } from '../../store/selectors/products';
 import { radius, sizes, spacing } from '../../theme';
-import { getSignedQty } from '../../utils/stockEntry';
 import Button from '../Button';
 import ProductPickerSheet from '../forms/ProductPickerSheet';
+import MovementReversalSheet from '../stock/MovementReversalSheet';
 import SyncBanner from '../SyncBanner';
 import ArchivedProductPanel from './ArchivedProductPanel';
 import FullScreenScanner from './FullScreenScanner';
@@ -23,10 +23,10 @@ export default function StockScanner({ type, product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useStore();
-  const { formatQty } = useFormat();
   const [unknownCode, setUnknownCode] = useState(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [savedEntries, setSavedEntries] = useState([]);
+  const [reversalTarget, setReversalTarget] = useState(null);
+  const savedScans = useSavedScans();
   const resultKey = useScreenResult(showProduct);
 
   function showProduct(productId) {
@@ -47,18 +47,14 @@ export default function StockScanner({ type, product }) {
     }
   }
 
-  function recordSavedEntry(payload) {
-    setSavedEntries([...savedEntries, { product, qty: getSignedQty(payload) }]);
+  function finishScan(payload) {
+    savedScans.addScan({ product, payload });
     closePanel();
   }
 
-  function describeSavedEntries() {
-    const lastEntry = savedEntries[savedEntries.length - 1];
-    return t('scan.savedCount', {
-      savedCount: savedEntries.length,
-      qty: formatQty(lastEntry.qty, lastEntry.product.unit, { isSigned: true }),
-      name: lastEntry.product.name,
-    });
+  function finishReversal() {
+    savedScans.removeLastScan();
+    setReversalTarget(null);
   }
 
   function renderPanel() {
@@ -71,7 +67,7 @@ export default function StockScanner({ type, product }) {
           key={product.id}
           type={type}
           product={product}
-          onSaved={recordSavedEntry}
+          onSaved={finishScan}
           onClose={closePanel}
         />
       );
@@ -101,8 +97,18 @@ export default function StockScanner({ type, product }) {
         }
         banner={<SyncBanner style={styles.banner} />}
         onCode={lookUpCode}
-        isPaused={Boolean(panel) || isPickerVisible}
-        successMessage={savedEntries.length > 0 && describeSavedEntries()}
+        isPaused={Boolean(panel || reversalTarget) || isPickerVisible}
+        successMessage={savedScans.summary}
+        footer={
+          savedScans.reversibleMovement && (
+            <Button
+              icon="undo-variant"
+              label={t('scan.undo')}
+              onPress={() => setReversalTarget(savedScans.reversibleMovement)}
+              style={styles.undoButton}
+            />
+          )
+        }
         fieldAction={
           <Button
             icon="magnify"
@@ -119,11 +125,19 @@ export default function StockScanner({ type, product }) {
         onSelect={({ id }) => showProduct(id)}
         onClose={() => setIsPickerVisible(false)}
       />
+      {reversalTarget && (
+        <MovementReversalSheet
+          movement={reversalTarget}
+          onReversed={finishReversal}
+          onClose={() => setReversalTarget(null)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  undoButton: { alignSelf: 'center', minHeight: sizes.touchTarget },
   chooseButton: { minHeight: sizes.touchTarget, borderRadius: radius.field },
 });

@@ -29,6 +29,7 @@ export default function ConversionTargetCard({
         label={t('stockOperations.conversion.chooseTarget')}
         warehouseId={warehouseId}
         filterProduct={product => product.unit === 'm2'}
+        filterHint={t('stockOperations.filterHints.area')}
       />
       {areaProduct && (
         <View style={styles.content}>

@@ -14,6 +14,7 @@ export default function StockLevelCard({
   form,
   productLabel,
   filterProduct = () => true,
+  filterHint,
   onProductChange,
   children,
 }) {
@@ -34,6 +35,7 @@ export default function StockLevelCard({
         filterProduct={product =>
           stockedIds.has(product.id) && filterProduct(product)
         }
+        filterHint={filterHint ?? t('stockOperations.filterHints.stocked')}
         onValueChange={onProductChange}
       />
       {children && <View style={styles.content}>{children}</View>}

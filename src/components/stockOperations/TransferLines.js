@@ -65,6 +65,7 @@ export default function TransferLines({ form, onAdd, onRemove }) {
         isVisible={isPickerVisible}
         warehouseId={fromWarehouseId}
         filterProduct={product => stockedIds.has(product.id)}
+        filterHint={t('stockOperations.filterHints.stocked')}
         canAdd={false}
         onSelect={onAdd}
         onClose={() => setIsPickerVisible(false)}

@@ -39,11 +39,12 @@ export function useStockEntryForm({
       warehouseId: buildChoiceRule(),
       ...(hasUnitCost && { unitCost: buildPriceRule({ isRequired: false }) }),
     },
-    buildWrite: ({ unitCost, ...values }) => ({
+    buildWrite: ({ unitCost, ...values }, { recordId }) => ({
       type: 'createMovement',
       payload: {
         ...values,
         ...(hasUnitCost && unitCost && { unitCost }),
+        id: recordId,
         type,
         productId: product.id,
       },

@@ -36,6 +36,7 @@ export default function ConversionScreen() {
         form={form}
         productLabel={t('stockOperations.conversion.chooseSheets')}
         filterProduct={isCuttable}
+        filterHint={t('stockOperations.filterHints.cuttable')}
         onProductChange={suggestAreaProduct}
       >
         {sheetProduct && (
