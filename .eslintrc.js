@@ -28,6 +28,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react/jsx-runtime'],
   plugins: ['import'],
+  globals: { BigInt: 'readonly' },
   ignorePatterns: [
     '/android',
     '/build',

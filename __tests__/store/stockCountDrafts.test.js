@@ -3,6 +3,7 @@ import {
   selectCountEntries,
 } from '../../src/store/selectors/stockCounts';
 import { enterCountText } from '../../src/store/stockCountThunks';
+import { listRecords } from '../../src/store/table';
 import { buildErrorResponse } from '../support/fakeServer';
 import { setUpOfflineDevice } from '../support/queueHelpers';
 
@@ -52,9 +53,9 @@ test('the next count survives the commit of the previous one', async () => {
 
   await device.setReachable(true);
 
-  expect(selectCountEntries(device.getState(), SCOPE)).toEqual({
-    'product-1': { text: '7', countedQty: '7.000', expectedQty: '8.000' },
-  });
+  expect(listRecords(selectCountEntries(device.getState(), SCOPE))).toEqual([
+    { id: 'product-1', text: '7', countedQty: '7.000', expectedQty: '8.000' },
+  ]);
 });
 
 test('submitting the draft of a failed count replaces that count', async () => {

@@ -1,6 +1,6 @@
-import { BY_NAME } from '../../src/store/sortOrders';
+import { BY_NAME, BY_NEWEST_CREATION } from '../../src/store/sortOrders';
 import { removeRecords, upsertRecords } from '../../src/store/table';
-import { createTableIndex } from '../../src/store/tableIndex';
+import { createSortedList, createTableIndex } from '../../src/store/tableIndex';
 
 const table = upsertRecords({}, [
   { id: 'a1', kind: 'customer', name: 'Beta' },
@@ -70,4 +70,40 @@ test('a list keeps its identity when another key changes', () => {
   const customers = findRecords(table, 'customer');
 
   expect(findRecords(removeRecords(table, ['c1']), 'customer')).toBe(customers);
+});
+
+describe('a long descending list', () => {
+  const records = Array.from({ length: 40 }, (_, index) => ({
+    id: `${10 + index * 2}`,
+    createdAt: `20${10 + index * 2}`,
+  }));
+  const longTable = upsertRecords({}, records);
+
+  function listIdsAfterChange(nextTable) {
+    const listRecords = createSortedList(BY_NEWEST_CREATION);
+    listRecords(longTable);
+    return listRecords(nextTable).map(({ id }) => id);
+  }
+
+  test('gains a record at its sorted position', () => {
+    const nextTable = upsertRecords(longTable, [
+      { id: 'new', createdAt: '2085' },
+    ]);
+
+    expect(listIdsAfterChange(nextTable).slice(0, 4)).toEqual([
+      '88',
+      '86',
+      'new',
+      '84',
+    ]);
+  });
+
+  test('loses many records at once', () => {
+    const removedIds = records.slice(2).map(({ id }) => id);
+
+    expect(listIdsAfterChange(removeRecords(longTable, removedIds))).toEqual([
+      '12',
+      '10',
+    ]);
+  });
 });

@@ -1,17 +1,19 @@
 import { isOrderOpen } from '../utils/orders';
-import { listRecords, removeRecords } from './table';
+import { BY_NEWEST_CREATION } from './sortOrders';
+import { removeRecords } from './table';
+import { createSortedList } from './tableIndex';
 
 // The bounds of the server's snapshot: every open order, and the latest
 // HISTORY_LIMIT each of other orders, movements and finance entries.
 const HISTORY_LIMIT = 500;
 
-const HISTORY_PREDICATES = {
-  orders: order => !isOrderOpen(order),
-  movements: () => true,
-  financeEntries: () => true,
+const HISTORY_LISTS = {
+  orders: createSortedList(BY_NEWEST_CREATION, order => !isOrderOpen(order)),
+  movements: createSortedList(BY_NEWEST_CREATION),
+  financeEntries: createSortedList(BY_NEWEST_CREATION),
 };
 
-export const HISTORY_TABLE_NAMES = Object.keys(HISTORY_PREDICATES);
+export const HISTORY_TABLE_NAMES = Object.keys(HISTORY_LISTS);
 
 /**
  * Prunes `table` to the snapshot's bounds. `syncedRecords` are kept until a
@@ -21,18 +23,17 @@ export const HISTORY_TABLE_NAMES = Object.keys(HISTORY_PREDICATES);
  * before it may exist only on the server. It is null if the table is complete.
  */
 export function pruneHistory(tableName, { table, boundary }, syncedRecords) {
-  const isHistoryRecord = HISTORY_PREDICATES[tableName];
-  if (!syncedRecords.some(isHistoryRecord)) {
-    return { table, boundary };
-  }
-  const records = listRecords(table).filter(isHistoryRecord);
-  if (records.length < HISTORY_LIMIT) {
-    return { table, boundary };
-  }
-  const timestamps = records.map(({ createdAt }) => createdAt).sort();
-  const cutoff = timestamps[timestamps.length - HISTORY_LIMIT];
   const syncedIds = new Set(syncedRecords.map(({ id }) => id));
+  const records = syncedIds.size > 0 ? HISTORY_LISTS[tableName](table) : [];
+  if (
+    records.length < HISTORY_LIMIT ||
+    !records.some(({ id }) => syncedIds.has(id))
+  ) {
+    return { table, boundary };
+  }
+  const cutoff = records[HISTORY_LIMIT - 1].createdAt;
   const prunedIds = records
+    .slice(HISTORY_LIMIT)
     .filter(({ id, createdAt }) => createdAt < cutoff && !syncedIds.has(id))
     .map(({ id }) => id);
   return {

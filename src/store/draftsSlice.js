@@ -8,7 +8,7 @@ import { selectWriteByClientId, writeRemoved } from './queueSlice';
  * so a draft can outlive its submission. It therefore holds the clientId of the write that it
  * becomes, and cannot be posted twice.
  *
- * @typedef {{clientId: string, value: object}} Draft
+ * @typedef {{clientId: string, table: object}} Draft
  */
 
 function deleteDrafts(state, isExpiredKey) {
@@ -22,8 +22,8 @@ const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    draftChanged(state, { payload: { key, clientId, value } }) {
-      state[key] = { clientId, value };
+    draftChanged(state, { payload: { key, clientId, table } }) {
+      state[key] = { clientId, table };
     },
     draftCleared(state, { payload: key }) {
       delete state[key];

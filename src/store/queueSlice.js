@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted, syncReceived } from './events';
 
@@ -38,6 +38,7 @@ function omitWrites(writes, clientIds) {
   return writes.filter(({ clientId }) => !omittedIds.has(clientId));
 }
 
+// Reducers read original(state).writes: through the draft, Immer would proxy every write.
 const queueSlice = createSlice({
   name: 'queue',
   initialState,
@@ -47,13 +48,13 @@ const queueSlice = createSlice({
       if (write.memberId !== state.memberId) {
         return;
       }
-      const index = state.writes.findIndex(
+      const index = original(state).writes.findIndex(
         ({ clientId }) => clientId === write.clientId,
       );
       state.writes[index >= 0 ? index : state.writes.length] = write;
     },
     writeRemoved(state, { payload: clientId }) {
-      state.writes = omitWrites(state.writes, [clientId]);
+      state.writes = omitWrites(original(state).writes, [clientId]);
     },
     writeSuperseded(state, { payload: write }) {
       state.supersededWrites.push(write);
@@ -72,7 +73,7 @@ const queueSlice = createSlice({
       .addCase(sessionEnded, () => initialState)
       .addCase(syncReceived, (state, { payload: { committedClientIds } }) => {
         if (committedClientIds.length > 0) {
-          state.writes = omitWrites(state.writes, committedClientIds);
+          state.writes = omitWrites(original(state).writes, committedClientIds);
           state.recentClientIds = state.recentClientIds
             .concat(committedClientIds)
             .slice(-MAX_RECENT_CLIENT_ID_COUNT);

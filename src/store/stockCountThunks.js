@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { formatNumberInput } from '../utils/numberInput';
-import { getCountStatus, setCountText } from '../utils/stockCount';
+import { getCountStatus, parseCountText } from '../utils/stockCount';
 import { addOneSheet, isCountableInSheets } from '../utils/stockOperations';
 import { draftChanged, draftCleared } from './draftsSlice';
 import { selectOnHandQty } from './selectors/stock';
@@ -9,26 +9,37 @@ import {
   getCountDraftKey,
   selectCountDraft,
   selectCountEntries,
+  selectCountEntry,
 } from './selectors/stockCounts';
+import { removeRecords, upsertRecords } from './table';
 
-function saveEntries(scope, entries) {
+function updateEntries(scope, getNextEntries) {
   return (dispatch, getState) => {
     const clientId =
       scope.failedClientId ??
       selectCountDraft(getState(), scope)?.clientId ??
       createUuid();
-    dispatch(
-      draftChanged({ key: getCountDraftKey(scope), clientId, value: entries }),
-    );
+    const table = getNextEntries(selectCountEntries(getState(), scope));
+    dispatch(draftChanged({ key: getCountDraftKey(scope), clientId, table }));
   };
 }
 
+function saveEntry(scope, entry) {
+  return updateEntries(scope, entries => upsertRecords(entries, [entry]));
+}
+
+/** Blank `text` makes the product uncounted. */
 export function enterCountText(scope, productId, text) {
+  if (text.trim() === '') {
+    return updateEntries(scope, entries => removeRecords(entries, [productId]));
+  }
   return (dispatch, getState) => {
-    const entries = selectCountEntries(getState(), scope);
-    const bookQty = selectOnHandQty(getState(), productId, scope.warehouseId);
+    const { countedQty } = parseCountText(text);
+    const expectedQty =
+      selectCountEntry(getState(), scope, productId)?.expectedQty ??
+      selectOnHandQty(getState(), productId, scope.warehouseId);
     dispatch(
-      saveEntries(scope, setCountText(entries, { productId, text, bookQty })),
+      saveEntry(scope, { id: productId, text, countedQty, expectedQty }),
     );
   };
 }
@@ -36,7 +47,7 @@ export function enterCountText(scope, productId, text) {
 /** Has no effect on a product without sheets, and never overwrites invalid text. */
 export function countOneSheet(scope, product) {
   return (dispatch, getState) => {
-    const entry = selectCountEntries(getState(), scope)[product.id];
+    const entry = selectCountEntry(getState(), scope, product.id);
     if (isCountableInSheets(product) && getCountStatus(entry) !== 'invalid') {
       const text = formatNumberInput(addOneSheet(entry?.countedQty, product));
       dispatch(enterCountText(scope, product.id, text));
@@ -46,15 +57,8 @@ export function countOneSheet(scope, product) {
 
 /** `line` is a stale line of selectCountReview. */
 export function resolveStaleLine(scope, line, choice) {
-  return (dispatch, getState) => {
-    const resolution = { choice, currentQty: line.expectedQty };
-    dispatch(
-      saveEntries(scope, {
-        ...selectCountEntries(getState(), scope),
-        [line.product.id]: { ...line.entry, resolution },
-      }),
-    );
-  };
+  const resolution = { choice, currentQty: line.expectedQty };
+  return saveEntry(scope, { ...line.entry, resolution });
 }
 
 export function clearCount(scope) {

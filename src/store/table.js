@@ -27,6 +27,20 @@ export function listRecords(table) {
   return recordsByTable.get(table);
 }
 
+export function hasRecords(table) {
+  return Object.values(table).some(chunk => Object.keys(chunk).length > 0);
+}
+
+/** Returns the id prefixes whose chunks differ between the two tables. */
+export function listChangedPrefixes(previousTable = {}, table = {}) {
+  if (previousTable === table) {
+    return [];
+  }
+  return Object.keys(table)
+    .filter(prefix => table[prefix] !== previousTable[prefix])
+    .concat(Object.keys(previousTable).filter(prefix => !table[prefix]));
+}
+
 function getWritableChunk(nextTable, table, id) {
   const prefix = getIdPrefix(id);
   if (nextTable[prefix] === table[prefix]) {

@@ -1,71 +1,18 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { createTableAggregate } from './tableAggregate';
 
 // A binary insertion computes up to this many sort keys; a sort, one per record.
 const SORT_KEYS_PER_INSERTION = 16;
-const EMPTY_CHUNK = {};
+// This many native searches of a list take less time than one filter callback per record.
+const MAX_SEARCHED_REMOVAL_COUNT = 16;
 const EMPTY_LIST = Object.freeze([]);
 
-export const EMPTY_TABLE = {};
-
-/** Lists the records of `table` that are absent or different in `otherTable`. */
-function listDifferentRecords(table, otherTable) {
-  const records = [];
-  for (const chunkKey of Object.keys(table)) {
-    const otherChunk = otherTable[chunkKey] ?? EMPTY_CHUNK;
-    if (table[chunkKey] !== otherChunk) {
-      for (const record of Object.values(table[chunkKey])) {
-        if (record !== otherChunk[record.id]) {
-          records.push(record);
-        }
-      }
-    }
-  }
-  return records;
-}
-
-/**
- * A changed record is in both lists: its old version and its new version.
- * Memoized, because every index of a table requests the same diff.
- */
-export const diffTables = lruMemoize(
-  (previousTable, table) => ({
-    removedRecords: listDifferentRecords(previousTable, table),
-    addedRecords: listDifferentRecords(table, previousTable),
-  }),
-  { maxSize: 8 },
-);
-
-/**
- * Returns a memoized function of a table. When the table changes,
- * `applyDiff(previousValue, diff)` derives the new value from the changed
- * records alone.
- */
-export function createTableAggregate(initialValue, applyDiff) {
-  let previousTable = EMPTY_TABLE;
-  let value = initialValue;
-  return table => {
-    if (table !== previousTable) {
-      value = applyDiff(value, diffTables(previousTable, table));
-      previousTable = table;
-    }
-    return value;
-  };
-}
-
-function compareSortKeys(firstKey, secondKey, { isDescending }) {
-  if (firstKey === secondKey) {
-    return 0;
-  }
-  const ascendingOrder = firstKey < secondKey ? -1 : 1;
-  return isDescending ? -ascendingOrder : ascendingOrder;
-}
-
-/** `sortOrder` is {getSortKey(record) -> string, isDescending?}. */
-export function sortRecords(records, sortOrder) {
-  return records
-    .map(record => ({ record, key: sortOrder.getSortKey(record) }))
-    .sort((first, second) => compareSortKeys(first.key, second.key, sortOrder))
+/** `sortOrder` is {getSortKey(record) -> unique string, isDescending?}. */
+export function sortRecords(records, { getSortKey, isDescending }) {
+  const sortedRecords = records
+    .map(record => ({ record, key: getSortKey(record) }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
     .map(entry => entry.record);
+  return isDescending ? sortedRecords.reverse() : sortedRecords;
 }
 
 function findInsertionIndex(records, record, sortOrder) {
@@ -75,7 +22,7 @@ function findInsertionIndex(records, record, sortOrder) {
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
     const middleKey = sortOrder.getSortKey(records[middleIndex]);
-    if (compareSortKeys(middleKey, key, sortOrder) < 0) {
+    if (sortOrder.isDescending ? middleKey > key : middleKey < key) {
       lowIndex = middleIndex + 1;
     } else {
       highIndex = middleIndex;
@@ -86,7 +33,9 @@ function findInsertionIndex(records, record, sortOrder) {
 
 function mergeRecords(sortedRecords, addedRecords, sortOrder) {
   if (!sortOrder) {
-    return sortedRecords.concat(addedRecords);
+    return sortedRecords.length > 0
+      ? sortedRecords.concat(addedRecords)
+      : addedRecords;
   }
   if (addedRecords.length * SORT_KEYS_PER_INSERTION > sortedRecords.length) {
     return sortRecords(sortedRecords.concat(addedRecords), sortOrder);
@@ -98,14 +47,26 @@ function mergeRecords(sortedRecords, addedRecords, sortOrder) {
   return records;
 }
 
+function omitRecords(list, removedRecords) {
+  if (removedRecords.length > MAX_SEARCHED_REMOVAL_COUNT) {
+    const omittedRecords = new Set(removedRecords);
+    return list.filter(record => !omittedRecords.has(record));
+  }
+  const records = list.slice();
+  removedRecords.forEach(record => records.splice(records.indexOf(record), 1));
+  return records;
+}
+
 function groupRecords(records, getKeys) {
   const groups = new Map();
   for (const record of records) {
     for (const key of getKeys(record)) {
-      if (!groups.has(key)) {
-        groups.set(key, []);
+      const group = groups.get(key);
+      if (group) {
+        group.push(record);
+      } else {
+        groups.set(key, [record]);
       }
-      groups.get(key).push(record);
     }
   }
   return groups;
@@ -119,14 +80,13 @@ function groupRecords(records, getKeys) {
 export function createTableIndex(getKeys, sortOrder) {
   const getLists = createTableAggregate(new Map(), (lists, diff) => {
     groupRecords(diff.removedRecords, getKeys).forEach((records, key) => {
-      const removedRecords = new Set(records);
-      lists.set(
-        key,
-        lists.get(key).filter(record => !removedRecords.has(record)),
-      );
+      lists.set(key, omitRecords(lists.get(key), records));
     });
     groupRecords(diff.addedRecords, getKeys).forEach((records, key) => {
-      lists.set(key, mergeRecords(lists.get(key) ?? [], records, sortOrder));
+      lists.set(
+        key,
+        mergeRecords(lists.get(key) ?? EMPTY_LIST, records, sortOrder),
+      );
     });
     return lists;
   });
@@ -135,9 +95,11 @@ export function createTableIndex(getKeys, sortOrder) {
 
 /** Returns listRecords(table) for the records that satisfy `isIncluded`. */
 export function createSortedList(sortOrder, isIncluded = () => true) {
-  const findRecords = createTableIndex(
-    record => (isIncluded(record) ? ['included'] : []),
-    sortOrder,
-  );
-  return table => findRecords(table, 'included');
+  return createTableAggregate(EMPTY_LIST, (list, diff) => {
+    const removedRecords = diff.removedRecords.filter(isIncluded);
+    const addedRecords = diff.addedRecords.filter(isIncluded);
+    return removedRecords.length > 0 || addedRecords.length > 0
+      ? mergeRecords(omitRecords(list, removedRecords), addedRecords, sortOrder)
+      : list;
+  });
 }

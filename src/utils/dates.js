@@ -1,6 +1,8 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_MINUTE = 60000;
 const formattersByTimeZone = new Map();
 
 function getZonedFormatter(timeZone) {
@@ -33,8 +35,14 @@ export function getZonedDateTime(timestamp, timeZone) {
   return { date: `${year}-${month}-${day}`, time };
 }
 
+// Every dated row asks for today, and on Hermes each Intl call goes to the platform.
+const getDateOfMinute = lruMemoize(
+  (epochMinute, timeZone) =>
+    getZonedDateTime(epochMinute * MS_PER_MINUTE, timeZone).date,
+);
+
 export function getToday(timeZone) {
-  return getZonedDateTime(Date.now(), timeZone).date;
+  return getDateOfMinute(Math.floor(Date.now() / MS_PER_MINUTE), timeZone);
 }
 
 export function addDays(date, dayCount) {

@@ -31,7 +31,9 @@ export function roundQty(value) {
 }
 
 export function sumDecimals(values) {
-  return values.reduce((sum, value) => sum.plus(value || 0), new Decimal(0));
+  return values
+    .filter(Boolean)
+    .reduce((sum, value) => sum.plus(value), new Decimal(0));
 }
 
 export function sumMoney(amounts) {
@@ -64,6 +66,14 @@ export function getMinMoney(...amounts) {
 
 export function clampMoneyToZero(amount) {
   return isPositive(amount) ? roundMoney(amount) : ZERO_MONEY;
+}
+
+/**
+ * Quantities have 3 decimal places and are below 10⁹, so their thousandths are
+ * exact integers. Decimal is too slow to compare those of thousands of records.
+ */
+export function toThousandths(qty) {
+  return Math.round(Number(qty ?? 0) * 1000);
 }
 
 // Conversion to a number preserves the sign exactly, and is fast enough to

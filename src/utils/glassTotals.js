@@ -1,38 +1,48 @@
-import { getSheetArea } from './area';
-import { sumDecimals, sumQty, toDecimal } from './decimal';
-import { memoizeByObject } from './textSearch';
+import { roundQty, toDecimal, toThousandths } from './decimal';
 
+const MM2_PER_M2 = 1000000;
 const KG_PER_M2_PER_MM = '2.5';
 const KG_PER_WEIGHT_CASE = 50;
 
-// The order form sums up to 500 items on each keystroke, of which one has changed.
-const getArea = memoizeByObject(({ product, qty }) =>
-  product.unit === 'm2'
-    ? toDecimal(qty)
-    : toDecimal(qty).times(getSheetArea(product)),
-);
+function getUnitAreaMm2({ unit, widthMm, heightMm }) {
+  return unit === 'm2' ? MM2_PER_M2 : (widthMm ?? 0) * (heightMm ?? 0);
+}
 
-const getWeight = memoizeByObject(item =>
-  getArea(item)
-    .times(toDecimal(item.product.thicknessMm))
-    .times(KG_PER_M2_PER_MM),
-);
+/**
+ * Sums in thousandths of a quantity and of a thickness. BigInt is as exact as Decimal, and fast
+ * enough for all of a warehouse's products.
+ */
+function sumItems(items) {
+  const sums = { sheet: 0n, m2: 0n, area: 0n, volume: 0n, pieceCount: 0 };
+  for (const { product, qty, pieceCount } of items) {
+    const thousandths = BigInt(toThousandths(qty));
+    const area = thousandths * BigInt(getUnitAreaMm2(product));
+    sums[product.unit] += thousandths;
+    sums.area += area;
+    sums.volume += area * BigInt(toThousandths(product.thicknessMm));
+    sums.pieceCount += Number(pieceCount ?? 0);
+  }
+  return sums;
+}
+
+function fromThousandths(value) {
+  return toDecimal(value.toString()).dividedBy(1000);
+}
 
 /**
  * Sums `items` ({product, qty, pieceCount?}). sheetQty and m2Qty are the
  * quantities per stock unit; areaM2 and weightKg cover both units.
  */
 export function calculateGlassTotals(items) {
-  const sumUnit = unit =>
-    sumQty(
-      items.filter(item => item.product.unit === unit).map(item => item.qty),
-    );
-  const weightKg = sumDecimals(items.map(getWeight));
+  const { sheet, m2, area, volume, pieceCount } = sumItems(items);
+  const weightKg = fromThousandths(fromThousandths(volume))
+    .dividedBy(MM2_PER_M2)
+    .times(KG_PER_M2_PER_MM);
   return {
-    sheetQty: sumUnit('sheet'),
-    m2Qty: sumUnit('m2'),
-    pieceCount: sumDecimals(items.map(item => item.pieceCount)).toNumber(),
-    areaM2: sumQty(items.map(getArea)),
+    sheetQty: roundQty(fromThousandths(sheet)),
+    m2Qty: roundQty(fromThousandths(m2)),
+    pieceCount,
+    areaM2: roundQty(fromThousandths(area).dividedBy(MM2_PER_M2)),
     weightKg: weightKg.toFixed(1),
     weightCaseCount: weightKg.dividedBy(KG_PER_WEIGHT_CASE).toFixed(2),
   };

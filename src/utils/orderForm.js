@@ -1,5 +1,3 @@
-import Joi from 'joi';
-
 import { i18n } from '../i18n';
 import { isPositive, roundMoney, toDecimal } from './decimal';
 import { OPTIONAL_AMOUNT } from './orderFormItems';
@@ -10,7 +8,7 @@ import {
   AMOUNT_LIMIT,
   buildAmountRule,
   buildChoiceRule,
-  buildLinesRule,
+  buildLineCountRule,
   buildNoteRule,
   buildTextRule,
 } from './validation';
@@ -69,7 +67,7 @@ export function buildOrderSchema(values, context) {
     contactId: buildChoiceRule(),
     date: buildChoiceRule(),
     warehouseId: buildChoiceRule(),
-    lines: addCheck(buildLinesRule(Joi.any()), () =>
+    lines: addCheck(buildLineCountRule(), () =>
       findLineErrors(values, context),
     ),
     note: buildNoteRule(),

@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 import { ZERO_MONEY } from './decimal';
+import { memoizeByObject } from './memoize';
 import { calculateLinePricing } from './pricing';
-import { memoizeByObject } from './textSearch';
 import {
   addCheck,
   buildAmountRule,

@@ -5,6 +5,7 @@ import {
   sumMoney,
   sumQty,
   toDecimal,
+  toThousandths,
 } from './decimal';
 import { canManageOrderKind } from './permissions';
 
@@ -30,10 +31,10 @@ export function getReturnableQty(line) {
 }
 
 export function hasRemainingQty(line) {
-  // Most open lines are untouched, and order lists test thousands of them.
-  const isUntouched =
-    !isPositive(line.fulfilledQty) && !isPositive(line.cancelledQty);
-  return isUntouched || isPositive(getRemainingQty(line));
+  return (
+    toThousandths(line.qty) >
+    toThousandths(line.fulfilledQty) + toThousandths(line.cancelledQty)
+  );
 }
 
 export function hasFulfilledQty(order) {

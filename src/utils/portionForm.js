@@ -33,10 +33,9 @@ const indexLines = weakMapMemoize(
   order => new Map(order.lines.map(line => [line.id, line])),
 );
 
-// Memoized because each keystroke reads all rows, of which there can be 500.
-const readRowQty = weakMapMemoize(row =>
-  roundQty(Decimal.max(0, readNumberInput(row.qty))),
-);
+function readRowQty(row) {
+  return roundQty(Decimal.max(0, readNumberInput(row.qty)));
+}
 
 const measureRemainder = weakMapMemoize((line, product, stage) => {
   const { qty, unit } = measurePortion(
@@ -55,7 +54,6 @@ const resolveQty = weakMapMemoize((line, product, stage, qty) => {
     request,
     qty,
     portion,
-    stockItem: { product, qty: portion?.qty },
     isWholeSheets: isWholeSheetRequest(line, request, product, stage),
   };
 });
@@ -93,15 +91,21 @@ function calculateStockAfter({ order, stage }, item, stockBefore) {
   return isDamaged ? stockBefore : sumQty([stockBefore, portion?.qty]);
 }
 
+// Memoized because each keystroke previews all rows, of which there can be 500.
+const previewRow = weakMapMemoize((context, row, stockBefore) => {
+  const item = { ...row, ...getItem(context, row.lineId, readRowQty(row)) };
+  const stockAfter = calculateStockAfter(context, item, stockBefore);
+  return { ...item, stockBefore, stockAfter };
+});
+
 /** Returns an item per row, with stockBefore and stockAfter. Rows of one product accumulate. */
 export function previewRows(context, rows, stockByProductId) {
   const runningStock = { ...stockByProductId };
   return rows.map(row => {
-    const item = { ...row, ...getItem(context, row.lineId, readRowQty(row)) };
-    const stockBefore = runningStock[item.product.id];
-    const stockAfter = calculateStockAfter(context, item, stockBefore);
-    runningStock[item.product.id] = stockAfter;
-    return { ...item, stockBefore, stockAfter };
+    const { productId } = indexLines(context.order).get(row.lineId);
+    const item = previewRow(context, row, runningStock[productId]);
+    runningStock[productId] = item.stockAfter;
+    return item;
   });
 }
 
@@ -126,7 +130,6 @@ export function buildPortionSchema(context, t, { formatQtyWithUnit }) {
     note: buildNoteRule(),
     rows: addCheck(
       buildLinesRule({ qty: addCheck(qtyRule, findQtyMessage) }),
-      // A row that failed its own rule still holds its text, and keeps its own message.
       rows =>
         rows.every(row => Number(row.qty) === 0) && t('fulfillment.noQty'),
     ),

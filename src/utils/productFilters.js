@@ -9,20 +9,12 @@ export const DEFAULT_PRODUCT_FILTERS = {
 };
 
 // A queued product may have the thicknessMm "6" where the server returns "6.00".
-function getFacetValue(product, facet) {
+export function getFacetValue(product, facet) {
   return facet === 'thicknessMm' ? Number(product.thicknessMm) : product[facet];
 }
 
-function compareValues(first, second) {
+export function compareValues(first, second) {
   return Number(first > second) - Number(first < second);
-}
-
-/** Returns the distinct values of `facet` among `products`, in ascending order. */
-export function listFacetValues(products, facet) {
-  const values = new Set(
-    products.map(product => getFacetValue(product, facet)),
-  );
-  return [...values].filter(Boolean).sort(compareValues);
 }
 
 function listActiveFacets(filters) {

@@ -4,8 +4,9 @@ import englishGlass from '../i18n/en/glass.json';
 import chineseGlass from '../i18n/zh/glass.json';
 import { hasSize } from './area';
 import { normalizeBarcode } from './barcodes';
+import { memoizeByObject } from './memoize';
 import { GLASS_TYPES } from './presets';
-import { foldText, memoizeByObject, splitTokens } from './textSearch';
+import { foldText, splitTokens } from './textSearch';
 
 const SIZE_PATTERN = /(\d)\s*[x×*]\s*(\d+|$)(?:\s*mm?\b)?/g;
 const THICKNESS_PATTERN = /(\d+(?:\.\d+)?)\s*(?:mm|毫米|厘)/g;

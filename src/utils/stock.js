@@ -1,10 +1,11 @@
-import { isPositive, roundMoney, sumMoney, sumQty, toDecimal } from './decimal';
-
-// Quantities have 3 decimal places and are below 10⁹, so their thousandths are
-// exact integers. Decimal is too slow to test every product at start.
-function toThousandths(qty) {
-  return Math.round(Number(qty) * 1000);
-}
+import {
+  isPositive,
+  roundMoney,
+  sumMoney,
+  sumQty,
+  toDecimal,
+  toThousandths,
+} from './decimal';
 
 /** Low stock is an on-hand quantity at or below a threshold above zero. */
 export function isLowStock(product, levels) {

@@ -3,10 +3,11 @@ import { formatNumberInput } from './numberInput';
 import { buildQtyRule, validateValues } from './validation';
 
 /**
- * A count in progress is { [productId]: CountEntry }. Quantities have 3 decimal places, so equal
- * quantities are equal strings.
+ * A count in progress is a table of CountEntry records. Quantities have 3 decimal places, so
+ * equal quantities are equal strings.
  *
  * @typedef {object} CountEntry
+ * @property {string} id The product's id.
  * @property {string} text The quantity as typed.
  * @property {string | null} countedQty null while `text` is invalid.
  * @property {string} expectedQty The book quantity when the product was first counted.
@@ -29,29 +30,10 @@ export function parseCountText(text) {
   };
 }
 
-/** Returns `entries` with the product's text replaced. Blank text makes the product uncounted. */
-export function setCountText(entries, { productId, text, bookQty }) {
-  const nextEntries = { ...entries };
-  if (text.trim() === '') {
-    delete nextEntries[productId];
-  } else {
-    nextEntries[productId] = {
-      text,
-      countedQty: parseCountText(text).countedQty,
-      expectedQty: entries[productId]?.expectedQty ?? bookQty,
-    };
-  }
-  return nextEntries;
-}
-
-/** Converts the lines of a createStockCount payload back to entries. */
-export function convertLinesToEntries(lines) {
-  return Object.fromEntries(
-    lines.map(({ productId, countedQty, expectedQty }) => [
-      productId,
-      { text: formatNumberInput(countedQty), countedQty, expectedQty },
-    ]),
-  );
+/** Converts a line of a createStockCount payload back to a CountEntry. */
+export function convertLineToEntry({ productId, countedQty, expectedQty }) {
+  const text = formatNumberInput(countedQty);
+  return { id: productId, text, countedQty, expectedQty };
 }
 
 /** Returns 'uncounted', 'invalid', 'match', 'gain' or 'loss'. */

@@ -1,3 +1,5 @@
+import { memoizeByObject } from './memoize';
+
 // Chinese is typed without spaces, so a run of Han characters is its own token.
 const TOKEN_PATTERN = /[\u4e00-\u9fff]+|[^\s\u4e00-\u9fff]+/g;
 
@@ -8,19 +10,6 @@ export function foldText(text) {
 
 export function splitTokens(text) {
   return text.match(TOKEN_PATTERN) ?? [];
-}
-
-/** Memoizes `getValue(object)` for as long as the object is referenced. */
-export function memoizeByObject(getValue) {
-  const valuesByObject = new WeakMap();
-  return object => {
-    let value = valuesByObject.get(object);
-    if (value === undefined) {
-      value = getValue(object);
-      valuesByObject.set(object, value);
-    }
-    return value;
-  };
 }
 
 const getFoldedTextGetter = memoizeByObject(getText =>

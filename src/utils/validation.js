@@ -3,6 +3,7 @@ import Joi from 'joi';
 
 import { i18n } from '../i18n';
 import { formatNumber } from './formatNumbers';
+import { memoizeByObject } from './memoize';
 import { convertToHalfWidth, parseNumberInput } from './numberInput';
 
 const MAX_NAME_LENGTH = 200;
@@ -15,7 +16,7 @@ const SIZE_LIMIT_MM = 1e5;
 
 // abortEarly skips the remaining steps of one field's rule after its first error.
 const fieldSchema = Joi.any()
-  .empty([null, '', Joi.string().pattern(/^\s+$/)])
+  .empty(Joi.string().pattern(/^\s+$/).allow(null, ''))
   .prefs({ abortEarly: true });
 const emailSchema = Joi.string().email({ tlds: { allow: false } });
 
@@ -140,13 +141,30 @@ export function buildSizeRule(options) {
   return buildIntegerRule({ limit: SIZE_LIMIT_MM, ...options });
 }
 
-/** A non-empty array. lineRules is { fieldName: rule }. */
-export function buildLinesRule(lineRules, { maxCount = MAX_LINE_COUNT } = {}) {
-  return addCheck(Joi.array().items(lineRules), lines => {
-    if (lines.length > maxCount) {
-      return describeError('tooManyLines', maxCount);
+/** A non-empty array, whose items are not validated. */
+export function buildLineCountRule() {
+  return addCheck(fieldSchema, lines => {
+    if (lines.length > MAX_LINE_COUNT) {
+      return describeError('tooManyLines', MAX_LINE_COUNT);
     }
     return lines.length === 0 && describeError('noLines');
+  });
+}
+
+/**
+ * A non-empty array. lineRules is { fieldName: rule }. The returned rule validates each line object
+ * once, so a form that keeps the rule validates one line per keystroke.
+ */
+export function buildLinesRule(lineRules) {
+  const validateLine = memoizeByObject(line => validateValues(lineRules, line));
+  return buildLineCountRule().custom((lines, helpers) => {
+    const results = lines.map(validateLine);
+    const lineErrors = results.map(({ errors }) =>
+      Object.keys(errors).length > 0 ? errors : undefined,
+    );
+    return lineErrors.some(Boolean)
+      ? createError(helpers, lineErrors)
+      : results.map(result => result.convertedValues);
   });
 }
 
@@ -162,15 +180,16 @@ export function addCheck(rule, findMessage) {
   });
 }
 
+const compileSchema = memoizeByObject(schema =>
+  Joi.compile(schema).prefs({ abortEarly: false, allowUnknown: true }),
+);
+
 /**
  * Validate values against schema, which is { fieldName: rule }.
  * Returns the converted values and Formik's nested errors.
  */
 export function validateValues(schema, values) {
-  const { value, error } = Joi.compile(schema).validate(values, {
-    abortEarly: false,
-    allowUnknown: true,
-  });
+  const { value, error } = compileSchema(schema).validate(values);
   const errors = (error?.details ?? []).reduce(
     (result, { path, context }) =>
       setIn(result, path.join('.'), context.text ?? describeError('required')),

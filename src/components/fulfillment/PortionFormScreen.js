@@ -89,9 +89,8 @@ export default function PortionFormScreen({
             name={`rows.${index}`}
             item={item}
             stage={stage}
-          >
-            {renderRowFooter(item, `rows.${index}`)}
-          </PortionRow>
+            renderFooter={renderRowFooter}
+          />
         )}
         footer={<NoteField hint={noteHint} />}
       />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import ProductThumbnail from '../ProductThumbnail';
 import StockChange from '../stock/StockChange';
 
 /** The quantity of one line, with its effect on stock. `item` comes from previewRows. */
-export default function PortionRow({ name, item, stage, children }) {
+function PortionRow({ name, item, stage, renderFooter }) {
   const { t } = useTranslation();
   const { formatQtyWithUnit, formatSize, formatUnit } = useFormat();
   const { line, product, unit, remainingQty } = item;
@@ -61,11 +62,13 @@ export default function PortionRow({ name, item, stage, children }) {
             )}
           </View>
         </View>
-        {children}
+        {renderFooter(item, name)}
       </View>
     </>
   );
 }
+
+export default memo(PortionRow);
 
 const styles = StyleSheet.create({
   body: {

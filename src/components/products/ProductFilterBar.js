@@ -1,17 +1,17 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import {
   selectActiveProducts,
-  selectProducts,
+  selectFacetValues,
+  selectProductCount,
 } from '../../store/selectors/products';
 import { selectLowStockProducts } from '../../store/selectors/stock';
 import {
   DEFAULT_PRODUCT_FILTERS,
   hasFacetFilter,
-  listFacetValues,
   PRODUCT_FACETS,
 } from '../../utils/productFilters';
 import FilterBar from '../FilterBar';
@@ -21,11 +21,7 @@ import OptionFilterChip from '../OptionFilterChip';
 function FacetChip({ facet, value, onChange }) {
   const { t } = useTranslation();
   const { formatGlassType, formatThickness } = useFormat();
-  const products = useSelector(selectProducts);
-  const facetValues = useMemo(
-    () => listFacetValues(products, facet),
-    [products, facet],
-  );
+  const facetValues = useSelector(state => selectFacetValues(state, facet));
   const formatters = {
     thicknessMm: formatThickness,
     glassType: formatGlassType,
@@ -52,7 +48,7 @@ function FacetChip({ facet, value, onChange }) {
 function ProductFilterBar({ filters, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const productCount = useSelector(state => selectProducts(state).length);
+  const productCount = useSelector(selectProductCount);
   const activeCount = useSelector(state => selectActiveProducts(state).length);
   const lowStockCount = useSelector(
     state => selectLowStockProducts(state).length,

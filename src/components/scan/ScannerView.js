@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, Vibration, View } from 'react-native';
+import { useStore } from 'react-redux';
 
 import { useCodeDebounce } from '../../hooks/scan/useCodeDebounce';
 import { useAdapters } from '../../hooks/useAdapters';
+import { preloadCodeIndexes } from '../../store/selectors/products';
 import { sizes, spacing, useColors } from '../../theme';
 import IconButton from '../IconButton';
 import CameraNotice from './CameraNotice';
@@ -34,11 +36,14 @@ export default function ScannerView({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const store = useStore();
   const { useCameraAccess, CodeScanner } = useAdapters().camera;
   const access = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => preloadCodeIndexes(store.getState()), [store]);
 
   const isListening = isFocused && !isPaused;
   const { handleFrame, handleTypedCode } = useCodeDebounce(code => {

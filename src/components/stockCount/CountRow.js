@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { selectOnHandQty } from '../../store/selectors/stock';
-import { selectCountEntries } from '../../store/selectors/stockCounts';
+import { selectCountEntry } from '../../store/selectors/stockCounts';
 import { enterCountText } from '../../store/stockCountThunks';
 import { sizes, spacing } from '../../theme';
 import { formatNumberInput } from '../../utils/numberInput';
@@ -54,8 +54,8 @@ function CountRow({ scope, product }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { hasDetailPane: isSingleLine } = useLayout();
-  const entry = useSelector(
-    state => selectCountEntries(state, scope)[product.id],
+  const entry = useSelector(state =>
+    selectCountEntry(state, scope, product.id),
   );
   const currentQty = useSelector(state =>
     selectOnHandQty(state, product.id, scope.warehouseId),

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -46,6 +47,10 @@ export function usePortionForm({ context, rows, warehouseId, onSaved }) {
   const orderWarehouseId = useSelector(state =>
     selectInitialWarehouseId(state, order),
   );
+  const schema = useMemo(
+    () => buildPortionSchema(context, t, format),
+    [context, t, format],
+  );
 
   const form = useWriteForm({
     initialValues: {
@@ -54,7 +59,7 @@ export function usePortionForm({ context, rows, warehouseId, onSaved }) {
       note: '',
       rows,
     },
-    schema: () => buildPortionSchema(context, t, format),
+    schema,
     buildWrite: ({ rows: validatedRows, ...fields }, { recordId }) => ({
       type: WRITE_TYPES_BY_STAGE[stage],
       payload: {

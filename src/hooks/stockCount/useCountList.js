@@ -4,6 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 import { selectActiveProducts } from '../../store/selectors/products';
 import { selectCountEntries } from '../../store/selectors/stockCounts';
 import { selectStockedProductIds } from '../../store/selectors/warehouseStock';
+import { getRecord } from '../../store/table';
 import { getCountStatus } from '../../utils/stockCount';
 import { useProductSearch } from '../useProductSearch';
 
@@ -18,7 +19,9 @@ const NO_FILTER = { name: 'all' };
 function matchesFilter(product, { name, entries }) {
   return (
     name === 'all' ||
-    STATUSES_BY_FILTER[name].includes(getCountStatus(entries[product.id]))
+    STATUSES_BY_FILTER[name].includes(
+      getCountStatus(getRecord(entries, product.id)),
+    )
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FooterSummary from '../../components/FooterSummary';
@@ -22,7 +23,7 @@ function FulfillmentSummary({ items }) {
     return null;
   }
   const { areaM2, weightKg } = calculateGlassTotals(
-    items.map(item => item.stockItem),
+    items.map(({ product, portion }) => ({ product, qty: portion.qty })),
   );
 
   return (
@@ -46,6 +47,18 @@ function FulfillmentForm({ context, rows }) {
     onSaved: leaveScreen,
   });
 
+  const { setFieldValue } = form;
+  const renderRowFooter = useCallback(
+    (item, rowName) => (
+      <ExcessOffer
+        kind={order.kind}
+        item={item}
+        onChange={row => setFieldValue(rowName, row)}
+      />
+    ),
+    [order.kind, setFieldValue],
+  );
+
   function leaveScreen() {
     const { kind, contactId } = order;
     const lines = listExcessLines(order, form.values.rows);
@@ -61,13 +74,7 @@ function FulfillmentForm({ context, rows }) {
       context={context}
       form={form}
       items={items}
-      renderRowFooter={(item, rowName) => (
-        <ExcessOffer
-          kind={order.kind}
-          item={item}
-          onChange={row => form.setFieldValue(rowName, row)}
-        />
-      )}
+      renderRowFooter={renderRowFooter}
       noteHint={order.kind === 'sale' && t('documents.printedOnDeliveryNote')}
       footerContent={<FulfillmentSummary items={items} />}
     />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FooterSummary from '../../components/FooterSummary';
@@ -51,20 +52,24 @@ function ReturnForm({ context, rows }) {
     }
   }
 
+  const renderRowFooter = useCallback(
+    (item, rowName) =>
+      isPositive(item.qty) && (
+        <SwitchField
+          name={`${rowName}.isDamaged`}
+          label={t('orderDetail.damaged')}
+          hint={t(`fulfillment.returned.damagedHint.${order.kind}`)}
+        />
+      ),
+    [order.kind, t],
+  );
+
   return (
     <PortionFormScreen
       context={context}
       form={form}
       items={items}
-      renderRowFooter={(item, rowName) =>
-        isPositive(item.qty) && (
-          <SwitchField
-            name={`${rowName}.isDamaged`}
-            label={t('orderDetail.damaged')}
-            hint={t(`fulfillment.returned.damagedHint.${order.kind}`)}
-          />
-        )
-      }
+      renderRowFooter={renderRowFooter}
       noteHint={t('documents.printedOnStatement')}
       footerContent={
         <FooterSummary

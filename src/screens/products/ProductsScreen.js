@@ -23,7 +23,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectListedProducts } from '../../store/selectors/productList';
 import {
   selectProductById,
-  selectProducts,
+  selectProductCount,
 } from '../../store/selectors/products';
 import {
   DEFAULT_PRODUCT_FILTERS,
@@ -40,7 +40,7 @@ export default function ProductsScreen({ navigation }) {
   const [sortOrder, setSortOrder] = useState('name');
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
 
-  const hasProducts = useSelector(state => selectProducts(state).length > 0);
+  const hasProducts = useSelector(state => selectProductCount(state) > 0);
   const listedProducts = useSelector(state =>
     selectListedProducts(state, filters, sortOrder),
   );

@@ -1,9 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { getZonedDateTime } from '../../utils/dates';
+import { createSelector } from '@reduxjs/toolkit';
+import { getToday } from '../../utils/dates';
 import { getPermissionFlags } from '../../utils/permissions';
 import { selectSessionMember } from '../sessionSlice';
-
-const MS_PER_MINUTE = 60000;
 
 export const selectCompany = state => state.cache.company;
 
@@ -21,14 +19,5 @@ export const selectPermissions = createSelector(
   joinedNames => getPermissionFlags(joinedNames?.split(',')),
 );
 
-const getDateOfMinute = lruMemoize(
-  (epochMinute, timeZone) =>
-    getZonedDateTime(epochMinute * MS_PER_MINUTE, timeZone).date,
-);
-
 /** Returns the current date in the company's time zone. */
-export const selectToday = state =>
-  getDateOfMinute(
-    Math.floor(Date.now() / MS_PER_MINUTE),
-    selectTimeZone(state),
-  );
+export const selectToday = state => getToday(selectTimeZone(state));

@@ -1,13 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  isNegative,
-  isPositive,
-  subtractMoney,
-  sumMoney,
-  ZERO_MONEY,
-} from '../../utils/decimal';
+import { isNegative, isPositive } from '../../utils/decimal';
 import { BY_NAME } from '../sortOrders';
-import { createTableAggregate, createTableIndex } from '../tableIndex';
+import { createMoneyTotal } from '../tableAggregate';
+import { createTableIndex } from '../tableIndex';
 import { selectRecordById, selectRecords } from './records';
 
 const MAX_AMOUNT_LENGTH = 20;
@@ -30,17 +25,8 @@ function createContactsSelector(isIncluded, sortOrder) {
 }
 
 function createDebtTotalSelector(kind) {
-  const sumDebts = contacts =>
-    sumMoney(
-      contacts
-        .filter(contact => contact.kind === kind && hasDebt(contact))
-        .map(contact => contact.balance),
-    );
-  const getTotal = createTableAggregate(ZERO_MONEY, (total, diff) =>
-    subtractMoney(
-      sumMoney([total, sumDebts(diff.addedRecords)]),
-      sumDebts(diff.removedRecords),
-    ),
+  const getTotal = createMoneyTotal(
+    contact => contact.kind === kind && hasDebt(contact) && contact.balance,
   );
   return state => getTotal(selectRecords(state).contacts);
 }

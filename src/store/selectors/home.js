@@ -8,7 +8,7 @@ import { selectPermissions, selectToday } from './company';
 import { selectPayables, selectReceivables } from './contacts';
 import { selectFinanceEntries } from './finance';
 import { selectOrders, selectOrdersToFulfill } from './orders';
-import { selectProducts } from './products';
+import { selectProductCount } from './products';
 import { selectRecords } from './records';
 import { selectLowStockProducts, selectMovements } from './stock';
 import { selectMembers } from './team';
@@ -50,7 +50,7 @@ export const selectHomeFigures = state => ({
 
 /** Returns a new object on each call; compare it with shallowEqual. */
 export const selectFirstStepProgress = state => ({
-  hasProduct: selectProducts(state).length > 0,
+  hasProduct: selectProductCount(state) > 0,
   hasMovement: selectMovements(state).length > 0,
   hasSale: selectOrders(state, 'sale').length > 0,
   hasEmployee: selectMembers(state).length > 1,

@@ -1,7 +1,7 @@
 import { isLowStock } from '../../utils/stock';
 import { findProductLevels } from '../recordIndexes';
 import { getRecord, removeRecords, upsertRecords } from '../table';
-import { diffTables, EMPTY_TABLE } from '../tableIndex';
+import { diffTables, EMPTY_TABLE } from '../tableAggregate';
 import { selectRecords } from './records';
 
 function listChangedValues(previousTable, table, field) {

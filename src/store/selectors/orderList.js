@@ -13,23 +13,21 @@ const selectSearchTextGetter = createSelector(
 );
 
 function isInScope(order, scope) {
-  return scope === 'unpaid'
-    ? isOrderUnpaid(order)
-    : scope === 'all' || order.status === scope;
+  return scope === 'unpaid' ? isOrderUnpaid(order) : order.status === scope;
 }
+
+const selectOrdersInScope = createSelector(
+  [selectOrders, (state, kind, scope) => scope],
+  (orders, scope) =>
+    scope === 'all' ? orders : orders.filter(order => isInScope(order, scope)),
+);
 
 /** (state, kind, scope, query): cached orders, newest first. scope is 'all', 'unpaid' or a status. */
 export const selectListedOrders = createSelector(
   [
-    selectOrders,
-    selectSearchTextGetter,
-    (state, kind, scope) => scope,
+    selectOrdersInScope,
     (state, kind, scope, query) => query,
+    selectSearchTextGetter,
   ],
-  (orders, getSearchText, scope, query) =>
-    searchRecords(
-      orders.filter(order => isInScope(order, scope)),
-      query,
-      getSearchText,
-    ),
+  searchRecords,
 );

@@ -1,12 +1,15 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { normalizeBarcode, normalizeSku } from '../../utils/barcodes';
+import { compareValues, getFacetValue } from '../../utils/productFilters';
 import { BY_NAME } from '../sortOrders';
+import { createRecordCounter, createValueSet } from '../tableAggregate';
 import { createSortedList, createTableIndex } from '../tableIndex';
 import { selectRecordById, selectRecords } from './records';
 
-const listProducts = createSortedList(BY_NAME);
-const listActiveProducts = lruMemoize(products =>
-  products.filter(product => !product.archived),
+const countProducts = createRecordCounter();
+const listActiveProducts = createSortedList(
+  BY_NAME,
+  product => !product.archived,
 );
 const listArchivedProducts = createSortedList(
   BY_NAME,
@@ -16,27 +19,38 @@ const findByBarcode = createTableIndex(product =>
   product.barcode ? [normalizeBarcode(product.barcode)] : [],
 );
 const findBySku = createTableIndex(product => [normalizeSku(product.sku)]);
-const listCategories = lruMemoize(products =>
-  [...new Set(products.map(product => product.category))]
-    .filter(Boolean)
-    .sort(),
+const getActiveCategories = createValueSet(
+  product => !product.archived && product.category,
+);
+const createFacetValueSet = weakMapMemoize(facet =>
+  createValueSet(product => getFacetValue(product, facet)),
 );
 
-/** Returns all products, archived ones included, by name. */
-export const selectProducts = state =>
-  listProducts(selectRecords(state).products);
+const selectProductTable = state => selectRecords(state).products;
+
+/** Includes archived products. */
+export const selectProductCount = state =>
+  countProducts(selectProductTable(state));
 
 export const selectActiveProducts = state =>
-  listActiveProducts(selectProducts(state));
+  listActiveProducts(selectProductTable(state));
 
 export const selectArchivedProducts = state =>
-  listArchivedProducts(selectRecords(state).products);
+  listArchivedProducts(selectProductTable(state));
 
 export const selectProductById = (state, productId) =>
   selectRecordById(state, 'products', productId);
 
-export const selectCategories = state =>
-  listCategories(selectActiveProducts(state));
+export const selectCategories = createSelector(
+  [state => getActiveCategories(selectProductTable(state))],
+  categories => [...categories].sort(),
+);
+
+/** (state, facet): the distinct values of `facet` among all products, in ascending order. */
+export const selectFacetValues = createSelector(
+  [(state, facet) => createFacetValueSet(facet)(selectProductTable(state))],
+  values => [...values].sort(compareValues),
+);
 
 // A queued product can duplicate a code; the server keeps the synced one.
 function pickProduct(products) {
@@ -45,17 +59,17 @@ function pickProduct(products) {
 
 export const selectProductByBarcode = (state, barcode) =>
   pickProduct(
-    findByBarcode(
-      selectRecords(state).products,
-      normalizeBarcode(barcode.trim()),
-    ),
+    findByBarcode(selectProductTable(state), normalizeBarcode(barcode.trim())),
   );
 
 export const selectProductBySku = (state, sku) =>
-  pickProduct(
-    findBySku(selectRecords(state).products, normalizeSku(sku.trim())),
-  );
+  pickProduct(findBySku(selectProductTable(state), normalizeSku(sku.trim())));
 
 /** Matches a scanned code to a barcode, then to a SKU. Includes archived products. */
 export const selectProductByCode = (state, code) =>
   selectProductByBarcode(state, code) ?? selectProductBySku(state, code);
+
+/** Builds the indexes of selectProductByCode, which would otherwise delay the first scan. */
+export function preloadCodeIndexes(state) {
+  selectProductByCode(state, '');
+}

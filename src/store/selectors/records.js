@@ -14,7 +14,10 @@ function hasSameEffect(firstWrite, secondWrite) {
 function startsWithWrites(writes, prefixWrites) {
   return (
     prefixWrites.length <= writes.length &&
-    prefixWrites.every((write, index) => hasSameEffect(write, writes[index]))
+    prefixWrites.every(
+      (write, index) =>
+        write === writes[index] || hasSameEffect(write, writes[index]),
+    )
   );
 }
 

@@ -3,12 +3,14 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { ZERO_QTY } from '../../utils/decimal';
 import {
   buildReviewLine,
-  convertLinesToEntries,
-  countByStatus,
+  convertLineToEntry,
+  getCountStatus,
   REVIEW_GROUPS,
 } from '../../utils/stockCount';
 import { selectDraft } from '../draftsSlice';
 import { selectWriteByClientId } from '../queueSlice';
+import { getRecord, hasRecords, upsertRecords } from '../table';
+import { createRecordCounter, EMPTY_TABLE } from '../tableAggregate';
 import { selectActiveProducts } from './products';
 import { selectWarehouseStockLevels } from './stock';
 import { selectActiveWarehouses } from './warehouses';
@@ -23,9 +25,9 @@ import {
  * @typedef {{warehouseId: string, productId?: string, failedClientId?: string}} CountScope
  */
 
-const NO_ENTRIES = {};
-
-const getFailedEntries = weakMapMemoize(convertLinesToEntries);
+const getFailedEntries = weakMapMemoize(lines =>
+  upsertRecords(EMPTY_TABLE, lines.map(convertLineToEntry)),
+);
 
 /** @param {CountScope} scope */
 export function getCountDraftKey({ warehouseId, productId, failedClientId }) {
@@ -38,20 +40,19 @@ export function selectCountDraft(state, scope) {
   return selectDraft(state, getCountDraftKey(scope));
 }
 
-/** Returns the CountEntry of each counted product, by product id. */
+/** Returns a table with the CountEntry of each counted product. */
 export function selectCountEntries(state, scope) {
   const failedWrite = selectWriteByClientId(state, scope.failedClientId);
   return (
-    selectCountDraft(state, scope)?.value ??
-    (failedWrite ? getFailedEntries(failedWrite.payload.lines) : NO_ENTRIES)
+    selectCountDraft(state, scope)?.table ??
+    (failedWrite ? getFailedEntries(failedWrite.payload.lines) : EMPTY_TABLE)
   );
 }
 
 /** Returns the first warehouse whose count was started and not posted, or undefined. */
 export function selectUnfinishedCountWarehouse(state) {
-  return selectActiveWarehouses(state).find(
-    ({ id }) =>
-      Object.keys(selectCountEntries(state, { warehouseId: id })).length > 0,
+  return selectActiveWarehouses(state).find(({ id }) =>
+    hasRecords(selectCountEntries(state, { warehouseId: id })),
   );
 }
 
@@ -69,6 +70,20 @@ export function selectInitialCountWarehouseId(
   });
 }
 
+export const selectCountEntry = (state, scope, productId) =>
+  getRecord(selectCountEntries(state, scope), productId);
+
+const countEntries = createRecordCounter();
+const countDifferences = createRecordCounter(entry =>
+  ['gain', 'loss'].includes(getCountStatus(entry)),
+);
+const countInvalidEntries = createRecordCounter(
+  entry => getCountStatus(entry) === 'invalid',
+);
+const createUnstockedCounter = weakMapMemoize(stockedIds =>
+  createRecordCounter(entry => !stockedIds.has(entry.id)),
+);
+
 /**
  * (state, scope): totalCount covers the products with stock and any other counted one, or every
  * product if the warehouse is empty.
@@ -79,20 +94,15 @@ export const selectCountProgress = createSelector(
     (state, scope) => selectStockedProductIds(state, scope.warehouseId),
     state => selectActiveProducts(state).length,
   ],
-  (entries, stockedIds, productCount) => {
-    const countedIds = Object.keys(entries);
-    const unstockedIds = countedIds.filter(id => !stockedIds.has(id));
-    const { gain, loss, invalid } = countByStatus(Object.values(entries));
-    return {
-      countedCount: countedIds.length,
-      totalCount:
-        stockedIds.size > 0
-          ? stockedIds.size + unstockedIds.length
-          : productCount,
-      differenceCount: gain + loss,
-      invalidCount: invalid,
-    };
-  },
+  (entries, stockedIds, productCount) => ({
+    countedCount: countEntries(entries),
+    totalCount:
+      stockedIds.size > 0
+        ? stockedIds.size + createUnstockedCounter(stockedIds)(entries)
+        : productCount,
+    differenceCount: countDifferences(entries),
+    invalidCount: countInvalidEntries(entries),
+  }),
 );
 
 /**
@@ -110,11 +120,11 @@ export const selectCountReview = createSelector(
       levels.map(level => [level.productId, level.qty]),
     );
     const lines = products
-      .filter(({ id }) => entries[id]?.countedQty)
+      .filter(({ id }) => getRecord(entries, id)?.countedQty)
       .map(product =>
         buildReviewLine(
           product,
-          entries[product.id],
+          getRecord(entries, product.id),
           qtyByProductId.get(product.id) ?? ZERO_QTY,
         ),
       );
@@ -122,7 +132,7 @@ export const selectCountReview = createSelector(
       lines: REVIEW_GROUPS.flatMap(group =>
         lines.filter(line => line.group === group),
       ),
-      omittedCount: Object.keys(entries).length - lines.length,
+      omittedCount: countEntries(entries) - lines.length,
     };
   },
 );

@@ -1,10 +1,15 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { searchRecords } from '../../utils/textSearch';
 import { getRecord } from '../table';
 import { selectPermissions } from './company';
 import { selectOrdersToFulfill } from './orders';
 import { selectRecords } from './records';
 import { selectLevelsNeedingRecount, selectLevelsWithoutCost } from './stock';
+
+const buildGroup = weakMapMemoize((records, type) => ({
+  type,
+  toDos: records.map(record => ({ id: `${type}:${record.id}`, type, record })),
+}));
 
 /**
  * Returns the role's non-empty groups as {type, toDos}. A to-do is {id, type, record},
@@ -24,14 +29,7 @@ export const selectToDoGroups = createSelector(
   (ship, receive, recount, missingCost) =>
     Object.entries({ ship, receive, recount, missingCost })
       .filter(([, records]) => records && records.length > 0)
-      .map(([type, records]) => ({
-        type,
-        toDos: records.map(record => ({
-          id: `${type}:${record.id}`,
-          type,
-          record,
-        })),
-      })),
+      .map(([type, records]) => buildGroup(records, type)),
 );
 
 const selectSearchTextGetter = createSelector(

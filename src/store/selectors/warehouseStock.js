@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { isPositive, sumMoney } from '../../utils/decimal';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { isPositive } from '../../utils/decimal';
 import { calculateGlassTotals } from '../../utils/glassTotals';
 import { getRecord, listRecords } from '../table';
+import { createMoneyTotal, createValueSet } from '../tableAggregate';
 import { selectRecords } from './records';
 import { selectOnHandQty, selectWarehouseStockLevels } from './stock';
 import { selectActiveWarehouses, selectDefaultWarehouseId } from './warehouses';
@@ -13,16 +14,33 @@ const selectStockedLevels = createSelector(
   levels => levels.filter(level => isPositive(level.qty)),
 );
 
-/** (state, warehouseId): a Set of the ids of the products with stock there. */
-export const selectStockedProductIds = createSelector(
-  [selectStockedLevels],
-  levels => new Set(levels.map(level => level.productId)),
+function isStockedIn(level, warehouseId) {
+  return level.warehouseId === warehouseId && isPositive(level.qty);
+}
+
+const createStockedIdSet = weakMapMemoize(warehouseId =>
+  createValueSet(level => isStockedIn(level, warehouseId) && level.productId),
+);
+
+/** Returns a Set of the ids of the products with stock in the warehouse. */
+export const selectStockedProductIds = (state, warehouseId) =>
+  createStockedIdSet(warehouseId)(selectRecords(state).stockLevels);
+
+const createStockValueTotal = weakMapMemoize(warehouseId =>
+  createMoneyTotal(
+    level => isStockedIn(level, warehouseId) && level.stockValue,
+  ),
 );
 
 /** (state, warehouseId): the result of calculateGlassTotals, with productCount and stockValue. */
 export const selectWarehouseTotals = createSelector(
-  [selectStockedLevels, state => selectRecords(state).products],
-  (levels, products) => {
+  [
+    selectStockedLevels,
+    state => selectRecords(state).products,
+    (state, warehouseId) =>
+      createStockValueTotal(warehouseId)(selectRecords(state).stockLevels),
+  ],
+  (levels, products, stockValue) => {
     const items = levels
       .map(({ productId, qty }) => ({
         product: getRecord(products, productId),
@@ -32,7 +50,7 @@ export const selectWarehouseTotals = createSelector(
     return {
       ...calculateGlassTotals(items),
       productCount: items.length,
-      stockValue: sumMoney(levels.map(level => level.stockValue)),
+      stockValue,
     };
   },
 );

@@ -1,4 +1,5 @@
 import { TABLE_NAMES } from '../cacheSlice';
+import { listChangedPrefixes } from '../table';
 import { listKeys } from './listKeys';
 import { createSerialExecutor } from './serialExecutor';
 
@@ -31,16 +32,11 @@ function serializeHeader(cache) {
   });
 }
 
-function serializeChangedChunks(tableName, table, storedTable = {}) {
-  if (table === storedTable) {
-    return [];
-  }
-  return Object.keys(table)
-    .filter(idPrefix => table[idPrefix] !== storedTable[idPrefix])
-    .map(idPrefix => [
-      `${getTableKeyPrefix(tableName)}${idPrefix}`,
-      JSON.stringify(table[idPrefix]),
-    ]);
+function serializeChangedChunks(tableName, table, storedTable) {
+  return listChangedPrefixes(storedTable, table).map(idPrefix => [
+    `${getTableKeyPrefix(tableName)}${idPrefix}`,
+    JSON.stringify(table[idPrefix]),
+  ]);
 }
 
 /**

@@ -1,18 +1,16 @@
+import { createDraftStorage } from './draftStorage';
 import { createSerialExecutor } from './serialExecutor';
 
 const SESSION_KEY = 'session';
 const PREFERENCES_KEY = 'preferences';
 
-function getDraftsKey(memberId) {
-  return `drafts/${memberId}`;
-}
-
 /**
- * Stores the small slices: session, preferences and drafts. An unreadable value
+ * Stores the session, preferences and drafts. An unreadable value
  * loads as null, and a failed save is repeated by the next change of its slice.
  */
 export function createSettingsStorage(storage) {
   const runSerially = createSerialExecutor();
+  const { readDrafts, writeDrafts } = createDraftStorage(storage);
 
   function loadValue(key) {
     return runSerially(() => storage.getItem(key))
@@ -37,7 +35,8 @@ export function createSettingsStorage(storage) {
   return {
     loadSession: () => loadValue(SESSION_KEY),
     loadPreferences: () => loadValue(PREFERENCES_KEY),
-    loadDrafts: memberId => loadValue(getDraftsKey(memberId)),
+    loadDrafts: memberId =>
+      runSerially(() => readDrafts(memberId)).catch(() => null),
     waitForSaves: () => runSerially(() => {}),
 
     saveChangedSlices({ session, preferences, drafts }, previousState) {
@@ -54,7 +53,7 @@ export function createSettingsStorage(storage) {
       }
       const isSameMember = memberId === previousState.session.memberId;
       if (memberId && isSameMember && drafts !== previousState.drafts) {
-        saveValue(getDraftsKey(memberId), drafts);
+        runSerially(() => writeDrafts(memberId, drafts)).catch(() => {});
       }
     },
   };
