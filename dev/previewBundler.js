@@ -22,12 +22,12 @@ async function createWatchingBundler() {
   return middleware;
 }
 
-/** Builds the bundle once, with React's warnings, and returns middleware that serves it. */
-async function createStaticBundler() {
+/** Builds the bundle once and returns middleware that serves it. A release omits React's warnings. */
+async function createStaticBundler({ isRelease = false } = {}) {
   const { code } = await Metro.runBuild(await loadPreviewConfig(), {
     entry: 'dev/index.js',
     platform: 'web',
-    dev: true,
+    dev: !isRelease,
     minify: false,
   });
   const bundle = Buffer.from(code);
