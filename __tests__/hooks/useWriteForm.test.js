@@ -12,6 +12,7 @@ import {
   TIMEOUT,
 } from '../support/fakeServer';
 import { fillField, pressButton } from '../support/formActions';
+import { holdRequest } from '../support/queueHelpers';
 import { renderScreen } from '../support/renderScreen';
 
 const ROUTE = 'POST /warehouses';
@@ -58,6 +59,22 @@ test('closes after a 2xx response', async () => {
   const { getCurrentRoute, getSentBodies } = await submitForm();
 
   expect(getSentBodies()).toMatchObject([{ name: 'Yard' }]);
+  expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('closes on return from a screen that was opened during the save', async () => {
+  const { server, navigation, getCurrentRoute } = renderScreen(
+    <WarehouseForm />,
+  );
+  const request = holdRequest(server, ROUTE);
+  await fillField('Name', 'Yard');
+  await pressButton('Save');
+  await act(async () => navigation.navigate('Queue'));
+  await act(async () => request.release());
+  expect(getCurrentRoute().name).toBe('Queue');
+
+  await act(async () => navigation.goBack());
+
   expect(getCurrentRoute().name).toBe('Previous');
 });
 

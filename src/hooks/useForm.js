@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { setIn, useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,13 +22,27 @@ function findFirstMessage(errors) {
     : Object.values(errors).filter(Boolean).map(findFirstMessage)[0];
 }
 
+/** Returns a function that cancels a deferred call of `callback`. */
+function runWhenFocused(navigation, callback) {
+  if (navigation.isFocused()) {
+    callback();
+    return undefined;
+  }
+  const removeListener = navigation.addListener('focus', () => {
+    removeListener();
+    callback();
+  });
+  return removeListener;
+}
+
 /**
  * State, validation and submission of a form. Queued writes use useWriteForm, which wraps this.
  *
  * - schema: { fieldName: rule }, or a function of the current values that returns one.
  * - onSubmit(convertedValues, intent) resolves to a result. A thrown ApiError or result.error
  *   (as RTK Query returns it) is shown on the form; result.isIncomplete only keeps it open.
- * - onCompleted(result) runs after any other result, once the unsaved-changes guard is off.
+ * - onCompleted(result) runs after any other result, once the unsaved-changes guard is off and the
+ *   screen has the focus. Going back from below the queue screen would leave the saved form open.
  * - getRefusedFieldName(error, values) names the field that shows the message of an error without
  *   fieldErrors, such as the line of a 409 insufficient_stock.
  * - onInvalid(errors) lets a virtualized form scroll to a field that may not be mounted.
@@ -41,6 +56,7 @@ export function useForm({
   onInvalid,
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isSubmittingRef = useRef(false);
   const [submission, setSubmission] = useState(null);
   const [isValidated, setIsValidated] = useState(false);
@@ -75,9 +91,11 @@ export function useForm({
   const notifyCompleted = useEffectEvent(result => onCompleted?.(result));
   useEffect(() => {
     if (completion) {
-      notifyCompleted(completion.result);
+      return runWhenFocused(navigation, () =>
+        notifyCompleted(completion.result),
+      );
     }
-  }, [completion]);
+  }, [completion, navigation]);
 
   function reset(values = initialValues) {
     formik.resetForm({ values });

@@ -5,7 +5,12 @@ import ProductHeading from '../products/ProductHeading';
 /** A ProductHeading for a container that has its own padding. */
 export default function ScannedProductRow(headingProps) {
   return (
-    <ProductHeading {...headingProps} minTextWidth={136} style={styles.row} />
+    <ProductHeading
+      {...headingProps}
+      isThumbnailOptional
+      minTextWidth={136}
+      style={styles.row}
+    />
   );
 }
 

@@ -61,7 +61,7 @@ export default function StockEntryFields({ entry }) {
           onChoose={chooseOrder}
         />
       )}
-      {isShortage && (
+      {isShortage && !form.refusal && (
         <ShortageNotice
           onHandQty={qtyBefore}
           otherLevel={levels.find(

@@ -9,6 +9,7 @@ import { selectOnHandQty } from '../../store/selectors/stock';
 import { selectCountEntry } from '../../store/selectors/stockCounts';
 import { enterCountText } from '../../store/stockCountThunks';
 import { sizes, spacing } from '../../theme';
+import { isNegative } from '../../utils/decimal';
 import { formatNumberInput } from '../../utils/numberInput';
 import { getCountStatus, parseCountText } from '../../utils/stockCount';
 import AppText from '../AppText';
@@ -32,7 +33,8 @@ function BookQty({ product, qty, isCounted, onAccept }) {
     </AppText>
   );
 
-  if (isCounted) {
+  // Queued stock-outs can exceed the cached stock.
+  if (isCounted || isNegative(qty)) {
     return <View style={styles.book}>{bookText}</View>;
   }
   return (
