@@ -3,7 +3,7 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { Activity, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../hooks/useLayout';
@@ -11,26 +11,8 @@ import { TabContext } from '../hooks/useScreenPlacement';
 import HeaderMenu from './HeaderMenu';
 import { renderScreens } from './renderScreens';
 import TabBar from './TabBar';
+import TabScene from './TabScene';
 import { useMemberRoutes } from './useMemberRoutes';
-
-/**
- * Mounts on first focus. While hidden, Activity keeps the tab's state and removes its
- * effects, store subscriptions included, so a sync does not re-render it.
- */
-function TabScene({ isFocused, children }) {
-  const [isMounted, setIsMounted] = useState(isFocused);
-  if (isFocused && !isMounted) {
-    setIsMounted(true);
-  }
-  if (!isMounted) {
-    return null;
-  }
-  return (
-    <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <View style={StyleSheet.absoluteFill}>{children}</View>
-    </Activity>
-  );
-}
 
 function TabNavigator({ children }) {
   const { state, descriptors, navigation, NavigationContent } =

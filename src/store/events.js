@@ -20,3 +20,6 @@ export const sessionEnded = createAction('session/ended');
  * @param {string} payload.receivedAt
  */
 export const syncReceived = createAction('sync/received');
+
+/** Changes no state, and makes every subscriber read the store again. */
+export const tabFocused = createAction('navigation/tabFocused');
