@@ -48,8 +48,10 @@ function defineRun({ feature, name, layout, language }, scenario) {
 
     for (const { width, theme } of variants) {
       const fileName = `${name}-${width}-${language}-${theme}.png`;
-      await page.setViewportSize(getViewport(width, height));
       await page.emulateMedia({ colorScheme: theme });
+      // Chromium omits the change event if a render reads the new theme before the next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.setViewportSize(getViewport(width, height));
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, feature, fileName),
