@@ -100,6 +100,7 @@ export function usePagedHistory({
   return {
     records,
     loadMore,
+    isComplete: !hasOlderRecords || (Boolean(pages) && !hasNextPage),
     isLoadingMore: isFetching,
     error: isOnline && !isFetching ? error : undefined,
   };

@@ -24,6 +24,14 @@ describe('entries', () => {
     expect(queryRow('Expense')).toHaveTextContent(/−¥25.00/);
   });
 
+  test('names an expense by what it was for', async () => {
+    const expense = { ...records.financeEntries[1], note: 'Freight' };
+
+    await renderFinance({ records: { financeEntries: [expense] } });
+
+    expect(queryRow('Freight')).toHaveTextContent(/Expense · /);
+  });
+
   test('the type filter hides other types', async () => {
     await renderFinance();
 

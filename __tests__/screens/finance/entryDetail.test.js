@@ -107,3 +107,17 @@ test('stays on its entry when a sync adds a newer one', async () => {
 
   expect(queryRow('SO-20260302-001')).toBeOnTheScreen();
 });
+
+test('shows the part of an overpayment that paid no order', async () => {
+  const entry = buildFinanceEntry({
+    amount: '450.00',
+    isPrepayment: true,
+    orderId: null,
+  });
+  await renderFinance({ records: { ...records, financeEntries: [entry] } });
+
+  await pressButton('Riverside Glazing');
+
+  expect(screen.getByText('Paid in advance')).toBeOnTheScreen();
+  expect(screen.getByText('¥50.00')).toBeOnTheScreen();
+});

@@ -24,9 +24,12 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
     state => hasContactName && selectContactById(state, entry.contactId)?.name,
   );
   const kindName = t(`finance.kinds.${getEntryKind(entry)}`);
+  // The note of an income or expense says what it was for.
+  const purpose = !entry.contactId && entry.note;
+  const subject = contactName || purpose;
   const date = formatRelativeDate(entry.date);
   const subtitle = joinDetails([
-    contactName && kindName,
+    subject && kindName,
     formatPaymentMethod(entry.method),
   ]);
 
@@ -39,7 +42,7 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
           />
         )
       }
-      title={contactName || kindName}
+      title={subject || kindName}
       subtitle={subtitle}
       trailing={
         <>
@@ -56,7 +59,7 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
       isSelected={isSelected}
       onPress={onPress && (() => onPress(entry.id))}
     >
-      {Boolean(entry.note) && (
+      {Boolean(entry.note) && !purpose && (
         <AppText variant="secondary" numberOfLines={1}>
           {entry.note}
         </AppText>
