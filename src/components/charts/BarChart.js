@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
@@ -72,13 +72,27 @@ export default function BarChart({
 }) {
   const [plotWidth, measurePlot] = useMeasuredWidth();
   const [pressedKey, setPressedKey] = useState(null);
+  const hasDraggedRef = useRef(false);
   const panGesture = usePanGesture({
     testID: 'chart-drag',
     activeOffsetX: [-spacing.sm, spacing.sm],
     failOffsetY: [-spacing.md, spacing.md],
-    onUpdate: ({ x }) =>
-      setPressedKey(bars[getBarIndex(x, bars.length, plotWidth)].key),
+    onBegin: () => {
+      hasDraggedRef.current = false;
+    },
+    onUpdate: ({ x }) => {
+      hasDraggedRef.current = true;
+      setPressedKey(bars[getBarIndex(x, bars.length, plotWidth)].key);
+    },
   });
+
+  // Releasing a drag can also press the bar on which it began.
+  function pressBar(key) {
+    if (!hasDraggedRef.current) {
+      setPressedKey(key);
+    }
+    hasDraggedRef.current = false;
+  }
 
   const selectedKey = bars.some(bar => bar.key === pressedKey)
     ? pressedKey
@@ -119,7 +133,7 @@ export default function BarChart({
                   role="button"
                   aria-label={`${bar.title}, ${formatBarValue(bar)}`}
                   aria-selected={bar.key === selectedKey}
-                  onPress={() => setPressedKey(bar.key)}
+                  onPress={() => pressBar(bar.key)}
                   style={styles.fill}
                 />
               ))}

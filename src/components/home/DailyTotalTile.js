@@ -15,7 +15,7 @@ export default function DailyTotalTile({
   tone,
   onPress,
 }) {
-  const { isNarrow, hasDetailPane: isLarge } = useLayout();
+  const { isNarrow, isWide: isLarge } = useLayout();
   const phoneVariant = isNarrow ? 'heading' : 'title';
   return (
     <Card style={styles.card}>

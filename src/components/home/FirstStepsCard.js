@@ -96,7 +96,7 @@ export default function FirstStepsCard() {
         {canManageCompany && (
           <Button
             variant="link"
-            label={t('home.firstSteps.import')}
+            label={t('common.importSpreadsheet')}
             onPress={() => navigation.navigate('Import', { type: 'products' })}
           />
         )}

@@ -16,11 +16,11 @@ import TabStrip from '../TabStrip';
 import RecentActivity from './RecentActivity';
 import ToDoPreview from './ToDoPreview';
 
-/** The to-dos and the recent activity: two columns where they fit, and two tabs elsewhere. */
+/** The to-dos and the recent activity: two tabs on a phone, and two cards on a tablet. */
 export default function HomeLists() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { hasDetailPane } = useLayout();
+  const { isWide, hasDetailPane: hasColumns } = useLayout();
   const [activeKey, setActiveKey] = useState('toDo');
   const toDoCount = useSelector(state => countToDos(selectToDoGroups(state)));
 
@@ -40,11 +40,11 @@ export default function HomeLists() {
     },
   ];
 
-  if (hasDetailPane) {
+  if (isWide) {
     return (
-      <View style={styles.columns}>
+      <View style={[styles.cards, hasColumns && styles.columns]}>
         {lists.map(({ key, label, content }) => (
-          <Card key={key} style={styles.column}>
+          <Card key={key} style={hasColumns && styles.column}>
             <SectionTitle title={label} style={styles.title} />
             <Divider />
             {content}
@@ -62,7 +62,8 @@ export default function HomeLists() {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  cards: { gap: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
   title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -39,10 +39,11 @@ function StatList({ stats }) {
 export default function HomeTiles() {
   const { hasDetailPane } = useLayout();
   const { dailyTiles, stats } = useHomeTiles();
-  const isStacked = dailyTiles.some(
+  const hasLongFigure = dailyTiles.some(
     tile => tile.figure.length > MAX_PAIRED_FIGURE_LENGTH,
   );
-  const isOneRow = hasDetailPane && dailyTiles.length > 0 && !isStacked;
+  const isStacked = hasLongFigure && !hasDetailPane;
+  const isOneRow = hasDetailPane && dailyTiles.length > 0 && !hasLongFigure;
 
   return (
     <>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { usePermissions } from '../../hooks/usePermissions';
 import { selectContactById } from '../../store/selectors/contacts';
+import { selectFinanceEntryById } from '../../store/selectors/finance';
 import { selectRecentActivity } from '../../store/selectors/home';
 import { canOpenSourceOrder } from '../../utils/movementKinds';
 import { getAdjustedTotal } from '../../utils/orders';
@@ -26,6 +28,7 @@ function OrderActivity({ record: order }) {
   const navigation = useNavigation();
   const { canViewPrices } = usePermissions();
   const { formatCost, formatMoney, formatRelativeDate } = useFormat();
+  const { isNarrow } = useLayout();
   const contactName = useSelector(
     state => selectContactById(state, order.contactId)?.name,
   );
@@ -45,7 +48,7 @@ function OrderActivity({ record: order }) {
         date,
         total,
       ])}
-      subtitle={joinDetails([number, date])}
+      subtitle={isNarrow ? `${number}\n${date}` : joinDetails([number, date])}
       trailing={
         <>
           {canViewPrices && <AppText variant="bodyBold">{total}</AppText>}
@@ -74,22 +77,9 @@ function MovementActivity({ record: movement }) {
   );
 }
 
-function EntryActivity({ record: entry }) {
-  const [isDetailVisible, setIsDetailVisible] = useState(false);
+function EntryActivity({ record: entry, onEntryPress }) {
   return (
-    <>
-      <FinanceEntryRow
-        hasContactName
-        entry={entry}
-        onPress={() => setIsDetailVisible(true)}
-      />
-      {isDetailVisible && (
-        <FinanceEntryDetail
-          entry={entry}
-          onClose={() => setIsDetailVisible(false)}
-        />
-      )}
-    </>
+    <FinanceEntryRow hasContactName entry={entry} onPress={onEntryPress} />
   );
 }
 
@@ -102,6 +92,11 @@ const ROWS_BY_TYPE = {
 export default function RecentActivity() {
   const { t } = useTranslation();
   const activities = useSelector(selectRecentActivity);
+  // Held here, so that the sheet stays open when newer activity displaces its row.
+  const [openEntryId, setOpenEntryId] = useState(null);
+  const openEntry = useSelector(state =>
+    selectFinanceEntryById(state, openEntryId),
+  );
 
   if (activities.length === 0) {
     return (
@@ -114,11 +109,25 @@ export default function RecentActivity() {
     );
   }
   return (
-    <DividedRows>
-      {activities.map(({ type, record }) => {
-        const Row = ROWS_BY_TYPE[type];
-        return <Row key={`${type}:${record.id}`} record={record} />;
-      })}
-    </DividedRows>
+    <>
+      <DividedRows>
+        {activities.map(({ type, record }) => {
+          const Row = ROWS_BY_TYPE[type];
+          return (
+            <Row
+              key={`${type}:${record.id}`}
+              record={record}
+              onEntryPress={setOpenEntryId}
+            />
+          );
+        })}
+      </DividedRows>
+      {openEntry && (
+        <FinanceEntryDetail
+          entry={openEntry}
+          onClose={() => setOpenEntryId(null)}
+        />
+      )}
+    </>
   );
 }

@@ -25,6 +25,12 @@ const BADGES_BY_TYPE = {
 
 const STOCK_ROUTE_NAMES = { recount: 'StockCount', missingCost: 'Revaluation' };
 
+// A narrow screen needs the room for the order number.
+function ToDoBadge({ type }) {
+  const { isNarrow } = useLayout();
+  return !isNarrow && <IconBadge {...BADGES_BY_TYPE[type]} />;
+}
+
 function RemainingQuantities({ order }) {
   const remainingLines = useMemo(
     () => order.lines.map(line => ({ ...line, qty: getRemainingQty(line) })),
@@ -51,15 +57,13 @@ function OrderToDoRow({ type, order, isSelected, onOrderPress }) {
   const contactName = useSelector(
     state => selectContactById(state, order.contactId)?.name,
   );
-  // On a narrow screen, the number would otherwise wrap at a hyphen.
-  const separator = useLayout().isNarrow ? '\n' : ' ';
   return (
     <ListRow
-      leading={<IconBadge {...BADGES_BY_TYPE[type]} />}
+      leading={<ToDoBadge type={type} />}
       title={contactName}
       subtitle={[t(`home.toDo.verbs.${type}`), order.number]
         .filter(Boolean)
-        .join(separator)}
+        .join(' ')}
       trailing={
         <>
           <RemainingQuantities order={order} />
@@ -81,7 +85,7 @@ function StockToDoRow({ type, level: { productId, warehouseId, qty } }) {
   );
   return (
     <ListRow
-      leading={<IconBadge {...BADGES_BY_TYPE[type]} />}
+      leading={<ToDoBadge type={type} />}
       title={product.name}
       subtitle={joinDetails([t(`home.toDo.verbs.${type}`), warehouseName])}
       trailing={

@@ -96,7 +96,12 @@ export default function ReportCard({ type, dateRange, isPaused, style }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
   preview: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   figureLine: {
     flexDirection: 'row',

@@ -39,11 +39,11 @@ function listDetailLines(row, t, { formatMoney, formatQtyWithUnit }) {
   const amountsLine = joinDetails([
     row.revenue && nameAmount(t('reports.revenue'), row.revenue),
     row.cost && nameAmount(t('reports.cost'), row.cost),
-    ...AGE_FIGURE_NAMES.filter(name => isPositive(row[name])).map(name =>
-      nameAmount(t(`reports.ages.${name}`), row[name]),
-    ),
   ]);
-  return [productLine, amountsLine].filter(Boolean);
+  const ageLines = AGE_FIGURE_NAMES.filter(name => isPositive(row[name])).map(
+    name => nameAmount(t(`reports.ages.${name}`), row[name]),
+  );
+  return [productLine, amountsLine, ...ageLines].filter(Boolean);
 }
 
 function getFigureTone(figure) {

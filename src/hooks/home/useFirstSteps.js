@@ -29,7 +29,7 @@ function listSteps(progress, permissions) {
       key: 'team',
       isDone: progress.hasEmployee,
       isOptional: true,
-      route: ['Team'],
+      route: ['Invitation'],
     },
   ].filter(Boolean);
 }
