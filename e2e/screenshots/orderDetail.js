@@ -101,6 +101,14 @@ defineScenarios('orderDetail', {
     await device.pressButton(t('orderDetail.purchase.fulfill'));
     await device.pressButton(t('fulfillment.fulfilled.submit_purchase'));
   }),
+  failed: buildOrderScenario(createSale, async ({ device, t }) => {
+    await device.setOffline(true);
+    await device.pressButton(t('orderDetail.sale.fulfill'));
+    await device.pressButton(t('fulfillment.fulfilled.submit_sale'));
+    await device.getButton(t('orderDetail.deliveryNote')).waitFor();
+    await device.setOffline(false);
+    await device.getText(t('common.sync.failed')).first().waitFor();
+  }),
   uncachedOffline: {
     createAccount: createOwner,
     async run({ account, device, page, t }) {

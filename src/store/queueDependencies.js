@@ -50,3 +50,14 @@ export function findNextWrite(writes) {
     )
   );
 }
+
+/** Returns the first failed write that creates or changes the record `recordId`, if any. */
+export function findFailedWrite(writes, recordId) {
+  return writes.find(
+    write =>
+      write.status === 'failed' &&
+      getWriteType(write.type)
+        .getReferencedIds(write)
+        .changedIds.includes(recordId),
+  );
+}

@@ -1,3 +1,4 @@
+import { getSheetArea } from './area';
 import { Decimal, subtractQty } from './decimal';
 import { buildRow } from './portionForm';
 import { isCutLine } from './pricing';
@@ -30,6 +31,14 @@ export function buildFulfillmentRows(items, { productId, qty }) {
     const isIncluded = !productId || item.product.id === productId;
     return buildRow(item, isIncluded ? item.remainingQty : 0);
   });
+}
+
+/** Returns how much of a previewed `item` its stock covers, in the measure of its line. */
+export function getShippableQty({ line, stockBefore }) {
+  const stockQty = Decimal.max(stockBefore, 0);
+  return isCutLine(line)
+    ? stockQty.dividedToIntegerBy(getSheetArea(line))
+    : stockQty;
 }
 
 function buildExcessLine(line, excessQty) {

@@ -24,6 +24,31 @@ export function listEventItems(order, event, products) {
   });
 }
 
+function buildEvent(type, { id, createdAt, date, memberId }) {
+  return { id, type, createdAt, date, memberId, lines: [] };
+}
+
+function buildRefundEvent(entry) {
+  return {
+    ...buildEvent('refund', entry),
+    financeEntryId: entry.id,
+    paidAmount: entry.amount,
+    isReversed: entry.isVoid,
+    syncStatus: entry.syncStatus,
+  };
+}
+
+/** Lists the events of `order`, newest first, with its creation and its `refunds` as events. */
+export function listHistory(order, refunds) {
+  const events = [buildEvent('creation', order), ...order.events].reverse();
+  // The events of one write share createdAt, so only the refunds are positioned by time.
+  for (const entry of refunds) {
+    const index = events.findIndex(event => event.createdAt <= entry.createdAt);
+    events.splice(Math.max(index, 0), 0, buildRefundEvent(entry));
+  }
+  return events;
+}
+
 export function isActiveFulfillment(event) {
   return event.type === 'fulfillment' && !event.isReversed;
 }
@@ -64,11 +89,17 @@ export function previewCredit(order, goodsAmount) {
   };
 }
 
-/** Returns the cash that `order` released and that `contact` still holds as credit. */
-export function getRefundableAmount(order, contact) {
+/** Returns the cash that `order` released, less its `refunds`, that `contact` holds as credit. */
+export function getRefundableAmount(order, contact, refunds) {
   const releases = order.events.filter(event => event.type === 'release');
+  const releasedAmount = negateMoney(
+    sumMoney(releases.map(event => event.paidAmount)),
+  );
+  const refundedAmount = sumMoney(
+    refunds.filter(entry => !entry.isVoid).map(entry => entry.amount),
+  );
   return getMinMoney(
-    negateMoney(sumMoney(releases.map(event => event.paidAmount))),
+    subtractMoney(releasedAmount, refundedAmount),
     contact?.availableCredit,
   );
 }

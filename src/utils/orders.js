@@ -67,6 +67,10 @@ export function isOrderPosted(order) {
   return order.status === 'confirmed' || order.status === 'completed';
 }
 
+export function isQuotation(order) {
+  return order.kind === 'sale' && order.status === 'draft';
+}
+
 export function isOrderUnpaid(order) {
   return isOrderPosted(order) && isPositive(order.outstandingAmount);
 }
@@ -95,7 +99,7 @@ export function getOrderActions(order, permissions, contact) {
   return {
     canDelete: canManage && isDraft,
     canConfirm: canManage && isDraft,
-    canSellAtCounter: canManage && isDraft && order.kind === 'sale',
+    canSellAtCounter: canManage && isQuotation(order),
     canCancel: canManage && canCancelOrder(order),
     canFulfill: (canManage || permissions.canManageStock) && isConfirmed,
     canClose: canManage && isConfirmed && hasFulfilledQty(order),

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import FulfillmentScreen from '../../../src/screens/orders/FulfillmentScreen';
 import { selectOnHandQty } from '../../../src/store/selectors/stock';
-import { buildOrder, buildOrderLine } from '../../support/factories';
+import {
+  buildOrder,
+  buildOrderLine,
+  buildStockLevel,
+} from '../../support/factories';
 import { buildErrorResponse, TIMEOUT } from '../../support/fakeServer';
 import { fillField, pressButton } from '../../support/formActions';
 import {
@@ -175,3 +179,38 @@ test('a completed order has nothing left to ship', () => {
 
   expect(screen.getByText('Nothing left to ship')).toBeOnTheScreen();
 });
+
+test('explains an excess while it is typed', async () => {
+  renderForm(buildOrder());
+
+  await fillField(SHEET_FIELD, '7');
+
+  expect(screen.getByText(/^Only 5 sheets left/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    '3.000',
+    '2.000',
+    [
+      { lineId: 'line-1', qty: '3.000' },
+      { lineId: 'line-2', pieceCount: 2 },
+    ],
+  ],
+  ['0.000', '0.960', [{ lineId: 'line-2', pieceCount: 1 }]],
+])(
+  'offers to ship what %s sheets and %s m² cover',
+  async (sheetQty, areaQty, expectedLines) => {
+    const stockLevels = [
+      buildStockLevel({ qty: sheetQty }),
+      buildStockLevel({ productId: 'product-2', qty: areaQty }),
+    ];
+    const { server } = renderForm(MIXED_ORDER, { records: { stockLevels } });
+
+    await pressButton(/^Ship the . piece/);
+    await pressButton(/later$/);
+    await pressButton('Confirm shipment');
+
+    expect(getPostedLines(server)).toEqual(expectedLines);
+  },
+);

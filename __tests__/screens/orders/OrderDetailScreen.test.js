@@ -142,3 +142,60 @@ test('a quotation opens as a counter sale', async () => {
     params: { kind: 'sale', orderId: 'order-1', isCounterSale: true },
   });
 });
+
+test('says why a queued shipment was refused', () => {
+  const write = {
+    type: 'fulfillOrder',
+    status: 'failed',
+    payload: {
+      orderId: 'order-1',
+      date: '2026-03-02',
+      lines: [{ lineId: 'line-1', qty: '5.000' }],
+    },
+    error: {
+      status: 409,
+      code: 'insufficient_stock',
+      message: 'Only 3 in stock',
+    },
+  };
+
+  renderDetail(buildOrder(), { writes: [write] });
+
+  expect(
+    screen.getByRole('button', {
+      name: 'A change wasn’t saved: Only 3 in stock',
+    }),
+  ).toBeOnTheScreen();
+});
+
+describe('an order that released 400.00, of which 150.00 is refunded', () => {
+  function renderRefundedOrder() {
+    const events = [
+      buildOrderEvent({ type: 'release', paidAmount: '-400.00' }),
+    ];
+    renderDetail(buildOrder({ status: 'cancelled', events }), {
+      records: {
+        contacts: [buildContact({ availableCredit: '1000.00' })],
+        financeEntries: [
+          buildFinanceEntry({ type: 'refund', amount: '150.00' }),
+        ],
+      },
+    });
+  }
+
+  test('lists the refund', () => {
+    renderRefundedOrder();
+
+    expect(screen.getByRole('button', { name: 'Refund' })).toHaveTextContent(
+      /¥150.00/,
+    );
+  });
+
+  test('offers to refund only the rest', () => {
+    renderRefundedOrder();
+
+    expect(
+      screen.getByText('Record a refund of the ¥250.00 credit'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -6,6 +6,7 @@ import { useExport } from '../../hooks/useExport';
 import { usePermissions } from '../../hooks/usePermissions';
 import { LANGUAGES } from '../../i18n';
 import { selectIsOnline } from '../../store/connectionSlice';
+import { isQuotation } from '../../utils/orders';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import FieldFrame from '../forms/FieldFrame';
@@ -32,7 +33,7 @@ export default function DocumentSheet({ document, contact, order, onClose }) {
   const priceParameters = hasPricesSwitch && {
     hidesPrices: !contact.showsPricesOnDeliveryNote,
   };
-  const isQuotation = order?.kind === 'sale' && order.status === 'draft';
+  const titleKey = order && isQuotation(order) ? 'quotation' : type;
   const shareButton = {
     label: t('documents.sharePdf'),
     icon: 'share-variant-outline',
@@ -49,7 +50,7 @@ export default function DocumentSheet({ document, contact, order, onClose }) {
   return (
     <BottomSheet
       isVisible
-      title={t(`documents.titles.${isQuotation ? 'quotation' : type}`)}
+      title={t(`documents.titles.${titleKey}`)}
       footerButtons={[shareButton]}
       onClose={onClose}
     >

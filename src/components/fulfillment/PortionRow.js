@@ -15,7 +15,7 @@ import StockChange from '../stock/StockChange';
 /** The quantity of one line, with its effect on stock. `item` comes from previewRows. */
 function PortionRow({ name, item, stage, renderFooter }) {
   const { t } = useTranslation();
-  const { formatQtyWithUnit, formatSize, formatUnit } = useFormat();
+  const { formatQtyWithUnit, formatSize } = useFormat();
   const { line, product, unit, remainingQty } = item;
   const fieldProps = {
     name: `${name}.qty`,
@@ -55,9 +55,7 @@ function PortionRow({ name, item, stage, renderFooter }) {
                 qtyBefore={item.stockBefore}
                 qtyAfter={item.stockAfter}
                 unit={product.unit}
-                caption={t('fulfillment.inStock', {
-                  unit: formatUnit(product.unit),
-                })}
+                caption={t(`fulfillment.inStock.${product.unit}`)}
               />
             )}
           </View>

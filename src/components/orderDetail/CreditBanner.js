@@ -12,12 +12,12 @@ import { getOrderActions } from '../../utils/orders';
 import Banner from '../Banner';
 
 /** Offers to pay the order from the contact's credit, or to refund the credit that it left. */
-export default function CreditBanner({ order, contact, onApply }) {
+export default function CreditBanner({ order, contact, refunds, onApply }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const permissions = usePermissions();
   const { formatMoney } = useFormat();
-  const refundableAmount = getRefundableAmount(order, contact);
+  const refundableAmount = getRefundableAmount(order, contact, refunds);
 
   if (getOrderActions(order, permissions, contact).canAllocateCredit) {
     return (

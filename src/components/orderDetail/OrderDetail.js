@@ -6,9 +6,13 @@ import { useOrderActions } from '../../hooks/orderDetail/useOrderActions';
 import { useOrderSheets } from '../../hooks/orderDetail/useOrderSheets';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { selectContactById } from '../../store/selectors/contacts';
+import { selectOrderRefunds } from '../../store/selectors/orderDetail';
+import { listHistory } from '../../utils/orderEvents';
+import { isQuotation } from '../../utils/orders';
 import CardList from '../CardList';
 import CostScope from '../CostScope';
 import OrderLoader from '../orders/OrderLoader';
+import FailedWriteBanner from '../queue/FailedWriteBanner';
 import Screen from '../Screen';
 import CounterSaleBanner from './CounterSaleBanner';
 import CreditBanner from './CreditBanner';
@@ -18,20 +22,11 @@ import OrderSheets from './OrderSheets';
 import OrderSummaryCard from './OrderSummaryCard';
 import OrderTotals from './OrderTotals';
 
-/** Lists the lines, their totals, and the history, newest first, down to the order's creation. */
-function listRows({ lines, events, createdAt, date, memberId }) {
-  const creation = {
-    id: 'creation',
-    type: 'creation',
-    lines: [],
-    createdAt,
-    date,
-    memberId,
-  };
+function listRows(order, refunds) {
   return [
-    ...lines.map(line => ({ id: line.id, line })),
+    ...order.lines.map(line => ({ id: line.id, line })),
     { id: 'totals' },
-    ...[creation, ...events].reverse().map(event => ({ id: event.id, event })),
+    ...listHistory(order, refunds).map(event => ({ id: event.id, event })),
   ];
 }
 
@@ -43,7 +38,10 @@ function OrderDetailContent({ order, products }) {
   );
   const sheets = useOrderSheets(order);
   const actions = useOrderActions({ order, products, contact, sheets });
-  const rows = useMemo(() => listRows(order), [order]);
+  const refunds = useSelector(state =>
+    selectOrderRefunds(state, order.contactId, order.id),
+  );
+  const rows = useMemo(() => listRows(order, refunds), [order, refunds]);
 
   function renderRow({ line, event }) {
     if (line) {
@@ -72,7 +70,11 @@ function OrderDetailContent({ order, products }) {
   return (
     <Screen
       title={order.number ?? t('orders.unnumbered')}
-      subtitle={t(`orderDetail.${order.kind}.name`)}
+      subtitle={t(
+        isQuotation(order)
+          ? 'orderDetail.quotation'
+          : `orderDetail.${order.kind}.name`,
+      )}
       {...actions}
     >
       <CostScope kind={order.kind}>
@@ -84,10 +86,12 @@ function OrderDetailContent({ order, products }) {
                 products={products}
                 contact={contact}
               />
+              <FailedWriteBanner recordId={order.id} />
               <CounterSaleBanner order={order} />
               <CreditBanner
                 order={order}
                 contact={contact}
+                refunds={refunds}
                 onApply={sheets.openCredit}
               />
             </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { selectFinanceEntryById } from '../../store/selectors/finance';
 import { selectMemberById } from '../../store/selectors/team';
 import { isZero, sumMoney } from '../../utils/decimal';
@@ -27,7 +28,8 @@ const BADGES_BY_TYPE = {
   price_adjustment: { icon: 'tag-edit-outline', tone: 'warning' },
   payment: { icon: 'cash', tone: 'success' },
   allocation: { icon: 'cash-check', tone: 'success' },
-  release: { icon: 'cash-refund', tone: 'brand' },
+  release: { icon: 'wallet-outline', tone: 'brand' },
+  refund: { icon: 'cash-refund', tone: 'warning' },
   void: { icon: 'cash-remove', tone: 'error' },
 };
 
@@ -37,6 +39,7 @@ function EventFigures({ event, measures }) {
   // An event changes either what the order bills or what is paid, never both.
   const amount = sumMoney([event.adjustmentAmount, event.paidAmount]);
   const isSettlement = event.type === 'payment' || event.type === 'allocation';
+  const isMoneyTransfer = isSettlement || event.type === 'refund';
   const activeTone = isSettlement ? 'success' : 'default';
   const tone = event.isReversed ? 'inactive' : activeTone;
 
@@ -44,7 +47,7 @@ function EventFigures({ event, measures }) {
     <>
       {!isZero(amount) && (
         <AppText variant="bodyBold" tone={tone}>
-          {formatMoney(amount, { isSigned: !isSettlement })}
+          {formatMoney(amount, { isSigned: !isMoneyTransfer })}
         </AppText>
       )}
       {measures.map(measure => (
@@ -63,7 +66,7 @@ function EventFigures({ event, measures }) {
       {event.isReversed && (
         <StatusChip
           tone="warning"
-          label={t(isSettlement ? 'orderDetail.void' : 'movements.reversed')}
+          label={t(isMoneyTransfer ? 'orderDetail.void' : 'movements.reversed')}
         />
       )}
       <SyncStatusChip status={event.syncStatus} />
@@ -75,6 +78,7 @@ function EventFigures({ event, measures }) {
 function OrderEventRow({ order, event, products, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useLayout();
   const memberName = useSelector(
     state => selectMemberById(state, event.memberId)?.name,
   );
@@ -98,7 +102,7 @@ function OrderEventRow({ order, event, products, onPress }) {
 
   return (
     <ListRow
-      leading={<IconBadge {...BADGES_BY_TYPE[event.type]} />}
+      leading={!isNarrow && <IconBadge {...BADGES_BY_TYPE[event.type]} />}
       title={t(`orderDetail.events.${event.type}`, { context: order.kind })}
       subtitle={subtitle}
       trailing={<EventFigures event={event} measures={measures} />}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { isPositive } from '../../utils/decimal';
 import { measurePortion } from '../../utils/measures';
 import { getPortion, getRemainingPortion } from '../../utils/portions';
@@ -14,15 +15,18 @@ import StatusChip from '../StatusChip';
 
 function OrderLineRow({ line, product, kind, isConfirmed }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const navigation = useNavigation();
   const { formatMoney, formatNumber } = useFormat();
 
   function buildChip(labelKey, tone, portion) {
-    const { qty } = measurePortion(line, portion, product);
+    const { qty, unit } = measurePortion(line, portion, product);
+    const qtyText =
+      unit === 'm2' ? formatQtyWithUnit(qty, unit) : formatNumber(qty);
     return (
       isPositive(qty) && {
         tone,
-        label: t(labelKey, { qty: formatNumber(qty) }),
+        label: t(labelKey, { qty: qtyText }),
       }
     );
   }
@@ -49,7 +53,7 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
 
   return (
     <ListRow
-      leading={<ProductThumbnail product={product} size={44} />}
+      leading={!isNarrow && <ProductThumbnail product={product} size={44} />}
       title={product.name}
       subtitle={<OrderLineSummary line={line} product={product} />}
       trailing={

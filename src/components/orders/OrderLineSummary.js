@@ -12,7 +12,10 @@ function describeQty(line, product, format) {
         format.formatSize(line),
         format.formatPieceCount(line.pieceCount),
       ])
-    : format.formatQtyWithUnit(line.qty, product.unit);
+    : joinDetails([
+        format.formatSize(product),
+        format.formatQtyWithUnit(line.qty, product.unit),
+      ]);
 }
 
 function describeAmount(line, product, t, format) {
@@ -41,7 +44,7 @@ function describeLine(line, product, t, format) {
   }
   const isBilledByArea = isCutLine(line) || line.priceUnit !== product.unit;
   return [
-    isBilledByArea && qtyText,
+    isBilledByArea ? qtyText : format.formatSize(product),
     ...describeAmount(line, product, t, format),
     line.note,
   ];

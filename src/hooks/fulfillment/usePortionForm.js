@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -80,8 +80,16 @@ export function usePortionForm({ context, rows, warehouseId, onSaved }) {
     shallowEqual,
   );
   const stockByProductId = useValueBeforeWrite(form, currentStock);
-  return {
-    form,
-    items: previewRows(context, form.values.rows, stockByProductId),
-  };
+  const items = previewRows(context, form.values.rows, stockByProductId);
+
+  // An excess removes the stock preview at once, so its message must not wait for the blur.
+  const exceededIndex = items.findIndex(item => !item.portion);
+  const { setFieldTouched } = form.formik;
+  useEffect(() => {
+    if (exceededIndex >= 0) {
+      setFieldTouched(`rows.${exceededIndex}.qty`, true, false);
+    }
+  }, [exceededIndex, setFieldTouched]);
+
+  return { form, items };
 }

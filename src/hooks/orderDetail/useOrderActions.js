@@ -48,6 +48,11 @@ export function useOrderActions({ order, products, contact, sheets }) {
       kind,
       duplicateOrderId: orderId,
     });
+  const labelsButton =
+    allowed.canPrintLabels &&
+    buildLink(t('documents.labels.title'), 'Labels', {
+      productIds: Object.keys(products),
+    });
   const draftButtons = [
     {
       ...buildLink(t('common.edit'), 'OrderForm', { kind, orderId }),
@@ -62,6 +67,7 @@ export function useOrderActions({ order, products, contact, sheets }) {
   // In ascending priority: the footer holds the last two.
   const postedButtons = [
     !allowed.canFulfill && duplicateButton,
+    !allowed.canFulfill && labelsButton,
     deliveryNoteButton,
     allowed.canRecordPayment &&
       buildLink(t(`finance.record.${entryType}`), 'FinanceEntryForm', {
@@ -99,12 +105,7 @@ export function useOrderActions({ order, products, contact, sheets }) {
         icon: 'file-document-outline',
         ...deliveryNoteButton,
       },
-      allowed.canPrintLabels && {
-        icon: 'qrcode',
-        ...buildLink(t('documents.labels.title'), 'Labels', {
-          productIds: Object.keys(products),
-        }),
-      },
+      labelsButton && { icon: 'qrcode', ...labelsButton },
       allowed.canAdjustPrice && {
         icon: 'tag-edit-outline',
         label: t('orderDetail.price.title'),

@@ -60,6 +60,9 @@ export default function ContactsScreen({ navigation, route }) {
     paramName: 'contactId',
   });
 
+  // The detail pane has its own toggle.
+  const hasCostToggle = kind === 'supplier' && hasContacts && !highlightedId;
+
   const list = (
     <Screen
       title={
@@ -67,7 +70,7 @@ export default function ContactsScreen({ navigation, route }) {
           ? t('common.routes.Contacts')
           : t(`contacts.${kind}.title`)
       }
-      headerActions={[kind === 'supplier' && hasContacts && toggleAction]}
+      headerActions={[hasCostToggle && toggleAction]}
       headerContent={
         hasContacts && (
           <SearchField

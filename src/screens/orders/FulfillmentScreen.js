@@ -6,6 +6,7 @@ import FooterSummary from '../../components/FooterSummary';
 import ExcessOffer from '../../components/fulfillment/ExcessOffer';
 import PortionFormGate from '../../components/fulfillment/PortionFormGate';
 import PortionFormScreen from '../../components/fulfillment/PortionFormScreen';
+import ShortageOffer from '../../components/fulfillment/ShortageOffer';
 import OrderLoader from '../../components/orders/OrderLoader';
 import { usePortionForm } from '../../hooks/fulfillment/usePortionForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,6 +18,7 @@ import { calculateGlassTotals } from '../../utils/glassTotals';
 import { formatMeasures, sumMeasures } from '../../utils/measures';
 
 function FulfillmentSummary({ items }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const measures = sumMeasures(items);
   if (measures.length === 0 || items.some(item => !item.portion)) {
@@ -25,11 +27,12 @@ function FulfillmentSummary({ items }) {
   const { areaM2, weightKg } = calculateGlassTotals(
     items.map(({ product, portion }) => ({ product, qty: portion.qty })),
   );
+  const totals = format.formatGlassTotals({ areaM2, weightKg });
 
   return (
     <FooterSummary
       variant="heading"
-      captions={[format.formatGlassTotals({ areaM2, weightKg })]}
+      captions={[totals && t('fulfillment.glassTotals', { totals })]}
       figure={formatMeasures(measures, format)}
     />
   );
@@ -49,13 +52,17 @@ function FulfillmentForm({ context, rows }) {
 
   const { setFieldValue } = form;
   const renderRowFooter = useCallback(
-    (item, rowName) => (
-      <ExcessOffer
-        kind={order.kind}
-        item={item}
-        onChange={row => setFieldValue(rowName, row)}
-      />
-    ),
+    (item, rowName) => {
+      const setRow = row => setFieldValue(rowName, row);
+      return (
+        <>
+          <ExcessOffer kind={order.kind} item={item} onChange={setRow} />
+          {order.kind === 'sale' && (
+            <ShortageOffer item={item} onChange={setRow} />
+          )}
+        </>
+      );
+    },
     [order.kind, setFieldValue],
   );
 
@@ -63,7 +70,12 @@ function FulfillmentForm({ context, rows }) {
     const { kind, contactId } = order;
     const lines = listExcessLines(order, form.values.rows);
     if (lines.length > 0) {
-      navigation.replace('OrderForm', { kind, contactId, lines });
+      navigation.replace('OrderForm', {
+        kind,
+        contactId,
+        warehouseId: form.values.warehouseId,
+        lines,
+      });
     } else {
       navigation.goBack();
     }

@@ -73,7 +73,7 @@ function ReturnForm({ context, rows }) {
       noteHint={t('documents.printedOnStatement')}
       footerContent={
         <FooterSummary
-          captions={[t(`fulfillment.returned.credit.${order.kind}`)]}
+          captions={[t('fulfillment.returned.credit')]}
           figure={formatMoney(creditAmount)}
         />
       }

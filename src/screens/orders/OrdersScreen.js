@@ -54,10 +54,13 @@ export default function OrdersScreen({ navigation, route }) {
   const hasControls = orders.length > 0 || query !== '' || scope !== 'all';
   const addOrder = () => navigation.navigate('OrderForm', { kind });
 
+  // The detail pane has its own toggle.
+  const hasCostToggle = kind === 'purchase' && hasControls && !highlightedId;
+
   const list = (
     <Screen
       title={t(`orders.${kind}.title`)}
-      headerActions={[kind === 'purchase' && hasControls && toggleAction]}
+      headerActions={[hasCostToggle && toggleAction]}
       headerContent={
         hasControls && (
           <SearchField
