@@ -7,6 +7,7 @@ import { pickDocument } from './adapters/documentPicker';
 import { downloadFile } from './adapters/files';
 import { previewCamera, useCameraAccess } from './adapters/previewCamera';
 import { shareFile } from './adapters/share';
+import { suppressNativeDriverWarning } from './suppressNativeDriverWarning';
 
 /** @type {import('../src/hooks/useAdapters').Adapters} */
 const adapters = {
@@ -22,6 +23,7 @@ function PreviewApp() {
   return <App adapters={adapters} apiUrl={window.location.origin} />;
 }
 
+suppressNativeDriverWarning();
 window.previewCamera = previewCamera;
 
 AppRegistry.registerComponent(appName, () => PreviewApp);

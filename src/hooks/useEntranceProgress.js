@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing } from 'react-native';
 
 const DURATION_MS = 220;
 
@@ -11,11 +11,7 @@ export function useEntranceProgress() {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.select({
-        ios: true,
-        android: true,
-        default: false,
-      }),
+      useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();
