@@ -33,6 +33,16 @@ defineScenarios('reports', {
     height: 1000,
   }),
 
+  async listForToday({ device, t }) {
+    await device.openRoute('Reports');
+    await device.pressButton(t('glass.datePresets.today'));
+  },
+
+  async listOffline({ device }) {
+    await device.setOffline(true);
+    await device.openRoute('Reports');
+  },
+
   async today(context) {
     await openReport(context, 'sales');
     await context.device.pressButton(context.t('glass.datePresets.today'));

@@ -8,7 +8,10 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, spacing, typography, useColors } from '../../theme';
 import { buildReportBars } from '../../utils/reportBars';
-import { buildReportParameters } from '../../utils/reportParameters';
+import {
+  buildReportParameters,
+  countRangeDays,
+} from '../../utils/reportParameters';
 import { REPORT_TYPES } from '../../utils/reportTypes';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -34,7 +37,7 @@ function FigureSkeleton() {
   );
 }
 
-/** Opens the report `type`, and previews its total over `dateRange`. */
+/** Previews the total of the report `type` over `dateRange`, and opens that report. */
 export default function ReportCard({ type, dateRange, isPaused, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,13 +59,14 @@ export default function ReportCard({ type, dateRange, isPaused, style }) {
   const formatFigure = hasCosts ? format.formatCost : format.formatMoney;
   const figure = formatFigure(report?.totals[figureName]);
   const hasTrend = report && !(hasCosts && areCostsMasked);
+  const hasSparkline = dateFilter === 'range' && countRangeDays(dateRange) > 1;
 
   return (
     <Card style={style}>
       <Touchable
         label={title}
         accessibilityHint={joinDetails([report && figure, description])}
-        onPress={() => navigation.navigate('Report', { type })}
+        onPress={() => navigation.navigate('Report', { type, ...dateRange })}
         style={styles.content}
       >
         <ListRow
@@ -80,7 +84,7 @@ export default function ReportCard({ type, dateRange, isPaused, style }) {
           ) : (
             <FigureSkeleton />
           )}
-          {dateFilter === 'range' && (
+          {hasSparkline && (
             <Sparkline
               bars={
                 hasTrend ? buildReportBars(report, { type, t, format }) : []

@@ -9,8 +9,8 @@ import { DEFAULT_REPORT_PRESET, REPORT_TYPES } from '../../utils/reportTypes';
 import { useDateRange } from '../useDateRange';
 import { useReportQuery } from './useReportQuery';
 
-function useReportFilters(type, preset = DEFAULT_REPORT_PRESET) {
-  const [dateRange, setDateRange] = useDateRange(preset);
+function useReportFilters(type, { preset = DEFAULT_REPORT_PRESET, ...dates }) {
+  const [dateRange, setDateRange] = useDateRange(preset, dates);
   const [date, setDate] = useState(null);
   const [grouping, setGrouping] = useState(REPORT_TYPES[type].defaultGrouping);
   const [periodUnit, setPeriodUnit] = useState(null);
@@ -30,8 +30,8 @@ function useReportFilters(type, preset = DEFAULT_REPORT_PRESET) {
  * The filters of a report and its three queries, of which equal ones share a request.
  * A change of grouping reloads only `table`.
  */
-export function useReport(type, preset) {
-  const filters = useReportFilters(type, preset);
+export function useReport(type, initialDateRange) {
+  const filters = useReportFilters(type, initialDateRange);
   const { dateRange, date } = filters;
   const chartRange = REPORT_TYPES[type].groupings
     ? getChartRange(dateRange)

@@ -15,13 +15,16 @@ import { selectToday } from '../../store/selectors/company';
 import { sizes, spacing } from '../../theme';
 import { REPORT_TYPES } from '../../utils/reportTypes';
 
-function Report({ type, preset }) {
+function Report({ type, ...initialDateRange }) {
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormat();
   const { areCostsMasked, toggleAction } = useCostMask();
   const { shareExport, isExporting } = useExport();
   const today = useSelector(selectToday);
-  const { filters, tableParameters, ...queries } = useReport(type, preset);
+  const { filters, tableParameters, ...queries } = useReport(
+    type,
+    initialDateRange,
+  );
   const { dateFilter, hasCosts } = REPORT_TYPES[type];
   const isMasked = hasCosts && areCostsMasked;
 
