@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { glassColors, useColors } from '../theme';
@@ -27,7 +28,7 @@ function getPaneGeometry({ widthMm, heightMm, thicknessMm }) {
 }
 
 /** A pane with the product's aspect ratio, glass tint and an edge that grows with thickness. */
-export default function ProductThumbnail({ product, size = 48 }) {
+function ProductThumbnail({ product, size = 48 }) {
   const colors = useColors();
   const { face, edge } =
     glassColors.get(product.glassType) ?? glassColors.get('clear');
@@ -72,3 +73,5 @@ export default function ProductThumbnail({ product, size = 48 }) {
     </Svg>
   );
 }
+
+export default memo(ProductThumbnail);

@@ -78,15 +78,15 @@ export function useForm({
   const formik = useFormik({
     initialValues: isMountedRef.current ? {} : initialValues,
     validateOnChange: false,
-    validate: values => runSchema(values).errors,
   });
   const registry = useFieldRegistry(formik.values);
 
-  // validateOnChange would see only the last of several fields that one event sets.
-  const { validateForm } = formik;
-  useEffect(() => {
-    validateForm(formik.values);
-  }, [validateForm, formik.values]);
+  // Formik's own validation renders the form again for isValidating, and on a change it sees only
+  // the last of several fields that one event sets.
+  const updateErrors = useEffectEvent(values =>
+    formik.setErrors(runSchema(values).errors),
+  );
+  useEffect(() => updateErrors(formik.values), [formik.values]);
 
   const notifyCompleted = useEffectEvent(result => onCompleted?.(result));
   useEffect(() => {

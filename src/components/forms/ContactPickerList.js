@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -12,7 +12,7 @@ import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import PickerList from './PickerList';
 
-function ContactOption({ contact, isSelected, onPress }) {
+const ContactOption = memo(({ contact, isSelected, onPress }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const balance = toDecimal(contact.balance);
@@ -22,7 +22,7 @@ function ContactOption({ contact, isSelected, onPress }) {
       title={contact.name}
       subtitle={joinDetails([contact.person, contact.phone])}
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={() => onPress(contact)}
       trailing={
         !balance.isZero() && (
           <>
@@ -35,7 +35,7 @@ function ContactOption({ contact, isSelected, onPress }) {
       }
     />
   );
-}
+});
 
 export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
         <ContactOption
           contact={item}
           isSelected={item.id === value}
-          onPress={() => onSelect(item)}
+          onPress={onSelect}
         />
       )}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
@@ -22,7 +22,7 @@ import QuantityText from '../QuantityText';
 import ScanButton from '../scan/ScanButton';
 import PickerList from './PickerList';
 
-function ProductOption({ product, warehouseId, onPress }) {
+const ProductOption = memo(({ product, warehouseId, onPress }) => {
   const { formatSize, formatThickness } = useFormat();
   const qty = useSelector(state =>
     selectOnHandQty(state, product.id, warehouseId),
@@ -37,10 +37,10 @@ function ProductOption({ product, warehouseId, onPress }) {
       title={product.name}
       subtitle={`${dimensions}\n${product.sku}`}
       trailing={<QuantityText qty={qty} unit={product.unit} />}
-      onPress={onPress}
+      onPress={() => onPress(product)}
     />
   );
-}
+});
 
 function ProductPickerList({
   warehouseId,
@@ -74,7 +74,7 @@ function ProductPickerList({
         <ProductOption
           product={item}
           warehouseId={warehouseId}
-          onPress={() => onSelect(item)}
+          onPress={onSelect}
         />
       )}
     />

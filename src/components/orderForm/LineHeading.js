@@ -14,19 +14,30 @@ import AppText from '../AppText';
 import ProductThumbnail from '../ProductThumbnail';
 import LineMenu from './LineMenu';
 
-/** The product of a line with its stock on hand, the line's `amount` and its menu. */
-export default function LineHeading({ item, amount, warehouseId, actions }) {
+// Separate from LineHeading, because a reader of FormContext renders on each keystroke.
+function LineStockText({ item: { line, product }, warehouseId }) {
   const { t } = useTranslation();
-  const { formatMoney, formatQty, formatQtyWithUnit, formatSize } = useFormat();
-  const { isNarrow } = useLayout();
-  const { line, product } = item;
+  const { formatQty, formatQtyWithUnit, formatSize } = useFormat();
   const { form } = useContext(FormContext);
   const onHandQty = useValueBeforeWrite(
     form,
     useSelector(state => selectOnHandQty(state, line.productId, warehouseId)),
   );
-  const name = product.name || t('orderForm.deletedProduct');
   const formatStock = product.unit === 'm2' ? formatQtyWithUnit : formatQty;
+
+  return joinDetails([
+    !line.cutGroupId && formatSize(product),
+    t('orderForm.inStock', { qty: formatStock(onHandQty, product.unit) }),
+  ]);
+}
+
+/** The product of a line with its stock on hand, the line's `amount` and its menu. */
+export default function LineHeading({ item, amount, warehouseId, actions }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
+  const { product } = item;
+  const name = product.name || t('orderForm.deletedProduct');
 
   return (
     <View style={styles.heading}>
@@ -41,12 +52,7 @@ export default function LineHeading({ item, amount, warehouseId, actions }) {
           )}
         </View>
         <AppText variant="secondary" tone="secondary">
-          {joinDetails([
-            !line.cutGroupId && formatSize(product),
-            t('orderForm.inStock', {
-              qty: formatStock(onHandQty, product.unit),
-            }),
-          ])}
+          <LineStockText item={item} warehouseId={warehouseId} />
         </AppText>
       </View>
       <LineMenu title={name} actions={actions} />
