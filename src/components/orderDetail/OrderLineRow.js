@@ -17,7 +17,7 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const navigation = useNavigation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney, formatNumber, formatQtyWithUnit } = useFormat();
 
   function buildChip(labelKey, tone, portion) {
     const { qty, unit } = measurePortion(line, portion, product);
