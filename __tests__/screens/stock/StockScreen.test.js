@@ -57,7 +57,7 @@ test.each([
   ['Transfer', { name: 'Transfer' }],
   ['Stock count', { name: 'StockCount' }],
   ['Breakage', { name: 'Breakage' }],
-  ['Open sheets', { name: 'Conversion' }],
+  ['Cutting', { name: 'Conversion' }],
 ])('%s opens %j', async (buttonName, expectedRoute) => {
   const { getCurrentRoute } = renderStock();
 

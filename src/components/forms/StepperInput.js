@@ -9,10 +9,11 @@ import IconButton from '../IconButton';
 import NumberInput from './NumberInput';
 
 const DIGIT_WIDTH_EM = 0.6;
+const LARGE_BUTTON_WIDTH = 64;
 
 /** Returns the largest font size at which `text` fits between the buttons. */
-function getFittingFontSize(text, stepperWidth) {
-  const inputWidth = stepperWidth - 2 * sizes.touchTarget - spacing.sm;
+function getFittingFontSize(text, stepperWidth, buttonWidth) {
+  const inputWidth = stepperWidth - 2 * buttonWidth - spacing.sm;
   const textWidthEm = text.length * DIGIT_WIDTH_EM * PixelRatio.getFontScale();
   return Math.floor(inputWidth / textWidthEm);
 }
@@ -34,9 +35,16 @@ export default function StepperInput({
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
   const maxFontSize = typography[isLarge ? 'title' : 'heading'].fontSize;
-  const fontSize = Math.min(maxFontSize, getFittingFontSize(value, width));
+  const buttonWidth = isLarge ? LARGE_BUTTON_WIDTH : sizes.touchTarget;
+  const fontSize = Math.min(
+    maxFontSize,
+    getFittingFontSize(value, width, buttonWidth),
+  );
   const hasButtons = fontSize >= typography.secondary.fontSize;
-  const buttonStyle = [styles.button, { backgroundColor: colors.tint.brand }];
+  const buttonStyle = [
+    styles.button,
+    { width: buttonWidth, backgroundColor: colors.tint.brand },
+  ];
 
   function addStep(step) {
     const number = readNumberInput(value || formatNumberInput(startValue));

@@ -16,7 +16,7 @@ import ProgressBar from '../ProgressBar';
 import SectionTitle from '../SectionTitle';
 import StatusChip from '../StatusChip';
 
-export default function WarehouseStockCard({ product }) {
+export default function WarehouseStockCard({ product, title }) {
   const { t } = useTranslation();
   const { formatQty } = useFormat();
   const warehouses = useSelector(selectActiveWarehouses);
@@ -27,7 +27,7 @@ export default function WarehouseStockCard({ product }) {
 
   return (
     <Card isPadded>
-      <SectionTitle title={t('products.stockByWarehouse')} />
+      <SectionTitle title={title ?? t('products.stockByWarehouse')} />
       {warehouses.map(warehouse => {
         const stockLevel = stockLevels.find(
           level => level.warehouseId === warehouse.id,

@@ -11,6 +11,7 @@ import {
   canReverseMovement,
 } from '../../utils/movementKinds';
 import BottomSheet from '../BottomSheet';
+import WarehouseStockCard from '../products/WarehouseStockCard';
 import Screen from '../Screen';
 import MovementCard from './MovementCard';
 import MovementReversalSheet from './MovementReversalSheet';
@@ -31,7 +32,7 @@ export default function MovementDetail({
   const movement = useSelector(
     state => selectMovementById(state, listedMovement.id) ?? listedMovement,
   );
-  const { kindLabel } = useMovementLabels(movement);
+  const { product, kindLabel } = useMovementLabels(movement);
   const { productId, sourceId: orderId } = movement;
 
   const footerButtons = [
@@ -68,6 +69,12 @@ export default function MovementDetail({
       {isPane ? (
         <Screen isScrollable {...frameProps}>
           {card}
+          {product && (
+            <WarehouseStockCard
+              product={product}
+              title={t('stock.detail.currentStock')}
+            />
+          )}
         </Screen>
       ) : (
         <BottomSheet

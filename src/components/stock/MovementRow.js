@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { useMovementLabels } from '../../hooks/stock/useMovementLabels';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { selectToday } from '../../store/selectors/company';
 import { getMovementKind } from '../../utils/movementKinds';
 import { joinDetails } from '../../utils/text';
@@ -44,6 +45,7 @@ function MovementRow({
   onPress,
 }) {
   const { formatDate, formatShortDate, formatTime } = useFormat();
+  const { isNarrow } = useLayout();
   const today = useSelector(selectToday);
   const { product, kindLabel, reasonLabel, location, memberName } =
     useMovementLabels(movement);
@@ -59,9 +61,11 @@ function MovementRow({
   const badge = movement.reversesId
     ? REVERSAL_BADGE
     : BADGES_BY_KIND[getMovementKind(movement)];
+  // On a narrow screen, the number would otherwise wrap at a hyphen.
+  const hasNumberLine = isNarrow && Boolean(movement.sourceNumber);
   const subtitle = joinDetails([
     hasProductName && kindLabel,
-    movement.sourceNumber,
+    !hasNumberLine && movement.sourceNumber,
     reasonLabel,
     formatWhen(movement),
   ]);
@@ -82,6 +86,11 @@ function MovementRow({
       isSelected={isSelected}
       onPress={() => onPress(movement)}
     >
+      {hasNumberLine && (
+        <AppText variant="secondary" tone="secondary">
+          {movement.sourceNumber}
+        </AppText>
+      )}
       <AppText variant="secondary" tone="secondary" numberOfLines={2}>
         {context}
       </AppText>
