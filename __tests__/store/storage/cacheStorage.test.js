@@ -1,7 +1,18 @@
+import { selectOnHandQty } from '../../../src/store/selectors/stock';
 import { getRecord } from '../../../src/store/table';
-import { buildMember, buildProduct } from '../../support/factories';
+import {
+  buildMember,
+  buildProduct,
+  buildStockLevel,
+} from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
-import { setUpDevice } from '../../support/queueHelpers';
+import { createMemoryStorage } from '../../support/memoryStorage';
+import {
+  buildStockOut,
+  launchDevice,
+  setUpDevice,
+  setUpOfflineDevice,
+} from '../../support/queueHelpers';
 
 function setUpTwoProducts() {
   const products = [
@@ -41,6 +52,28 @@ test('a one-record sync writes one chunk and then the cursor', async () => {
     'cache/chunks/products/b2',
     'cache/header',
   ]);
+});
+
+test('a write counts once, wherever termination interrupts the save of its sync', async () => {
+  const device = await setUpOfflineDevice([buildStockOut({ qty: '4' })]);
+  const { server, storage } = device;
+  const storageCopies = [];
+  const { setMany } = storage;
+  storage.setMany = async entries => {
+    await setMany(entries);
+    storageCopies.push(createMemoryStorage(storage.entries));
+  };
+  server.saveRecords({ stockLevels: [buildStockLevel({ qty: '6.000' })] });
+  await device.setReachable(true);
+  server.isReachable = false;
+
+  const quantities = new Set();
+  for (const storageCopy of storageCopies) {
+    const { getState } = await launchDevice({ server, storage: storageCopy });
+    quantities.add(selectOnHandQty(getState(), 'product-1'));
+  }
+
+  expect([...quantities]).toEqual(['6.000']);
 });
 
 test('the stored cursor does not advance past a chunk that failed to save', async () => {

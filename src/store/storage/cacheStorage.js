@@ -9,6 +9,8 @@ const CACHE_VERSION = 1;
 // never claims more than the chunks hold.
 const HEADER_KEY = 'cache/header';
 const CHUNK_KEY_PREFIX = 'cache/chunks/';
+// Leaves room in a batch for the 256 chunks of one more table.
+const MAX_BUFFERED_ENTRY_COUNT = 700;
 
 function getTableKeyPrefix(tableName) {
   return `${CHUNK_KEY_PREFIX}${tableName}/`;
@@ -41,8 +43,8 @@ function serializeChangedChunks(tableName, table, storedTable) {
 
 /**
  * Stores the cache of one member, a key per chunk. No method rejects: the
- * server can always replace the cache with a snapshot. Batches are per table,
- * which keeps them under SQLite's limit of 999 parameters.
+ * server can always replace the cache with a snapshot. Batches stay under
+ * SQLite's limit of 999 parameters.
  */
 export function createCacheStorage(storage) {
   const runSerially = createSerialExecutor();
@@ -92,17 +94,23 @@ export function createCacheStorage(storage) {
     if (!previousCache) {
       await removeAll();
     }
+    // A batch is one transaction. Without its header, a stored delta would
+    // count the committed writes twice until the next sync.
+    const entries = [];
     for (const tableName of TABLE_NAMES) {
-      const entries = serializeChangedChunks(
-        tableName,
-        cache[tableName],
-        previousCache?.[tableName],
+      entries.push(
+        ...serializeChangedChunks(
+          tableName,
+          cache[tableName],
+          previousCache?.[tableName],
+        ),
       );
-      if (entries.length > 0) {
-        await storage.setMany(Object.fromEntries(entries));
+      if (entries.length > (previousCache ? MAX_BUFFERED_ENTRY_COUNT : 0)) {
+        await storage.setMany(Object.fromEntries(entries.splice(0)));
       }
     }
-    await storage.setItem(HEADER_KEY, serializeHeader(cache));
+    entries.push([HEADER_KEY, serializeHeader(cache)]);
+    await storage.setMany(Object.fromEntries(entries));
     storedCache = cache;
   }
 
