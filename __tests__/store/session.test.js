@@ -191,6 +191,22 @@ test('a user without a company enters the one that invited them', async () => {
   expect(store.getState().session.memberId).toBe('member-1');
 });
 
+test('a device leaves a company that the server no longer has', async () => {
+  const device = await setUpDevice();
+  device.server.respond(
+    'GET /sync',
+    buildErrorResponse(404, { code: 'not_found' }),
+  );
+  device.server.respond('POST /auth/memberships', { data: { members: [] } });
+
+  await device.sync();
+
+  expect(device.getState()).toMatchObject({
+    session: { status: 'signedIn', memberId: null },
+    cache: { cursor: null },
+  });
+});
+
 test('switching company requests a snapshot of that company', async () => {
   const device = await setUpDevice();
   device.server.respond('POST /auth/memberships', {

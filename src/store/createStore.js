@@ -8,7 +8,7 @@ import { preferencesReducer } from './preferencesSlice';
 import { queueReducer } from './queueSlice';
 import { serverApi } from './serverApi';
 import { selectSessionMember, sessionReducer } from './sessionSlice';
-import { signOut } from './sessionThunks';
+import { refreshMemberships, signOut } from './sessionThunks';
 import { createCacheStorage } from './storage/cacheStorage';
 import { createQueueStorage } from './storage/queueStorage';
 import { createSettingsStorage } from './storage/settingsStorage';
@@ -69,6 +69,9 @@ export function createStore({ apiUrl, storage, getLanguage, httpAdapter }) {
     syncScheduler: createSyncScheduler(signal =>
       store.dispatch(runSyncCycle(signal)),
     ),
+    // A failure is harmless: the next sync calls it again.
+    onMembershipMissing: () =>
+      store.dispatch(refreshMemberships()).catch(() => {}),
     // By clientId: the callbacks of the forms that wait for a write's result.
     resultListeners: new Map(),
   };

@@ -66,7 +66,7 @@ function applyChanges(response, committedWrites) {
 
 /** Calls /sync and applies the response. Resolves to false on failure. */
 function fetchChanges(signal) {
-  return async (dispatch, getState, { apiClient }) => {
+  return async (dispatch, getState, { apiClient, onMembershipMissing }) => {
     const { cache, connection, queue } = getState();
     const unansweredWrite = queue.writes.find(write => write.isUnanswered);
     // The server may also answer a cursor with a snapshot, which can be the
@@ -95,6 +95,10 @@ function fetchChanges(signal) {
       return true;
     } catch (error) {
       dispatch(syncFailed(serializeError(error)));
+      // The server was restored from a backup that predates the membership.
+      if (error.code === 'not_found') {
+        await onMembershipMissing();
+      }
       return false;
     }
   };
