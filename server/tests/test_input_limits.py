@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.assertions import expect_refusal
+from tests.support.imports import import_file
 
 BELOW_BILLION = "400 invalid_input: Enter a number below 1,000,000,000."
 AMOUNT_LIMIT = "400 invalid_input: An amount must stay below 1,000,000,000,000."
@@ -86,6 +87,18 @@ def test_order_without_lines_is_refused(shop):
         shop.create_order("sale", lines=[])
 
 
+def test_count_can_have_10000_lines(shop):
+    import_file(shop, "Name,Thickness\n" + "".join(f"Pane {index},6\n" for index in range(10_000)))
+    lines = [
+        {"productId": product["id"], "countedQty": "1", "expectedQty": "0"}
+        for product in shop.owner.get("/sync")["products"]
+    ]
+
+    count = shop.owner.post("/stock-counts", warehouseId=shop.warehouse["id"], lines=lines)
+
+    assert len(count["movements"]) == 10_000
+
+
 def test_count_with_10001_lines_is_refused(shop):
     lines = [{"productId": str(uuid4()), "countedQty": "1", "expectedQty": "0"}] * 10_001
     message = "Use at most 10000 lines."
@@ -113,6 +126,14 @@ def test_width_above_100000_mm_is_refused(shop):
         shop.create_product(widthMm=100_001)
 
 
+def test_name_can_have_200_characters(shop):
+    assert shop.create_product(name="玻" * 200)["name"] == "玻" * 200
+
+
+def test_note_can_have_2000_characters(shop):
+    assert shop.create_order("sale", note="玻" * 2000)["note"] == "玻" * 2000
+
+
 def test_json_body_above_2_mb_is_refused(shop):
     with expect_refusal(shop, "413 too_large: This is larger than the limit of 2 MB."):
         shop.create_product(name="x" * 2 * 1024 * 1024)
@@ -123,3 +144,9 @@ def test_page_size_above_200_is_refused(shop):
 
     with expect_refusal(shop, f"400 invalid_input: {message}"):
         shop.owner.get("/products", pageSize=201)
+
+
+def test_page_can_have_200_rows(shop):
+    shop.fulfill_order(shop.create_order("purchase", lines=[shop.build_line("1", "1.00")] * 201))
+
+    assert len(shop.owner.get("/movements", pageSize=200)["results"]) == 200

@@ -12,7 +12,7 @@ from panebook.api.core.fields import (
     PriceField,
 )
 from panebook.api.core.json import JsonObject, camelize_keys
-from panebook.api.core.lists import RecordFilter, RecordListView
+from panebook.api.core.lists import MasterRecordFilter, RecordListView
 from panebook.api.core.records import RecordSerializer
 from panebook.api.core.removal import remove_and_serialize
 from panebook.api.core.serializers import (
@@ -83,9 +83,8 @@ class LastPriceListSerializer(CamelCaseSerializer):
     results = LastPriceSerializer(many=True)
 
 
-class ContactFilter(RecordFilter):
+class ContactFilter(MasterRecordFilter):
     kind = filters.ChoiceFilter(choices=ContactKind.choices)
-    archived = filters.BooleanFilter()
 
 
 class ContactListView(RecordListView):

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django_filters import rest_framework as filters
 from rest_framework import serializers
 from rest_framework.views import APIView
 
@@ -13,7 +12,7 @@ from panebook.api.core.fields import (
     ThicknessField,
 )
 from panebook.api.core.json import JsonObject
-from panebook.api.core.lists import RecordFilter, RecordListView
+from panebook.api.core.lists import MasterRecordFilter, RecordListView
 from panebook.api.core.records import RecordSerializer
 from panebook.api.core.removal import remove_and_serialize
 from panebook.api.core.serializers import (
@@ -82,13 +81,9 @@ class ProductUpdateSerializer(MasterUpdateSerializer, ProductFieldsSerializer):
     pass
 
 
-class ProductFilter(RecordFilter):
-    archived = filters.BooleanFilter()
-
-
 class ProductListView(RecordListView):
     serializer_class = ProductSerializer
-    filterset_class = ProductFilter
+    filterset_class = MasterRecordFilter
 
     @write_endpoint(body=ProductCreateSerializer, response=ProductSerializer, status_code=201)
     def post(self, write_context: WriteContext, values: JsonObject) -> Product:

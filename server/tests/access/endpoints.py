@@ -3,7 +3,11 @@
 "{name}" in a path or value stands for the id of that record in sample_records.py.
 """
 
+import json
+import re
 from typing import NamedTuple
+
+PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 
 OWNER = {"owner"}
 SALES = {"owner", "sales"}
@@ -17,6 +21,20 @@ class Endpoint(NamedTuple):
     request: str
     roles: set[str]
     values: dict = {}
+
+    @property
+    def operation(self):
+        """The method and the path as openapi.yaml spells it."""
+        return PLACEHOLDER_PATTERN.sub("{id}", self.request)
+
+    def build_request(self, record_ids):
+        """Return (method, path, values), with record_ids in place of the placeholders."""
+        text = PLACEHOLDER_PATTERN.sub(
+            lambda match: record_ids[match[1]], json.dumps([self.request, self.values])
+        )
+        request, values = json.loads(text)
+        method, path = request.split()
+        return method.lower(), path, values
 
 
 def define_export(export_type, roles, **parameters):

@@ -1,5 +1,4 @@
 import json
-import re
 from operator import attrgetter
 from uuid import uuid4
 
@@ -8,12 +7,10 @@ from django.db import transaction
 from django.urls import resolve
 
 from panebook.api.urls import urlpatterns
-from tests.access.endpoints import ALL_ROLES, ENDPOINTS, PUBLIC_REQUESTS
+from tests.access.endpoints import ALL_ROLES, ENDPOINTS, PLACEHOLDER_PATTERN, PUBLIC_REQUESTS
 from tests.access.sample_records import create_sample_records
 from tests.support.api_client import ApiClient
 from tests.support.shop import Shop
-
-PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 
 
 def for_each_endpoint(endpoints):
@@ -35,15 +32,11 @@ class AccessFixture:
 
     def send_request(self, caller, endpoint):
         """Return the response to endpoint's request, whose effects are rolled back."""
-        method, path = self._insert_ids(endpoint.request).split()
-        values = json.loads(self._insert_ids(json.dumps(endpoint.values)))
+        method, path, values = endpoint.build_request(self.record_ids)
         with transaction.atomic():
-            response = self.clients[caller].send(method.lower(), path, **values)
+            response = self.clients[caller].send(method, path, **values)
             transaction.set_rollback(True)
         return response
-
-    def _insert_ids(self, text):
-        return PLACEHOLDER_PATTERN.sub(lambda match: self.record_ids[match[1]], text)
 
 
 @pytest.fixture(scope="module")

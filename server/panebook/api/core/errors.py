@@ -6,7 +6,7 @@ from typing import Any
 
 import psycopg
 from django.core.exceptions import ValidationError as DjangoValidationError
-from django.db import IntegrityError, OperationalError
+from django.db import DataError, IntegrityError, OperationalError
 from django.http import HttpRequest, HttpResponse
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import APIException, ValidationError
@@ -34,6 +34,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> HttpResponse 
         case APIException():
             return _build_response(error.status_code, error.default_code, str(error.detail))
         case DjangoValidationError():
+            return build_refusal_response(InvalidInputError())
+        case DataError(__cause__=psycopg.errors.InvalidTimeZoneDisplacementValue()):
+            # Python accepts a UTC offset below 24 hours, PostgreSQL only below 16.
             return build_refusal_response(InvalidInputError())
         case IntegrityError(__cause__=psycopg.errors.UniqueViolation()):
             # Services check every other unique value under the company lock.

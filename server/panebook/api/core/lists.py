@@ -4,7 +4,7 @@ from typing import Any
 
 from django.db.models import Model, QuerySet
 from django_filters import rest_framework as filters
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_field
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 from rest_framework.generics import ListAPIView
@@ -59,6 +59,15 @@ class RecordPagination(CursorPagination):
 
 class RecordFilter(filters.FilterSet):
     before = filters.IsoDateTimeFilter("created_at", "lt")
+
+
+class MasterRecordFilter(RecordFilter):
+    # BooleanFilter would ignore a value that it does not recognize, and list every record.
+    archived = filters.CharFilter(method="filter_by_archived")
+
+    @extend_schema_field(bool)
+    def filter_by_archived(self, records: QuerySet[Any], name: str, value: str) -> QuerySet[Any]:
+        return records.filter(archived=serializers.BooleanField().to_internal_value(value))
 
 
 class RecordListView(ListAPIView):

@@ -1,0 +1,1 @@
+"""Sends each endpoint its valid request with each input of openapi.yaml replaced in turn."""
