@@ -3,6 +3,9 @@ export const REQUEST_TIMEOUT_MS = 15000;
 /** For snapshots, file transfers and large stock counts. */
 export const LONG_REQUEST_TIMEOUT_MS = 120000;
 
+/** The server's time limit for an export, which only a workbook approaches. */
+export const WORKBOOK_JOB_TIMEOUT_MS = 900000;
+
 export const SYNC_INTERVAL_MS = 60000;
 
 export const JOB_POLL_INTERVAL_MS = 400;

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { buildRequestHeaders } from '../api/apiClient';
 import { ApiError, ErrorCode } from '../api/apiError';
+import { WORKBOOK_JOB_TIMEOUT_MS } from '../config/timeouts';
 import { runServerJob } from './serverJobs';
 
 /** @typedef {import('../api/schema').components['schemas']['Export']} Export */
@@ -14,7 +15,9 @@ import { runServerJob } from './serverJobs';
  */
 export function runExport(request, signal) {
   const data = { ...request, clientId: createUuid() };
-  return runServerJob({ url: '/exports', data, signal });
+  const options =
+    request.type === 'workbook' ? { timeoutMs: WORKBOOK_JOB_TIMEOUT_MS } : {};
+  return runServerJob({ url: '/exports', data, signal }, options);
 }
 
 /** Saves a ready Export through the `files` adapter and resolves to its local path. */

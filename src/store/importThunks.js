@@ -29,9 +29,9 @@ export function checkImportFile({ type, file, signal, onProgress }) {
         onProgress({ uploadedFraction: progress, rowCount: 0 }),
     };
     return dispatch(
-      runServerJob(request, ({ rowCount }) =>
-        onProgress({ uploadedFraction: 1, rowCount }),
-      ),
+      runServerJob(request, {
+        onPoll: ({ rowCount }) => onProgress({ uploadedFraction: 1, rowCount }),
+      }),
     );
   };
 }

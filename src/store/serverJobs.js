@@ -11,8 +11,12 @@ import { requestSync } from './syncThunks';
  * longer 'processing'. Until then, `onPoll` receives each state of the job.
  *
  * @param {import('axios').AxiosRequestConfig} request
+ * @param {{onPoll?: (job: object) => void, timeoutMs?: number}} options
  */
-export function runServerJob(request, onPoll) {
+export function runServerJob(
+  request,
+  { onPoll, timeoutMs = LONG_REQUEST_TIMEOUT_MS },
+) {
   return async (dispatch, getState, { apiClient }) => {
     // The job must see the queued writes that the screens already show.
     if (selectWrites(getState()).some(write => write.status === 'pending')) {
@@ -20,7 +24,7 @@ export function runServerJob(request, onPoll) {
     }
     const { url, signal } = request;
     let job = (await apiClient.request({ ...request, method: 'POST' })).data;
-    const deadline = Date.now() + LONG_REQUEST_TIMEOUT_MS;
+    const deadline = Date.now() + timeoutMs;
     while (job.status === 'processing') {
       if (Date.now() > deadline) {
         throw new ApiError({ code: ErrorCode.TIMEOUT });

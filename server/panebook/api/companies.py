@@ -17,12 +17,13 @@ from panebook.api.core.serializers import (
     CreateSerializer,
     ErrorSerializer,
     WriteSerializer,
+    run_serializer,
 )
 from panebook.api.core.views import (
     build_write_response,
     get_client_id,
     get_request_user,
-    validate_write,
+    get_write_values,
     write_endpoint,
 )
 from panebook.api.members import MembershipSerializer
@@ -94,7 +95,7 @@ class CompanyCreateView(APIView):
         client_id = get_client_id(request.data)
 
         def perform_write() -> StoredResponse:
-            values = validate_write(CompanyCreateSerializer, request.data)
+            values = get_write_values(run_serializer(CompanyCreateSerializer, request.data))
             member, warehouse = create_company(user, client_id, **values)
             setup = {
                 "company": serialize_record(CompanySerializer, member.company, member),

@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 
 from panebook.common.decimals import ZERO, prorate_amount, round_money
 from panebook.common.limits import check_amount_limit, check_qty_limit
+from panebook.common.lookups import match_ids
 from panebook.companies.master_records import check_not_archived
 from panebook.companies.models import Warehouse
 from panebook.companies.records import insert_records, upsert_records
@@ -95,8 +96,8 @@ def load_levels(level_keys: Iterable[LevelKey]) -> dict[LevelKey, StockLevel]:
     """Return the level of each key, with an unsaved empty level where none is stored."""
     unique_keys = set(level_keys)
     stored_levels = StockLevel.objects.filter(
-        product_id__in={product_id for product_id, _ in unique_keys},
-        warehouse_id__in={warehouse_id for _, warehouse_id in unique_keys},
+        match_ids("product_id", {product_id for product_id, _ in unique_keys}),
+        match_ids("warehouse_id", {warehouse_id for _, warehouse_id in unique_keys}),
     )
     levels = {(level.product_id, level.warehouse_id): level for level in stored_levels}
     return {

@@ -1,8 +1,21 @@
 from uuid import uuid4
 
+from asgiref.sync import async_to_sync
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.http import HttpResponse
 from django.test import Client
 from django.utils.encoding import force_bytes
+
+
+def read_stream(response):
+    """Return response, or a copy that has .content if it is streamed."""
+
+    async def read_chunks():
+        return [chunk async for chunk in response]
+
+    if not response.streaming:
+        return response
+    return HttpResponse(async_to_sync(read_chunks)(), headers=response.headers)
 
 
 class ApiClient:
@@ -16,7 +29,7 @@ class ApiClient:
     def send(self, method, path, /, **values):
         """Return the HTTP response, whatever its status. values["file"] is sent as an upload."""
         if method == "get":
-            return self.client.get(path, values)
+            return read_stream(self.client.get(path, values))
         values = {"clientId": str(uuid4())} | values
         if method == "delete":
             return self.client.delete(path, query_params=values)

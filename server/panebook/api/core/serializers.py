@@ -59,15 +59,25 @@ class ErrorSerializer(CamelCaseSerializer):
     details = serializers.DictField(required=False)
 
 
-def validate_input(
+def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> JsonObject:
+    """Return the snake_case values of data, or raise ValidationError."""
+    return get_valid_values(run_serializer(serializer_class, data))
+
+
+def run_serializer(
     serializer_class: type[serializers.Serializer], data: Any, *, is_partial: bool = False
-) -> JsonObject:
-    """Return the snake_case values of data. is_partial makes the top-level fields optional."""
+) -> serializers.Serializer:
+    """Validate data without raising its errors. is_partial makes the top-level fields optional."""
     serializer = serializer_class(data=data)
     # DRF's partial=True would also make the fields of nested lines optional.
     if is_partial:
         for field in serializer.fields.values():
             field.required = False
+    serializer.is_valid()
+    return serializer
+
+
+def get_valid_values(serializer: serializers.Serializer) -> JsonObject:
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
 

@@ -17,7 +17,13 @@ from panebook.accounts.models import User
 from panebook.api.core.errors import build_refusal_response
 from panebook.api.core.json import JsonObject, encode_json
 from panebook.api.core.records import serialize_record
-from panebook.api.core.serializers import ErrorSerializer, WriteSerializer, validate_input
+from panebook.api.core.serializers import (
+    ErrorSerializer,
+    WriteSerializer,
+    get_valid_values,
+    run_serializer,
+    validate_input,
+)
 from panebook.common.errors import InvalidInputError, PanebookError
 from panebook.common.transactions import open_read_transaction
 from panebook.companies.models import Member, StoredResponse
@@ -112,12 +118,13 @@ def write_endpoint(
         def handle_request(view: APIView, request: Request, **path_values: Any) -> HttpResponse:
             member = get_request_member(request)
             data = request.query_params if is_delete else request.data
+            # Validation precedes the company lock. Its errors follow the replay and the role check.
+            serializer = run_serializer(body, data, is_partial=request.method == "PATCH")
 
             def perform_write(write_context: WriteContext) -> StoredResponse:
                 if permissions:
                     member.require_permission(*permissions)
-                values = validate_write(body, data, is_partial=request.method == "PATCH")
-                result = handler(view, write_context, values, **path_values)
+                result = handler(view, write_context, get_write_values(serializer), **path_values)
                 response_body = encode_json(_serialize_result(response, result, member))
                 return StoredResponse(status_code=status_code, body=response_body)
 
@@ -134,11 +141,9 @@ def get_client_id(data: Any) -> UUID:
     return validate_input(WriteSerializer, data)["client_id"]
 
 
-def validate_write(
-    serializer_class: type[WriteSerializer], data: Any, *, is_partial: bool = False
-) -> JsonObject:
-    """Return the values of data without client_id, which belongs to the write path."""
-    values = validate_input(serializer_class, data, is_partial=is_partial)
+def get_write_values(serializer: serializers.Serializer) -> JsonObject:
+    """Return the values of serializer without client_id, which belongs to the write path."""
+    values = get_valid_values(serializer)
     del values["client_id"]
     return values
 

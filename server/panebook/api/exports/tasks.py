@@ -15,7 +15,8 @@ from panebook.exports.services import complete_export, delete_expired_exports
 
 logger = logging.getLogger(__name__)
 
-TIME_LIMIT_SECONDS = 300
+# The workbook of a company with a million movements takes about five minutes.
+TIME_LIMIT_SECONDS = 15 * 60
 
 
 @shared_task(soft_time_limit=TIME_LIMIT_SECONDS)

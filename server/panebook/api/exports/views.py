@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from django.http import HttpResponse
+from django.http import StreamingHttpResponse
 from django.utils import translation
-from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -11,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from panebook.api.core.downloads import build_download_response
 from panebook.api.core.json import encode_json
 from panebook.api.core.records import RecordSerializer, serialize_record
 from panebook.api.core.serializers import ErrorSerializer, WriteSerializer, validate_input
@@ -87,11 +87,9 @@ class ExportFileView(APIView):
         parameters=[COMPANY_ID_HEADER],
         responses={(200, "*/*"): OpenApiTypes.BINARY, "default": ErrorSerializer},
     )
-    def get(self, request: Request, id: UUID) -> HttpResponse:
+    def get(self, request: Request, id: UUID) -> StreamingHttpResponse:
         """Only the export's author can download its file, for one hour."""
         export = get_export(get_request_member(request), id)
         if export.status != ExportStatus.READY:
             raise ExportNotReadyError
-        headers = {"Content-Disposition": content_disposition_header(True, str(export.file_name))}
-        with export.file.open() as file:
-            return HttpResponse(file.read(), content_type=export.mime_type, headers=headers)
+        return build_download_response(export.file, str(export.file_name), str(export.mime_type))
