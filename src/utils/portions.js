@@ -88,6 +88,7 @@ function clampCutQty(qty, pieceCount, remaining) {
 /**
  * Returns the portion that `request` ({qty} or, for a cut line, {pieceCount})
  * adds to the 'fulfilled' or 'returned' stage, or null if it exceeds what remains.
+ * It is also null if `request` lacks the line's measure, as after an edit of the draft.
  */
 export function calculateNextPortion(line, stage, request, product) {
   const whole = getMaxPortion(line, stage);
@@ -98,7 +99,7 @@ export function calculateNextPortion(line, stage, request, product) {
     ? request.pieceCount
     : snapToRemainder(request.qty, remaining.qty, product);
   const runningTotal = sumDecimals([taken[measure], requestedValue]);
-  if (runningTotal.gt(whole[measure])) {
+  if (request[measure] === undefined || runningTotal.gt(whole[measure])) {
     return null;
   }
   const prorate = value =>

@@ -117,6 +117,22 @@ test('a cut line ships by the piece', () => {
   });
 });
 
+test.each([
+  ['a cut size', { widthMm: 425, heightMm: 308, pieceCount: 10 }, { qty: '2' }],
+  ['a plain line', {}, { pieceCount: 4 }],
+])(
+  'a shipment has no effect once another device makes its line %s',
+  (name, lineFields, request) => {
+    const order = buildOrder({ lines: [buildOrderLine(lineFields)] });
+
+    const state = queueWrites(buildState({ orders: [order] }), [
+      buildLineWrite('fulfillOrder', request),
+    ]);
+
+    expect(selectMovements(state)).toEqual([]);
+  },
+);
+
 test('whole sheets shipped one at a time complete an m² line', () => {
   const records = {
     products: [buildProduct({ unit: 'm2' })],
