@@ -67,6 +67,16 @@ describe('while the form waits', () => {
     ]);
   });
 
+  test('a 500 on Retry leaves an unconfirmed write queued', async () => {
+    const { device } = await submitWithResponse(TIMEOUT);
+    device.server.respondOnce(ROUTE, buildErrorResponse(500));
+
+    const result = await device.submit(buildStockOut());
+
+    expect(result.outcome).toBe('unconfirmed');
+    expect(device.getStatuses()).toEqual({ 'stock-out': 'pending' });
+  });
+
   test('Retry of a write that has since synced is saved without a request', async () => {
     const { device } = await submitWithResponse(TIMEOUT);
     await device.sync();

@@ -60,7 +60,9 @@ function handleSendError(write, error) {
     if (isTransientError(error)) {
       return { outcome: 'unconfirmed', error };
     }
-    if (resultListeners.has(write.clientId)) {
+    // A 500 does not tell whether an earlier, unanswered request was committed.
+    const mayBeCommitted = write.isUnanswered && error.status >= 500;
+    if (resultListeners.has(write.clientId) && !mayBeCommitted) {
       await dispatch(returnWriteToForm(write, error));
       return { outcome: 'rejected', error };
     }
