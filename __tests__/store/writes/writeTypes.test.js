@@ -7,7 +7,7 @@ import { selectOrderById } from '../../../src/store/selectors/orders';
 import { selectOnHandQty } from '../../../src/store/selectors/stock';
 import { createFormatters } from '../../../src/utils/formatters';
 import { buildFinanceEntry, buildMovement } from '../../support/factories';
-import { buildState, queueWrite } from '../../support/queuedState';
+import { buildState, queueWrite, queueWrites } from '../../support/queuedState';
 
 const level = { productId: 'product-1', warehouseId: 'warehouse-1' };
 const order = { orderId: 'order-1' };
@@ -106,6 +106,15 @@ describe.each(WRITE_CASES)('%s', (type, payload, endpoint, title) => {
       salesAmount: '0.00',
     });
   });
+});
+
+test('a title omits the unit of a deleted product that has a queued edit', () => {
+  const state = queueWrites(buildState({ products: [], stockLevels: [] }), [
+    ['createMovement', { ...level, type: 'in', qty: '12' }],
+    ['updateProduct', { id: 'product-1', name: 'Mirror' }],
+  ]);
+
+  expect(describeFirstWrite(state, 'en').title).toBe('Stock-in · 12');
 });
 
 test('a request body has the clientId and no path id', () => {

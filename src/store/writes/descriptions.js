@@ -10,7 +10,7 @@ export function describeProductQty(
   { format, findRecord },
 ) {
   const product = findRecord('products', productId);
-  const qtyText = product
+  const qtyText = product?.unit
     ? format.formatQtyWithUnit(qty, product.unit)
     : format.formatNumber(qty);
   return { title: joinParts(label, qtyText), subtitle: product?.name };
