@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { preferenceChanged } from '../store/preferencesSlice';
+import { selectAreCostsMasked } from '../store/selectors/company';
 import { usePermissions } from './usePermissions';
 
 /** `toggleAction` is {icon, label, onPress}, or false for a role that sees no costs. */
@@ -9,7 +10,7 @@ export function useCostMask() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { canViewCosts } = usePermissions();
-  const areCostsMasked = useSelector(state => state.preferences.areCostsMasked);
+  const areCostsMasked = useSelector(selectAreCostsMasked);
 
   return {
     areCostsMasked,

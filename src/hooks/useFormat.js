@@ -1,7 +1,11 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectCurrency, selectTimeZone } from '../store/selectors/company';
+import {
+  selectAreCostsMasked,
+  selectCurrency,
+  selectTimeZone,
+} from '../store/selectors/company';
 import { createFormatters } from '../utils/formatters';
 
 /** True below a CostScope whose amounts are all costs. */
@@ -12,7 +16,7 @@ export function useFormat() {
   const { t } = useTranslation();
   const currency = useSelector(selectCurrency);
   const timeZone = useSelector(selectTimeZone);
-  const areCostsMasked = useSelector(state => state.preferences.areCostsMasked);
+  const areCostsMasked = useSelector(selectAreCostsMasked);
   const isCostScope = useContext(CostScopeContext);
   return useMemo(
     () =>

@@ -1,3 +1,4 @@
+import { preferenceChanged } from '../../../src/store/preferencesSlice';
 import {
   selectContactsWithDebt,
   selectPayables,
@@ -5,10 +6,12 @@ import {
 } from '../../../src/store/selectors/contacts';
 import {
   selectDailyTotals,
+  selectRecentActivity,
   selectTodayTotals,
 } from '../../../src/store/selectors/home';
-import { buildContact } from '../../support/factories';
+import { buildContact, buildFinanceEntry } from '../../support/factories';
 import { buildState, freezeClock } from '../../support/queuedState';
+import { setUpStore } from '../../support/testStore';
 
 freezeClock('2027-01-31T23:30:00Z');
 
@@ -52,4 +55,18 @@ test('the sales role gets no purchases total', () => {
     date: '2027-02-01',
     salesAmount: '0.00',
   });
+});
+
+test("an earlier user's cost mask hides no refund from the sales role", () => {
+  const refund = buildFinanceEntry({ type: 'refund', direction: 'out' });
+  const { store } = setUpStore({
+    role: 'sales',
+    records: { financeEntries: [refund] },
+  });
+
+  store.dispatch(preferenceChanged({ key: 'areCostsMasked', value: true }));
+
+  expect(selectRecentActivity(store.getState())).toEqual([
+    { type: 'entry', record: refund },
+  ]);
 });

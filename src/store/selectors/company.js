@@ -19,5 +19,9 @@ export const selectPermissions = createSelector(
   joinedNames => getPermissionFlags(joinedNames?.split(',')),
 );
 
+/** The preference belongs to the device, and a role without costs cannot turn it off. */
+export const selectAreCostsMasked = state =>
+  state.preferences.areCostsMasked && selectPermissions(state).canViewCosts;
+
 /** Returns the current date in the company's time zone. */
 export const selectToday = state => getToday(selectTimeZone(state));

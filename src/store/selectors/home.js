@@ -4,7 +4,11 @@ import { createEmptyDailyTotals } from '../../utils/dailyTotals';
 import { omitTransferIns } from '../../utils/movementKinds';
 import { BY_NEWEST_CREATION } from '../sortOrders';
 import { sortRecords } from '../tableIndex';
-import { selectPermissions, selectToday } from './company';
+import {
+  selectAreCostsMasked,
+  selectPermissions,
+  selectToday,
+} from './company';
 import { selectPayables, selectReceivables } from './contacts';
 import { selectFinanceEntries } from './finance';
 import { selectOrders, selectOrdersToFulfill } from './orders';
@@ -70,7 +74,7 @@ export const selectRecentActivity = createSelector(
     state => selectOrders(state, 'purchase'),
     selectMovements,
     selectFinanceEntries,
-    state => state.preferences.areCostsMasked,
+    selectAreCostsMasked,
   ],
   (sales, purchases, movements, entries, areCostsMasked) => {
     const visibleEntries = areCostsMasked
