@@ -17,12 +17,9 @@ import { selectCompany, selectToday } from './company';
 import { selectContactById } from './contacts';
 import { selectDefaultPaymentMethod } from './finance';
 import { selectOrderById } from './orders';
-import { selectProductById } from './products';
+import { DELETED_PRODUCT, selectProductById } from './products';
 import { selectRecords } from './records';
 import { selectDefaultWarehouseId, selectWarehouseById } from './warehouses';
-
-// Another device can delete a product that only an unsaved order refers to.
-const DELETED_PRODUCT = { name: '', unit: 'sheet', archived: true };
 
 /** Returns the form line for `source`, which has productId and any other order line fields. */
 export function buildFormLine(state, source, kind) {

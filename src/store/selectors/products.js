@@ -6,6 +6,9 @@ import { createRecordCounter, createValueSet } from '../tableAggregate';
 import { createSortedList, createTableIndex } from '../tableIndex';
 import { selectRecordById, selectRecords } from './records';
 
+/** A product that only unsynced orders refer to can be deleted, or its creation discarded. */
+export const DELETED_PRODUCT = { name: '', unit: 'sheet', archived: true };
+
 const countProducts = createRecordCounter();
 const listActiveProducts = createSortedList(
   BY_NAME,
