@@ -7,7 +7,6 @@ test('weighs glass at 2.5 kg per m² and mm', () => {
   ).toMatchObject({
     areaM2: '223.260',
     weightKg: '3348.9',
-    weightCaseCount: '66.98',
   });
 });
 

@@ -1,4 +1,3 @@
-import { buildRequestHeaders } from '../api/apiClient';
 import { serializeError } from '../api/apiError';
 import { sessionEnded, sessionStarted } from './events';
 import { preferencesRestored } from './preferencesSlice';
@@ -132,15 +131,4 @@ export function switchCompany(memberId) {
       await dispatch(startSession({ ...session, memberId }));
     }
   };
-}
-
-/** Returns the headers for a request outside the API client, such as a download. */
-export function getRequestHeaders() {
-  return (dispatch, getState, { getSession }) =>
-    buildRequestHeaders(getSession());
-}
-
-/** Returns the absolute URL of the API path `path`. */
-export function getRequestUrl(path) {
-  return (dispatch, getState, { apiClient }) => apiClient.getUri({ url: path });
 }

@@ -1,6 +1,6 @@
 import { isPositive, roundQty, toDecimal } from './decimal';
 
-const MM2_PER_M2 = 1000000;
+export const MM2_PER_M2 = 1000000;
 const REMAINDER_TOLERANCE_SHEETS = '0.02';
 
 /** `size` is any object with widthMm and heightMm: a product or a cut line. */

@@ -42,7 +42,7 @@ export function hasFulfilledQty(order) {
 }
 
 /** Returns the fulfilled or cancelled fraction of `line`, from 0 to 1. */
-export function getLineProgress(line) {
+function getLineProgress(line) {
   return sumDecimals([line.fulfilledQty, line.cancelledQty])
     .dividedBy(toDecimal(line.qty))
     .toNumber();

@@ -102,16 +102,16 @@ export function calculateNextPortion(line, stage, request, product) {
   if (request[measure] === undefined || runningTotal.gt(whole[measure])) {
     return null;
   }
-  const prorate = value =>
+  const prorateValue = value =>
     runningTotal.isZero()
       ? 0
       : runningTotal.times(toDecimal(value)).dividedBy(whole[measure]);
-  const qty = subtractQty(roundQty(prorate(whole.qty)), taken.qty);
+  const qty = subtractQty(roundQty(prorateValue(whole.qty)), taken.qty);
   return {
     qty: isCutLine(line) ? clampCutQty(qty, requestedValue, remaining) : qty,
     pieceCount: isCutLine(line) ? Number(request.pieceCount) : 0,
     amount: clampMoneyToZero(
-      subtractMoney(roundMoney(prorate(whole.amount)), taken.amount),
+      subtractMoney(roundMoney(prorateValue(whole.amount)), taken.amount),
     ),
   };
 }

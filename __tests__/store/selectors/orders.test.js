@@ -1,8 +1,7 @@
 import {
-  selectContactOpenOrders,
+  selectContactUnpaidOrders,
   selectOrdersToFulfill,
   selectOrdersWaitingForProduct,
-  selectUnpaidOrders,
 } from '../../../src/store/selectors/orders';
 import { buildOrder, buildOrderLine } from '../../support/factories';
 import { buildState } from '../../support/queuedState';
@@ -53,18 +52,9 @@ test('an order waits for a product while a quantity of it remains', () => {
 });
 
 test('unpaid orders exclude drafts and cancelled orders', () => {
-  expect(selectOrderIds(selectUnpaidOrders, 'sale')).toEqual([
+  expect(selectOrderIds(selectContactUnpaidOrders, 'contact-1')).toEqual([
     'unpaid',
     'part-shipped',
     'confirmed',
-  ]);
-});
-
-test('open orders of a contact are drafts, confirmed or unpaid', () => {
-  expect(selectOrderIds(selectContactOpenOrders, 'contact-1').sort()).toEqual([
-    'confirmed',
-    'draft',
-    'part-shipped',
-    'unpaid',
   ]);
 });

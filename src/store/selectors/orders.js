@@ -1,10 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateGlassTotals } from '../../utils/glassTotals';
-import {
-  hasRemainingQty,
-  isOrderOpen,
-  isOrderUnpaid,
-} from '../../utils/orders';
+import { hasRemainingQty, isOrderUnpaid } from '../../utils/orders';
 import { findContactOrders } from '../recordIndexes';
 import { BY_NEWEST_CREATION, BY_OLDEST_DATE } from '../sortOrders';
 import { getRecord } from '../table';
@@ -31,11 +27,6 @@ export const selectOrdersToFulfill = createOrdersSelector(
   BY_OLDEST_DATE,
 );
 
-export const selectUnpaidOrders = createOrdersSelector(
-  isOrderUnpaid,
-  BY_OLDEST_DATE,
-);
-
 export const selectOrderById = (state, orderId) =>
   selectRecordById(state, 'orders', orderId);
 
@@ -52,12 +43,6 @@ export const selectOrdersWaitingForProduct = (state, kind, productId) =>
 /** Returns the contact's cached orders, newest first. */
 export const selectContactOrders = (state, contactId) =>
   findContactOrders(selectRecords(state).orders, contactId);
-
-/** (state, contactId): draft, confirmed and unpaid orders, newest first. */
-export const selectContactOpenOrders = createSelector(
-  [selectContactOrders],
-  orders => orders.filter(isOrderOpen),
-);
 
 /** (state, contactId): oldest first, which is how a payment is applied. */
 export const selectContactUnpaidOrders = createSelector(

@@ -1,7 +1,4 @@
-/** Joins the parts of a title or subtitle, omitting those that are unknown. */
-export function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '../../utils/text';
 
 /** Returns {title, subtitle} such as "Stock-out · 12 sheets", "Low-iron 10 mm". */
 export function describeProductQty(
@@ -13,7 +10,7 @@ export function describeProductQty(
   const qtyText = product?.unit
     ? format.formatQtyWithUnit(qty, product.unit)
     : format.formatNumber(qty);
-  return { title: joinParts(label, qtyText), subtitle: product?.name };
+  return { title: joinDetails([label, qtyText]), subtitle: product?.name };
 }
 
 export function describeProductCount(lines, t) {
@@ -25,8 +22,8 @@ export function describeProductCount(lines, t) {
 /** Returns a subtitle such as "SO-20270108-001 · Riverside Glazing". */
 export function describeOrder(orderId, { findRecord }) {
   const order = findRecord('orders', orderId);
-  return joinParts(
+  return joinDetails([
     order?.number,
     findRecord('contacts', order?.contactId)?.name,
-  );
+  ]);
 }

@@ -10,7 +10,8 @@ import {
   isOrderPosted,
   isOrderUnpaid,
 } from '../../utils/orders';
-import { describeOrder, joinParts } from './descriptions';
+import { joinDetails } from '../../utils/text';
+import { describeOrder } from './descriptions';
 import { addOrderEvent, adjustOrder } from './effects/orderEvents';
 import { applyFinanceEntry } from './effects/payments';
 import { applyVoid } from './effects/voids';
@@ -25,7 +26,7 @@ import { createReferences, createRequestBuilder } from './requests';
 function describeEntry(label, entry, context) {
   const contactName = context.findRecord('contacts', entry.contactId)?.name;
   return {
-    title: joinParts(label, context.format.formatMoney(entry.amount)),
+    title: joinDetails([label, context.format.formatMoney(entry.amount)]),
     subtitle:
       describeOrder(entry.orderId, context) || contactName || entry.note,
   };
@@ -90,10 +91,10 @@ export const adjustOrderPrice = defineOrderAction({
   describeAction: (payload, { t, format }) => ({
     icon: 'tag-edit-outline',
     tone: 'warning',
-    title: joinParts(
+    title: joinDetails([
       t('writes.order.adjustPrice'),
       format.formatMoney(payload.amount, { isSigned: true }),
-    ),
+    ]),
   }),
 });
 
@@ -117,9 +118,9 @@ export const allocateCredit = defineOrderAction({
   describeAction: (payload, { t, format }) => ({
     icon: 'cash-check',
     tone: 'success',
-    title: joinParts(
+    title: joinDetails([
       t('writes.order.allocateCredit'),
       format.formatMoney(payload.amount),
-    ),
+    ]),
   }),
 });

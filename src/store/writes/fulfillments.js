@@ -1,6 +1,7 @@
 import { hasLaterReturn } from '../../utils/orderEvents';
 import { hasFulfilledQty, isOrderPosted } from '../../utils/orders';
-import { describeOrder, describeProductCount, joinParts } from './descriptions';
+import { joinDetails } from '../../utils/text';
+import { describeOrder, describeProductCount } from './descriptions';
 import {
   applyClosing,
   applyFulfillment,
@@ -30,7 +31,7 @@ export const fulfillOrder = defineOrderAction({
     return {
       icon: isPurchase ? 'tray-arrow-down' : 'truck-outline',
       tone: isPurchase ? 'success' : 'info',
-      title: joinParts(label, describeProductCount(payload.lines, t)),
+      title: joinDetails([label, describeProductCount(payload.lines, t)]),
     };
   },
 });
@@ -43,10 +44,10 @@ export const returnOrder = defineOrderAction({
   describeAction: (payload, { t }) => ({
     icon: 'keyboard-return',
     tone: 'warning',
-    title: joinParts(
+    title: joinDetails([
       t('writes.order.return'),
       describeProductCount(payload.lines, t),
-    ),
+    ]),
   }),
 });
 

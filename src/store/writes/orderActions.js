@@ -1,4 +1,5 @@
-import { describeOrder, joinParts } from './descriptions';
+import { joinDetails } from '../../utils/text';
+import { describeOrder } from './descriptions';
 import { priceDraft } from './effects/drafts';
 import { createPayloadCompleter, getDateDefault } from './payloads';
 import {
@@ -17,7 +18,7 @@ export function getOrderReferences({ payload }) {
 export function describeOrderPayload(label, payload, { format, findRecord }) {
   const { total } = priceDraft(payload, findRecord);
   return {
-    title: joinParts(label, format.formatMoney(total)),
+    title: joinDetails([label, format.formatMoney(total)]),
     subtitle: findRecord('contacts', payload.contactId)?.name,
   };
 }

@@ -1,11 +1,8 @@
 import { LONG_REQUEST_TIMEOUT_MS } from '../../config/timeouts';
 import { convertSheetsToArea } from '../../utils/area';
 import { isZero, roundQty, subtractQty } from '../../utils/decimal';
-import {
-  describeProductCount,
-  describeProductQty,
-  joinParts,
-} from './descriptions';
+import { joinDetails } from '../../utils/text';
+import { describeProductCount, describeProductQty } from './descriptions';
 import { getStockLevel, postMovement, postStockOut } from './effects/stock';
 import {
   createPayloadCompleter,
@@ -83,10 +80,10 @@ export const createTransfer = {
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'swap-horizontal',
     tone: 'brand',
-    title: joinParts(
+    title: joinDetails([
       t('writes.stock.transfer'),
       describeProductCount(payload.lines, t),
-    ),
+    ]),
     subtitle: [payload.fromWarehouseId, payload.toWarehouseId]
       .map(id => findRecord('warehouses', id)?.name)
       .filter(Boolean)
@@ -125,10 +122,10 @@ export const createStockCount = {
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'clipboard-check-outline',
     tone: 'brand',
-    title: joinParts(
+    title: joinDetails([
       t('writes.stock.count'),
       describeProductCount(payload.lines, t),
-    ),
+    ]),
     subtitle: findRecord('warehouses', payload.warehouseId)?.name,
   }),
 };

@@ -1,5 +1,6 @@
 import { negateQty, roundMoney, ZERO_QTY } from '../../utils/decimal';
-import { describeProductQty, joinParts } from './descriptions';
+import { joinDetails } from '../../utils/text';
+import { describeProductQty } from './descriptions';
 import { getStockLevel, postMovement, postStockOut } from './effects/stock';
 import {
   createPayloadCompleter,
@@ -63,10 +64,10 @@ export const createRevaluation = {
   describeWrite: ({ payload }, { t, format, findRecord }) => ({
     icon: 'calculator-variant-outline',
     tone: 'warning',
-    title: joinParts(
+    title: joinDetails([
       t('writes.stock.revaluation'),
       format.formatCost(payload.avgCost),
-    ),
+    ]),
     subtitle: findRecord('products', payload.productId)?.name,
   }),
 };
