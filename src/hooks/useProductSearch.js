@@ -4,25 +4,9 @@ import {
   searchProducts,
   searchProductsWithTypos,
 } from '../utils/productSearch';
+import { useSearchPreload } from './useSearchPreload';
 
 const TYPO_SEARCH_DELAY_MS = 350;
-const PRELOAD_BATCH_SIZE = 200;
-
-/** Caches search texts between frames, so that the first keystroke is fast too. */
-function usePreloadedSearchEntries(products) {
-  useEffect(() => {
-    let timeoutId;
-    function preloadBatch(startIndex) {
-      const endIndex = startIndex + PRELOAD_BATCH_SIZE;
-      products.slice(startIndex, endIndex).forEach(getSearchEntry);
-      if (endIndex < products.length) {
-        timeoutId = setTimeout(() => preloadBatch(endIndex), 0);
-      }
-    }
-    preloadBatch(0);
-    return () => clearTimeout(timeoutId);
-  }, [products]);
-}
 
 /**
  * Returns the products that match `query`. If none does, a search that
@@ -30,7 +14,7 @@ function usePreloadedSearchEntries(products) {
  */
 export function useProductSearch(products, query) {
   const [settledQuery, setSettledQuery] = useState(null);
-  usePreloadedSearchEntries(products);
+  useSearchPreload(products, getSearchEntry);
 
   const matches = useMemo(
     () => searchProducts(products, query),
