@@ -6,8 +6,12 @@ const { ROOT_DIRECTORY } = require('./support/environment');
 const { findDevelopmentModules } = require('./support/releaseModules');
 
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
+// React Native depends on the compiler version that matches its Hermes runtime.
+const HERMESC_PACKAGE_PATH = require.resolve('hermes-compiler/package.json', {
+  paths: [path.dirname(require.resolve('react-native/package.json'))],
+});
 const HERMESC_PATH = path.join(
-  path.dirname(require.resolve('hermes-compiler/package.json')),
+  path.dirname(HERMESC_PACKAGE_PATH),
   `hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`,
 );
 
