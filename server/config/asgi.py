@@ -3,7 +3,10 @@ import os
 from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
+from config.memory import configure_memory
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+configure_memory()
 
 # This loads Django's app registry, which the imports below need.
 django_application = get_asgi_application()

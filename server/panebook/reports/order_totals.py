@@ -1,8 +1,11 @@
 """Sales and purchase totals: billed orders by their date, and adjustments by their own dates."""
 
+import datetime
+from collections import defaultdict
+from decimal import Decimal
 from functools import partial
 
-from django.db.models import Sum
+from django.db.models import QuerySet, Sum
 
 from panebook.common.decimals import ZERO_MONEY
 from panebook.companies.models import Member
@@ -17,7 +20,7 @@ from panebook.orders.models import (
     OrderLine,
 )
 from panebook.orders.selectors import get_order_permission
-from panebook.reports.figures import FigureSource, Report, Row, sum_by_key
+from panebook.reports.figures import FigureSource, Report, Row
 from panebook.reports.grouping import build_grouped_report
 from panebook.reports.periods import ONE_DAY, DateRange
 
@@ -42,27 +45,45 @@ def get_daily_totals(member: Member) -> list[Row]:
     """Return a row per day, ending today, with a total per order kind that member manages."""
     today = member.company.get_today()
     date_range = DateRange(today - (DAILY_TOTAL_DAY_COUNT - 1) * ONE_DAY, today)
-    rows: list[Row] = [{"date": date} for date in date_range.list_dates()]
-    for kind, amount_name in DAILY_AMOUNT_NAMES.items():
-        if get_order_permission(kind) in member.permissions:
-            figures_by_date = sum_by_key(_build_sources(kind, member, date_range, "day"))
-            for row in rows:
-                row[amount_name] = figures_by_date.get(row["date"], {}).get("amount", ZERO_MONEY)
-    return rows
+    kinds_by_name = {
+        amount_name: kind
+        for kind, amount_name in DAILY_AMOUNT_NAMES.items()
+        if get_order_permission(kind) in member.permissions
+    }
+    # Every sync calls this, so both kinds share the queries.
+    orders, adjustments = _get_billed_records(member, date_range, list(kinds_by_name.values()))
+    amounts: defaultdict[tuple[str, datetime.date], Decimal] = defaultdict(lambda: ZERO_MONEY)
+    for kind, date, amount in [
+        *orders.values_list("kind", "date").annotate(Sum("total")),
+        *adjustments.values_list("order_kind", "date").annotate(Sum("adjustment_amount")),
+    ]:
+        amounts[kind, date] += amount
+    return [
+        {"date": date, **{name: amounts[kind, date] for name, kind in kinds_by_name.items()}}
+        for date in date_range.list_dates()
+    ]
+
+
+def _get_billed_records(
+    member: Member, date_range: DateRange, kinds: list[OrderKind]
+) -> tuple[QuerySet[Order], QuerySet[OrderEvent]]:
+    """Return the orders and the adjustments that count in date_range."""
+    orders = get_company_records(Order, member).filter(
+        kind__in=kinds, status__in=BILLED_STATUSES, date__range=date_range
+    )
+    adjustments = get_company_records(OrderEvent, member).filter(
+        type__in=ADJUSTMENT_EVENT_TYPES,
+        date__range=date_range,
+        order_kind__in=kinds,
+        order__status__in=BILLED_STATUSES,
+    )
+    return orders, adjustments
 
 
 def _build_sources(
     kind: OrderKind, member: Member, date_range: DateRange, group_by: str
 ) -> list[FigureSource]:
-    orders = get_company_records(Order, member).filter(
-        kind=kind, status__in=BILLED_STATUSES, date__range=date_range
-    )
-    adjustments = get_company_records(OrderEvent, member).filter(
-        type__in=ADJUSTMENT_EVENT_TYPES,
-        date__range=date_range,
-        order_kind=kind,
-        order__status__in=BILLED_STATUSES,
-    )
+    orders, adjustments = _get_billed_records(member, date_range, [kind])
     if group_by == "product":
         return [
             FigureSource(

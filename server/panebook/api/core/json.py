@@ -7,6 +7,7 @@ from functools import lru_cache
 from typing import IO, Any
 
 import orjson
+from django.http import HttpResponse
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import BaseParser
@@ -32,6 +33,11 @@ def camelize_keys(value: Any) -> Any:
 
 def encode_json(data: Any) -> bytes:
     return orjson.dumps(data, default=_encode_decimal, option=orjson.OPT_UTC_Z)
+
+
+def build_json_response(body: bytes | memoryview, status_code: int = 200) -> HttpResponse:
+    """DRF's Response would keep its data in a reference cycle until the next garbage collection."""
+    return HttpResponse(body, content_type="application/json", status=status_code)
 
 
 def _encode_decimal(value: Any) -> str:

@@ -10,12 +10,11 @@ from django.http import HttpResponse, HttpResponseBase
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from panebook.accounts.models import User
 from panebook.api.core.errors import build_refusal_response
-from panebook.api.core.json import JsonObject, encode_json
+from panebook.api.core.json import JsonObject, build_json_response, encode_json
 from panebook.api.core.records import serialize_record
 from panebook.api.core.serializers import (
     ErrorSerializer,
@@ -86,7 +85,7 @@ def read_endpoint(
                 result = handler(view, member, **path_values, **query_values)
                 if isinstance(result, HttpResponseBase):
                     return result
-                return Response(_serialize_result(response, result, member))
+                return build_json_response(encode_json(_serialize_result(response, result, member)))
 
         return handle_request
 
@@ -149,9 +148,7 @@ def get_write_values(serializer: serializers.Serializer) -> JsonObject:
 
 
 def build_write_response(stored_response: StoredResponse) -> HttpResponse:
-    return HttpResponse(
-        stored_response.body, content_type="application/json", status=stored_response.status_code
-    )
+    return build_json_response(stored_response.body, stored_response.status_code)
 
 
 def _read_id_header(request: Request, header: OpenApiParameter) -> UUID | None:

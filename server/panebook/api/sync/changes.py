@@ -3,13 +3,14 @@
 from datetime import datetime
 from typing import Any
 
+import orjson
 from django.db import connection
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from rest_framework import serializers
 
 from panebook.api.contacts import ContactSerializer
-from panebook.api.core.json import JsonObject
+from panebook.api.core.json import JsonObject, encode_json
 from panebook.api.core.lists import NEWEST_FIRST
 from panebook.api.core.records import RecordSerializer, serialize_records
 from panebook.api.finance import FinanceEntrySerializer
@@ -72,10 +73,7 @@ def read_changes(member: Member, since: datetime | None) -> JsonObject:
     delta = _read_delta(member, since) if since and _is_cursor_usable(member, since) else None
     if delta is not None:
         return {"isSnapshot": False, **delta}
-    snapshot = {
-        name: serialize_records(serializer_class, _get_snapshot_records(model, member), member)
-        for name, (model, serializer_class) in COLLECTIONS.items()
-    }
+    snapshot = {name: _encode_snapshot_collection(name, member) for name in COLLECTIONS}
     return {"isSnapshot": True, **snapshot}
 
 
@@ -107,6 +105,13 @@ def _find_changed_collections(member: Member, since: datetime) -> list[str]:
     with connection.cursor() as cursor:
         cursor.execute(CHANGED_COLLECTIONS_SQL, {"company_id": member.company_id, "since": since})
         return [name for (name,) in cursor]
+
+
+def _encode_snapshot_collection(name: str, member: Member) -> orjson.Fragment:
+    """Encoding one collection at a time frees its objects, which are far larger than its JSON."""
+    model, serializer_class = COLLECTIONS[name]
+    records = serialize_records(serializer_class, _get_snapshot_records(model, member), member)
+    return orjson.Fragment(encode_json(records))
 
 
 def _get_snapshot_records(model: type[CompanyRecord], member: Member) -> QuerySet[Any]:
