@@ -33,7 +33,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "panebook.api.core.downloads.NonStreamingGZipMiddleware",
+    "django.middleware.gzip.GZipMiddleware",
     "django.middleware.locale.LocaleMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
@@ -51,7 +51,7 @@ SILENCED_SYSTEM_CHECKS = [
 ]
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-# ASGI runs each request in its own thread, so only a pool bounds the connection count.
+# Requests and sockets run in many threads, so only a pool bounds the connection count.
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=4),

@@ -13,10 +13,18 @@ TIMEOUT_SECONDS = 30
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-async def send_request(headers, chunks=(), *, is_complete=False):
+async def send_request(headers, chunks=(), *, is_complete=False, path="/imports"):
     """POST chunks without a token. Return the status code and message of the response."""
     encoded_headers = [(name.encode(), str(value).encode()) for name, value in headers.items()]
-    scope = {"type": "http", "method": "POST", "path": "/imports", "headers": encoded_headers}
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": path,
+        "query_string": b"",
+        "http_version": "1.1",
+        "headers": encoded_headers,
+        "client": ("127.0.0.1", 50000),
+    }
     communicator = ApplicationCommunicator(application, scope)
     for chunk in chunks:
         await communicator.send_input({"type": "http.request", "body": chunk, "more_body": True})
@@ -55,6 +63,15 @@ async def test_body_at_the_limit_reaches_authentication(content_type, megabyte_c
     status_code, _ = await send_request({"content-type": content_type}, chunks, is_complete=True)
 
     assert status_code == 401
+
+
+async def test_chunked_body_without_content_length_reaches_the_view():
+    headers = {"content-type": "application/json"}
+    chunks = [b'{"email": ', b'"mei"}']
+
+    response = await send_request(headers, chunks, is_complete=True, path="/auth/code")
+
+    assert response == (400, "Enter a valid email address.")
 
 
 async def test_refusal_follows_accept_language():

@@ -18,4 +18,8 @@ class IsAnyOf(Lookup):
 
 def match_ids(field_name: str, ids: Iterable[UUID | str]) -> IsAnyOf:
     """Like <field_name>__in, which takes ten times as long to prepare thousands of ids."""
-    return IsAnyOf(F(field_name), Value("{" + ",".join(map(str, ids)) + "}"))
+    return IsAnyOf(F(field_name), Value(format_id_array(ids)))
+
+
+def format_id_array(ids: Iterable[UUID | str]) -> str:
+    return "{" + ",".join(map(str, ids)) + "}"

@@ -44,7 +44,7 @@ def get_company_records(model: type[RecordT], member: Member) -> QuerySet[Record
 
 
 def get_visible_records(model: type[RecordT], member: Member) -> QuerySet[RecordT]:
-    return filter_visible_records(get_company_records(model, member), member)
+    return filter_visible_records(get_company_records(model, member), member.permissions)
 
 
 def get_records_by_id(

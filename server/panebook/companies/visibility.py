@@ -5,7 +5,6 @@ from typing import TypeVar
 
 from django.db.models import Model, Q, QuerySet
 
-from panebook.companies.models import Member
 from panebook.companies.roles import Permission
 
 ALL_RECORDS = Q(pk__isnull=False)
@@ -105,13 +104,15 @@ RESTRICTED_FIELDS: dict[str, dict[Permission, list[str]]] = {
 ModelT = TypeVar("ModelT", bound=Model)
 
 
-def filter_visible_records(records: QuerySet[ModelT], member: Member) -> QuerySet[ModelT]:
+def filter_visible_records(
+    records: QuerySet[ModelT], permissions: Collection[Permission]
+) -> QuerySet[ModelT]:
     conditions = RECORD_CONDITIONS.get(records.model.__name__)
-    if conditions is None or Permission.MANAGE_COMPANY in member.permissions:
+    if conditions is None or Permission.MANAGE_COMPANY in permissions:
         return records
     visible_condition = Q(pk__in=[])
     for permission, condition in conditions.items():
-        if permission in member.permissions:
+        if permission in permissions:
             visible_condition |= condition
     return records.filter(visible_condition)
 

@@ -1,6 +1,5 @@
 from uuid import uuid4
 
-from asgiref.sync import async_to_sync
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.http import HttpResponse
 from django.test import Client
@@ -9,13 +8,9 @@ from django.utils.encoding import force_bytes
 
 def read_stream(response):
     """Return response, or a copy that has .content if it is streamed."""
-
-    async def read_chunks():
-        return [chunk async for chunk in response]
-
     if not response.streaming:
         return response
-    return HttpResponse(async_to_sync(read_chunks)(), headers=response.headers)
+    return HttpResponse(response.getvalue(), headers=response.headers)
 
 
 class ApiClient:

@@ -9,14 +9,14 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Model, QuerySet
 from rest_framework import serializers
 
 from panebook.api.core.json import JsonObject
-from panebook.api.core.rows import fetch_json_rows
+from panebook.api.core.rows import CompiledIdQuery, fetch_json_rows
 from panebook.api.core.serializers import CamelCaseSerializer
-from panebook.common.lookups import match_ids
 from panebook.companies.models import Member
 from panebook.companies.roles import ROLE_PERMISSIONS
 from panebook.companies.visibility import filter_visible_records, get_hidden_field_names
@@ -48,15 +48,14 @@ def serialize_records(
     """Return records with the fields that member sees, in one query per nesting level."""
     layout = _get_layout(serializer_class, member.role)
     rows = fetch_json_rows(records.values_list(*layout.columns.values()))
-    return _build_objects(layout, records.model, rows, member)
+    return _build_objects(serializer_class, rows, member)
 
 
 def serialize_record(
     serializer_class: type[RecordSerializer], record: Model, member: Member
 ) -> JsonObject:
     """Return the stored state of record."""
-    records = type(record)._default_manager.filter(pk=record.pk)
-    return serialize_records(serializer_class, records, member)[0]
+    return _serialize_by_id(serializer_class, "id", [record.pk], member)[str(record.pk)][0]
 
 
 @cache
@@ -73,32 +72,43 @@ def _get_layout(serializer_class: type[RecordSerializer], role: str) -> RecordLa
     return layout
 
 
-def _build_objects(
-    layout: RecordLayout, model: type[Model], rows: Iterable[Sequence[Any]], member: Member
-) -> list[JsonObject]:
-    json_objects = [dict(zip(layout.columns, row, strict=True)) for row in rows]
-    if json_objects:
-        for relation_name, serializer_class in layout.nested_serializers.items():
-            _embed_children(json_objects, model, relation_name, serializer_class, member)
-    return json_objects
+@cache
+def _get_id_query(
+    serializer_class: type[RecordSerializer], field_name: str, role: str
+) -> CompiledIdQuery:
+    """Its rows hold field_name, then the columns of the layout."""
+    model: type[Model] = serializer_class.Meta.model
+    records = filter_visible_records(model._default_manager.all(), ROLE_PERMISSIONS[role])
+    columns = _get_layout(serializer_class, role).columns.values()
+    return CompiledIdQuery(records.values_list(field_name, *columns), field_name)
 
 
-def _embed_children(
-    parents: list[JsonObject],
-    parent_model: type[Model],
-    relation_name: str,
+def _serialize_by_id(
     serializer_class: type[RecordSerializer],
+    field_name: str,
+    ids: Iterable[UUID | str],
     member: Member,
-) -> None:
-    foreign_key = getattr(parent_model, relation_name).field
-    parent_ids = [parent["id"] for parent in parents]
-    children = foreign_key.model.objects.filter(match_ids(foreign_key.attname, parent_ids))
+) -> dict[str, list[JsonObject]]:
+    """Return the records whose field_name is in ids, grouped by that id."""
+    rows = _get_id_query(serializer_class, field_name, member.role).fetch_rows(ids)
+    json_objects = _build_objects(serializer_class, (row[1:] for row in rows), member)
+    objects_by_id = defaultdict(list)
+    for row, json_object in zip(rows, json_objects, strict=True):
+        objects_by_id[row[0]].append(json_object)
+    return objects_by_id
+
+
+def _build_objects(
+    serializer_class: type[RecordSerializer], rows: Iterable[Sequence[Any]], member: Member
+) -> list[JsonObject]:
     layout = _get_layout(serializer_class, member.role)
-    columns = [foreign_key.attname, *layout.columns.values()]
-    rows = fetch_json_rows(filter_visible_records(children, member).values_list(*columns))
-    child_objects = _build_objects(layout, foreign_key.model, (row[1:] for row in rows), member)
-    children_by_parent_id = defaultdict(list)
-    for row, child_object in zip(rows, child_objects, strict=True):
-        children_by_parent_id[row[0]].append(child_object)
-    for parent in parents:
-        parent[relation_name] = children_by_parent_id[parent["id"]]
+    json_objects = [dict(zip(layout.columns, row, strict=True)) for row in rows]
+    if not json_objects:
+        return []
+    for relation_name, child_serializer_class in layout.nested_serializers.items():
+        foreign_key = getattr(serializer_class.Meta.model, relation_name).field
+        ids = [json_object["id"] for json_object in json_objects]
+        children_by_id = _serialize_by_id(child_serializer_class, foreign_key.attname, ids, member)
+        for json_object in json_objects:
+            json_object[relation_name] = children_by_id.get(json_object["id"], [])
+    return json_objects

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.http import StreamingHttpResponse
+from django.http import FileResponse
 from django.utils import translation
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -10,7 +10,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from panebook.api.core.downloads import build_download_response
 from panebook.api.core.json import encode_json
 from panebook.api.core.records import RecordSerializer, serialize_record
 from panebook.api.core.serializers import ErrorSerializer, WriteSerializer, validate_input
@@ -21,6 +20,8 @@ from panebook.companies.models import Member
 from panebook.exports.errors import ExportNotReadyError
 from panebook.exports.models import Export, ExportStatus
 from panebook.exports.services import get_export
+
+DOWNLOAD_CHUNK_BYTES = 1024 * 1024
 
 
 class ExportSerializer(RecordSerializer):
@@ -87,9 +88,16 @@ class ExportFileView(APIView):
         parameters=[COMPANY_ID_HEADER],
         responses={(200, "*/*"): OpenApiTypes.BINARY, "default": ErrorSerializer},
     )
-    def get(self, request: Request, id: UUID) -> StreamingHttpResponse:
+    def get(self, request: Request, id: UUID) -> FileResponse:
         """Only the export's author can download its file, for one hour."""
         export = get_export(get_request_member(request), id)
         if export.status != ExportStatus.READY:
             raise ExportNotReadyError
-        return build_download_response(export.file, str(export.file_name), str(export.mime_type))
+        response = FileResponse(
+            export.file.open(),
+            as_attachment=True,
+            filename=str(export.file_name),
+            content_type=export.mime_type,
+        )
+        response.block_size = DOWNLOAD_CHUNK_BYTES
+        return response
