@@ -12,7 +12,8 @@ export function splitTokens(text) {
   return text.match(TOKEN_PATTERN) ?? [];
 }
 
-const getFoldedTextGetter = memoizeByObject(getText =>
+/** Returns the memoized getter of the text that searchRecords matches for `getText`. */
+export const getFoldedTextGetter = memoizeByObject(getText =>
   memoizeByObject(record => foldText(getText(record))),
 );
 

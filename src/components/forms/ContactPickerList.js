@@ -2,11 +2,11 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useContactSearch } from '../../hooks/useContactSearch';
 import { useFormat } from '../../hooks/useFormat';
 import { selectActiveContacts } from '../../store/selectors/contacts';
 import { toDecimal } from '../../utils/decimal';
 import { joinDetails } from '../../utils/text';
-import { getContactSearchText, searchRecords } from '../../utils/textSearch';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
@@ -41,6 +41,7 @@ export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const contacts = useSelector(state => selectActiveContacts(state, kind));
+  const matches = useContactSearch(contacts, query);
   return (
     <PickerList
       query={query}
@@ -51,7 +52,7 @@ export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
         onPress: () => onAdd(query.trim()),
       }}
       emptyMessage={t(`forms.${kind}.empty`)}
-      data={searchRecords(contacts, query, getContactSearchText)}
+      data={matches}
       keyExtractor={contact => contact.id}
       onSelect={onSelect}
       renderItem={({ item }) => (

@@ -14,6 +14,7 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
 import TabStrip from '../../components/TabStrip';
+import { useContactSearch } from '../../hooks/useContactSearch';
 import { useCostMask } from '../../hooks/useCostMask';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
@@ -27,7 +28,6 @@ import {
   CONTACT_PREDICATES_BY_SCOPE,
   listContactKinds,
 } from '../../utils/contacts';
-import { getContactSearchText, searchRecords } from '../../utils/textSearch';
 
 export default function ContactsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -42,15 +42,11 @@ export default function ContactsScreen({ navigation, route }) {
   const kind = kinds.includes(selectedKind) ? selectedKind : kinds[0];
   const allContacts = useSelector(state => selectContacts(state, kind));
   const hasContacts = allContacts.length > 0;
-  const contacts = useMemo(
-    () =>
-      searchRecords(
-        allContacts.filter(CONTACT_PREDICATES_BY_SCOPE[scope]),
-        query,
-        getContactSearchText,
-      ),
-    [allContacts, query, scope],
+  const contactsInScope = useMemo(
+    () => allContacts.filter(CONTACT_PREDICATES_BY_SCOPE[scope]),
+    [allContacts, scope],
   );
+  const contacts = useContactSearch(contactsInScope, query);
   const filterKey = JSON.stringify([kind, query, scope]);
   const { detailId, highlightedId, openRecord } = useListSelection({
     records: contacts,
