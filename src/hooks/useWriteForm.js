@@ -27,6 +27,7 @@ function isRefusal({ outcome, error }) {
  * - getRefusedFieldName, onInvalid: as in useForm.
  * - isReopenable: whether the queue's Edit can open the current route to show this form again.
  *   Pass false for a FormSheet.
+ * - restoreValues(storedValues) adapts the values of a failed write to the current records.
  */
 export function useWriteForm({
   initialClientId,
@@ -37,6 +38,7 @@ export function useWriteForm({
   getRefusedFieldName,
   onInvalid,
   isReopenable = true,
+  restoreValues = storedValues => storedValues,
 }) {
   const { t } = useTranslation();
   const store = useStore();
@@ -71,7 +73,9 @@ export function useWriteForm({
   const recordId = getRecordId('record');
 
   const form = useForm({
-    initialValues: failedWrite?.form.values ?? initialValues,
+    initialValues: failedWrite
+      ? restoreValues(failedWrite.form.values)
+      : initialValues,
     schema: values =>
       typeof schema === 'function' ? schema(values, { recordId }) : schema,
     getRefusedFieldName,

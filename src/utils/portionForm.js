@@ -79,6 +79,17 @@ export function buildRow({ line }, qty) {
   };
 }
 
+/** Returns the stored row, or else a blank one, for the line of each of `openRows`. */
+export function restoreRows(storedRows, openRows) {
+  return openRows.map(
+    row =>
+      storedRows.find(({ lineId }) => lineId === row.lineId) ?? {
+        ...row,
+        qty: '',
+      },
+  );
+}
+
 function calculateStockAfter({ order, stage }, item, stockBefore) {
   const { portion, product, isDamaged, isWholeSheets } = item;
   const isStockOut = (order.kind === 'sale') === (stage === 'fulfilled');

@@ -15,6 +15,7 @@ import {
   buildPartlyFulfilledOrder,
   renderOrderScreen,
 } from '../../support/orderRecords';
+import { buildReopenOptions } from '../../support/warehouseRecords';
 
 const ROUTE = 'POST /orders/order-1/fulfillments';
 const SHEET_FIELD = 'Quantity of Clear float 6 mm';
@@ -214,3 +215,27 @@ test.each([
     expect(getPostedLines(server)).toEqual(expectedLines);
   },
 );
+
+test('a failed shipment reopens without a line that left the order', async () => {
+  const rows = [
+    { lineId: 'line-1', qty: '2' },
+    { lineId: 'removed-line', qty: '3' },
+  ];
+  const { server } = renderForm(
+    buildOrder(),
+    buildReopenOptions({
+      type: 'fulfillOrder',
+      payload: { orderId: 'order-1', lines: rows },
+      values: {
+        warehouseId: 'warehouse-1',
+        date: '2026-03-02',
+        note: '',
+        rows,
+      },
+    }),
+  );
+
+  await pressButton('Confirm shipment');
+
+  expect(getPostedLines(server)).toEqual([{ lineId: 'line-1', qty: '2.000' }]);
+});

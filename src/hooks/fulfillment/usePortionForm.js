@@ -13,6 +13,7 @@ import {
   buildRequestLines,
   findRefusedFieldName,
   previewRows,
+  restoreRows,
 } from '../../utils/portionForm';
 import { useFormat } from '../useFormat';
 import { useValueBeforeWrite } from '../useValueBeforeWrite';
@@ -59,6 +60,10 @@ export function usePortionForm({ context, rows, warehouseId, onSaved }) {
       note: '',
       rows,
     },
+    restoreValues: values => ({
+      ...values,
+      rows: restoreRows(values.rows, rows),
+    }),
     schema,
     buildWrite: ({ rows: validatedRows, ...fields }, { recordId }) => ({
       type: WRITE_TYPES_BY_STAGE[stage],
