@@ -81,4 +81,4 @@ async function readMailedCode(stack, email) {
   return text.match(/\b\d{6}\b/)?.[0] ?? readMailedCode(stack, email);
 }
 
-module.exports = { readMail, readMailedCode, startSmtpServer };
+module.exports = { readMailedCode, startSmtpServer };

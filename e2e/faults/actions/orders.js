@@ -73,7 +73,7 @@ module.exports = [
     type: 'updateOrder',
     weight: 1,
     buildPayload(context) {
-      const draft = context.pickOrder('canEdit');
+      const draft = context.pickOrder('canConfirm');
       return (
         draft && { ...buildOrderFields(draft.kind, context), id: draft.id }
       );
