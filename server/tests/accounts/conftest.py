@@ -11,11 +11,11 @@ EMAIL = "mei@example.com"
 def request_code(db, mailoutbox):
     """Return a function that requests a code and reads it from the mail."""
 
-    def request(email=EMAIL):
+    def request_mailed_code(email=EMAIL):
         ApiClient().post("/auth/code", email=email)
         return re.search(r"\d{6}", mailoutbox[-1].body)[0]
 
-    return request
+    return request_mailed_code
 
 
 @pytest.fixture

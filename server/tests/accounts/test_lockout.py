@@ -15,7 +15,7 @@ def freeze_time(time_machine):
 def fail_verification(request_code, verify_code):
     """Return a function that requests a code, enters wrong ones and returns the right one."""
 
-    def fail(attempt_count):
+    def enter_wrong_codes(attempt_count):
         code = request_code()
         wrong_code = f"{(int(code) + 1) % 10**6:06d}"
         for _ in range(attempt_count):
@@ -23,7 +23,7 @@ def fail_verification(request_code, verify_code):
                 verify_code(wrong_code)
         return code
 
-    return fail
+    return enter_wrong_codes
 
 
 def test_four_wrong_codes_do_not_lock_the_email(fail_verification, verify_code):
