@@ -9,6 +9,7 @@ import { Provider, useDispatch } from 'react-redux';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { AdaptersContext } from './src/hooks/useAdapters';
+import { useDownloadCleanup } from './src/hooks/useDownloadCleanup';
 import { useLanguagePreference } from './src/hooks/useLanguagePreference';
 import { useQueueNotices } from './src/hooks/useQueueNotices';
 import { useSyncTriggers } from './src/hooks/useSyncTriggers';
@@ -36,6 +37,7 @@ function StoreEffects({ apiUrl }) {
   useLanguagePreference();
   useSyncTriggers(apiUrl);
   useQueueNotices();
+  useDownloadCleanup();
   useEffect(() => {
     dispatch(restoreSession());
   }, [dispatch]);

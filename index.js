@@ -7,7 +7,7 @@ import { name as appName } from './app.json';
 import CodeScanner from './src/adapters/CodeScanner';
 import DatePicker from './src/adapters/DatePicker';
 import { pickDocument } from './src/adapters/documentPicker';
-import { downloadFile } from './src/adapters/files';
+import { deleteDownloads, downloadFile } from './src/adapters/files';
 import { shareFile } from './src/adapters/share';
 import { useCameraAccess } from './src/adapters/useCameraAccess';
 import { getApiUrl } from './src/config/apiUrl';
@@ -16,7 +16,7 @@ import { getApiUrl } from './src/config/apiUrl';
 const adapters = {
   camera: { useCameraAccess, CodeScanner },
   DatePicker,
-  files: { downloadFile },
+  files: { deleteDownloads, downloadFile },
   share: { shareFile },
   documentPicker: { pickDocument },
 };

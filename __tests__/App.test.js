@@ -1,7 +1,8 @@
-import { renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import App from '../App';
 import { createStore } from '../src/store/createStore';
+import { createTestAdapters } from './support/testAdapters';
 
 jest.mock('../src/navigation/RootNavigator', () => () => null);
 jest.mock('../src/store/createStore', () => ({
@@ -11,11 +12,25 @@ jest.mock('../src/store/createStore', () => ({
 }));
 
 test('keeps its store when Android recreates the activity', async () => {
-  const app = <App apiUrl="https://api.example.com" />;
+  const app = (
+    <App adapters={createTestAdapters()} apiUrl="https://api.example.com" />
+  );
   await renderAsync(app);
   await screen.unmountAsync();
 
   await renderAsync(app);
 
   expect(createStore).toHaveBeenCalledTimes(1);
+});
+
+test('deletes exported files when nobody is signed in', async () => {
+  const adapters = createTestAdapters();
+
+  await renderAsync(
+    <App adapters={adapters} apiUrl="https://api.example.com" />,
+  );
+
+  await waitFor(() =>
+    expect(adapters.files.deleteDownloads).toHaveBeenCalledTimes(1),
+  );
 });

@@ -4,7 +4,7 @@ import { name as appName } from '../app.json';
 import CodeScanner from './adapters/CodeScanner';
 import DatePicker from './adapters/DatePicker';
 import { pickDocument } from './adapters/documentPicker';
-import { downloadFile } from './adapters/files';
+import { deleteDownloads, downloadFile } from './adapters/files';
 import { previewCamera, useCameraAccess } from './adapters/previewCamera';
 import { shareFile } from './adapters/share';
 import { suppressNativeDriverWarning } from './suppressNativeDriverWarning';
@@ -13,7 +13,7 @@ import { suppressNativeDriverWarning } from './suppressNativeDriverWarning';
 const adapters = {
   camera: { useCameraAccess, CodeScanner },
   DatePicker,
-  files: { downloadFile },
+  files: { deleteDownloads, downloadFile },
   share: { shareFile },
   documentPicker: { pickDocument },
 };

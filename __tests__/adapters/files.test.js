@@ -1,10 +1,16 @@
-import { downloadFile as startDownload } from '@dr.pogodin/react-native-fs';
+import {
+  downloadFile as startDownload,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 
-import { downloadFile } from '../../src/adapters/files';
+import { deleteDownloads, downloadFile } from '../../src/adapters/files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
+  exists: async () => true,
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
 }));
 
 function downloadWithStatus(statusCode, fileName = 'sales.csv') {
@@ -21,7 +27,7 @@ test('downloads into the cache directory with the headers', async () => {
 
   expect(startDownload).toHaveBeenLastCalledWith({
     fromUrl: 'https://api.test/exports/1/file',
-    toFile: '/cache/sales.csv',
+    toFile: '/cache/exports/sales.csv',
     headers: { Authorization: 'Bearer token' },
   });
 });
@@ -29,9 +35,15 @@ test('downloads into the cache directory with the headers', async () => {
 test('replaces a path separator in fileName', async () => {
   const path = await downloadWithStatus(200, 'A/B Glass.pdf');
 
-  expect(path).toBe('/cache/A_B Glass.pdf');
+  expect(path).toBe('/cache/exports/A_B Glass.pdf');
 });
 
 test('rejects with the status of a failed response', async () => {
   await expect(downloadWithStatus(404)).rejects.toMatchObject({ status: 404 });
+});
+
+test('deleteDownloads leaves the rest of the cache directory', async () => {
+  await deleteDownloads();
+
+  expect(unlink.mock.calls).toEqual([['/cache/exports']]);
 });

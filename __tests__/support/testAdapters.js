@@ -24,6 +24,7 @@ export function createTestAdapters({
     camera: { useCameraAccess: jest.fn(() => cameraAccess), CodeScanner },
     DatePicker,
     files: {
+      deleteDownloads: jest.fn(async () => {}),
       downloadFile: jest.fn(async ({ fileName }) => `/cache/${fileName}`),
     },
     share: { shareFile: jest.fn(async () => {}) },

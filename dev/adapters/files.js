@@ -8,3 +8,7 @@ export async function downloadFile({ url, headers, fileName }) {
   blobsByPath.set(fileName, response.data);
   return fileName;
 }
+
+export async function deleteDownloads() {
+  blobsByPath.clear();
+}

@@ -11,6 +11,7 @@ import { createContext, useContext } from 'react';
  * @property {object} files
  * @property {(request: {url: string, headers: object, fileName: string}) => Promise<string>} files.downloadFile
  *   Resolves to the local path. An HTTP failure rejects with an error that has `status`.
+ * @property {() => Promise<void>} files.deleteDownloads
  * @property {object} share
  * @property {(file: {path: string, mimeType: string, title: string}) => Promise<void>} share.shareFile
  *   Also resolves when the user dismisses the share sheet.
