@@ -7,6 +7,7 @@ import {
   buildFinanceEntry,
   buildOrder,
   buildOrderEvent,
+  buildOrderLine,
   buildProduct,
 } from '../../support/factories';
 import { buildErrorResponse, createFakeServer } from '../../support/fakeServer';
@@ -35,6 +36,17 @@ test('shows how much is shipped and how much remains', () => {
 
   expect(screen.getByText('2 of 5')).toBeOnTheScreen();
   expect(screen.getByText('3 to ship')).toBeOnTheScreen();
+});
+
+test('the progress bar weights lines of one unit by quantity', () => {
+  const { lines } = buildCompletedOrder();
+  const unshippedLine = buildOrderLine({ id: 'line-2', qty: '15.000' });
+
+  renderDetail(buildOrder({ lines: [...lines, unshippedLine] }));
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Shipped' }),
+  ).toHaveAccessibilityValue({ now: 25 });
 });
 
 test('shows the progress of mixed units as a percentage', () => {

@@ -14,23 +14,25 @@ import { getMaxPortion, getPortion } from '../../utils/portions';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 
-/** Quantities of different units cannot be summed, so a mixed order shows a percentage. */
+/** Returns a Meter's {value, progress}. Units cannot be summed, so a mixed order shows a percentage. */
 function describeFulfillment(order, products, t, { formatQty }) {
   const measureStage = getStagePortion =>
     measureOrder(order, products, line => getStagePortion(line, 'fulfilled'));
   const totals = measureStage(getMaxPortion);
   if (totals.length > 1) {
-    return `${Math.floor(getOrderProgress(order) * 100)}%`;
+    const progress = getOrderProgress(order);
+    return { value: `${Math.floor(progress * 100)}%`, progress };
   }
   const [{ qty, unit }] = totals;
-  const [fulfilled] = measureStage(getPortion);
-  return t(
+  const fulfilledQty = measureStage(getPortion)[0]?.qty ?? 0;
+  const value = t(
     unit === 'm2' ? 'orderDetail.areaProgress' : 'orderDetail.progress',
     {
-      done: formatQty(fulfilled?.qty ?? 0, unit),
+      done: formatQty(fulfilledQty, unit),
       total: formatQty(qty, unit),
     },
   );
+  return { value, progress: toDecimal(fulfilledQty).dividedBy(qty).toNumber() };
 }
 
 function Meter({ label, value, ...barProps }) {
@@ -78,8 +80,7 @@ export default function OrderProgress({ order, products }) {
     <View style={styles.meters}>
       <Meter
         label={t(`orderDetail.${order.kind}.fulfilled`)}
-        value={describeFulfillment(order, products, t, format)}
-        progress={getOrderProgress(order)}
+        {...describeFulfillment(order, products, t, format)}
       />
       {order.total !== undefined && <PaymentMeter order={order} />}
     </View>
