@@ -57,6 +57,16 @@ describe('several orders', () => {
     });
   });
 
+  test('the remainder of a chosen order is not labelled as the whole debt', async () => {
+    renderForm();
+
+    await pressButton('Choose orders');
+    await pressButton('SO-20260302-001', 'checkbox');
+    await pressButton('Done');
+
+    expect(screen.getByText('Left on this order')).toBeOnTheScreen();
+  });
+
   test('choosing two orders skips the opening balance', async () => {
     const { server } = renderForm({
       records: buildTwoSaleRecords({ openingOutstandingAmount: '100.00' }),

@@ -11,9 +11,14 @@ export default function EntryOutcome({ values, contact, preview }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { kind, amount } = getEntryOutcome(values, contact, preview);
+  const orderCount = values.orderIds.length;
+  const label =
+    kind === 'debt' && orderCount > 0
+      ? t('financeEntryForm.outcome.orderDebt', { count: orderCount })
+      : t(`financeEntryForm.outcome.${kind}`);
   return (
     <DetailRow
-      label={t(`financeEntryForm.outcome.${kind}`)}
+      label={label}
       value={
         <AppText
           variant="heading"
