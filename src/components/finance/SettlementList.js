@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { isPositive, isZero } from '../../utils/decimal';
 import AppText from '../AppText';
 import Button from '../Button';
 import DividedRows from '../DividedRows';
 import ListRow from '../ListRow';
+import { ORDER_NUMBER_WIDTH } from '../orders/orderNumberWidth';
 import StatusChip from '../StatusChip';
 
 const PAGE_SIZE = 20;
@@ -14,6 +16,7 @@ const PAGE_SIZE = 20;
 function SettlementRow({ settlement, onOrderPress }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
   const { order, paidAmount, discountAmount, remainingAmount } = settlement;
   return (
     <ListRow
@@ -38,7 +41,8 @@ function SettlementRow({ settlement, onOrderPress }) {
           )}
         </>
       }
-      hasChevron={Boolean(onOrderPress)}
+      minTextWidth={ORDER_NUMBER_WIDTH}
+      hasChevron={Boolean(onOrderPress) && !isNarrow}
       onPress={onOrderPress && (() => onOrderPress(order.id))}
     >
       {isPositive(discountAmount) && (

@@ -5,6 +5,7 @@ import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
+import { ORDER_NUMBER_WIDTH } from '../orders/orderNumberWidth';
 import VirtualList from '../VirtualList';
 
 /** Selects which of the unpaid `orders` an entry settles. */
@@ -43,6 +44,7 @@ export default function OrderChoiceSheet({
             {formatMoney(order.outstandingAmount)}
           </AppText>
         }
+        minTextWidth={ORDER_NUMBER_WIDTH}
         onPress={() => onChange(isChecked ? otherIds : [...otherIds, order.id])}
       />
     );

@@ -12,6 +12,7 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
 import SyncStatusChip from '../SyncStatusChip';
+import { ORDER_NUMBER_WIDTH } from './orderNumberWidth';
 import OrderStatusChip from './OrderStatusChip';
 
 function describeAmounts(order, t, { formatMoney }) {
@@ -59,6 +60,7 @@ function OrderRow({ order, isContactHidden = false, isSelected, onPress }) {
           </>
         )
       }
+      minTextWidth={ORDER_NUMBER_WIDTH}
       isSelected={isSelected}
       onPress={() => onPress(order.id)}
     >
