@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
 import { isPositive } from '../../utils/decimal';
 import { measurePortion } from '../../utils/measures';
 import { getPortion, getRemainingPortion } from '../../utils/portions';
+import { isCutLine } from '../../utils/pricing';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
 import OrderLineSummary from '../orders/OrderLineSummary';
@@ -48,7 +51,11 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
       'brand',
       getPortion(line, 'cancelled'),
     ),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .map(chip => <StatusChip key={chip.tone} {...chip} />);
+  // A chip with an area is too wide for the trailing column.
+  const areChipsBelowText = product.unit === 'm2' && !isCutLine(line);
   const amount = line.amount !== undefined && formatMoney(line.amount);
 
   return (
@@ -59,16 +66,27 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
       trailing={
         <>
           {amount && <AppText variant="bodyBold">{amount}</AppText>}
-          {chips.map(chip => (
-            <StatusChip key={chip.tone} {...chip} />
-          ))}
+          {!areChipsBelowText && chips}
         </>
       }
       onPress={() =>
         navigation.navigate('ProductDetail', { productId: product.id })
       }
-    />
+    >
+      {areChipsBelowText && chips.length > 0 && (
+        <View style={styles.chips}>{chips}</View>
+      )}
+    </ListRow>
   );
 }
 
 export default memo(OrderLineRow);
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

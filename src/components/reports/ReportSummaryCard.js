@@ -10,6 +10,7 @@ import { buildReportBars, formatCompactNumber } from '../../utils/reportBars';
 import { hasFigures } from '../../utils/reportFigures';
 import { choosePeriodUnit } from '../../utils/reportParameters';
 import { REPORT_TYPES } from '../../utils/reportTypes';
+import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import BarChart from '../charts/BarChart';
@@ -23,9 +24,24 @@ function findLargestBar(bars) {
   );
 }
 
-function Headline({ type, report }) {
+function PreviousTotal({ amount, dateRange }) {
   const { t } = useTranslation();
   const { formatDateRange, formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
+  const parts = [
+    t('reports.comparison', { amount: formatMoney(amount) }),
+    formatDateRange(dateRange),
+  ];
+  return (
+    <AppText variant="secondary" tone="secondary">
+      {isNarrow ? parts.join('\n') : joinDetails(parts)}
+    </AppText>
+  );
+}
+
+function Headline({ type, report }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
   const { isNarrow } = useLayout();
   const { figureName } = REPORT_TYPES[type];
   const total = report.totals[figureName];
@@ -47,12 +63,10 @@ function Headline({ type, report }) {
         <ChangeChip type={type} report={report} />
       </View>
       {report.previousTotals && (
-        <AppText variant="secondary" tone="secondary">
-          {t('reports.comparison', {
-            amount: formatMoney(report.previousTotals[figureName]),
-            period: formatDateRange(report.previousRange),
-          })}
-        </AppText>
+        <PreviousTotal
+          amount={report.previousTotals[figureName]}
+          dateRange={report.previousRange}
+        />
       )}
     </View>
   );

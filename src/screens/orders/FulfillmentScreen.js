@@ -27,12 +27,15 @@ function FulfillmentSummary({ items }) {
   const { areaM2, weightKg } = calculateGlassTotals(
     items.map(({ product, portion }) => ({ product, qty: portion.qty })),
   );
-  const totals = format.formatGlassTotals({ areaM2, weightKg });
+  const area = format.formatGlassTotals({ areaM2 });
 
   return (
     <FooterSummary
       variant="heading"
-      captions={[totals && t('fulfillment.glassTotals', { totals })]}
+      captions={[
+        area && t('fulfillment.totalArea', { area }),
+        format.formatGlassTotals({ weightKg }),
+      ]}
       figure={formatMeasures(measures, format)}
     />
   );
