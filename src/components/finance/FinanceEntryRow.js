@@ -16,7 +16,13 @@ import SyncStatusChip from '../SyncStatusChip';
 import EntryAmount from './EntryAmount';
 import { ENTRY_BADGES_BY_TYPE, VOID_BADGE } from './entryBadges';
 
-function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
+function EntryListRow({
+  entry,
+  hasContactName = false,
+  isBadgeRequired = false,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { formatPaymentMethod, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
@@ -36,7 +42,7 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
   return (
     <ListRow
       leading={
-        !isNarrow && (
+        (isBadgeRequired || !isNarrow) && (
           <IconBadge
             {...(entry.isVoid ? VOID_BADGE : ENTRY_BADGES_BY_TYPE[entry.type])}
           />
@@ -68,7 +74,10 @@ function EntryListRow({ entry, hasContactName = false, isSelected, onPress }) {
   );
 }
 
-/** Calls onPress(entry.id). `hasContactName` suits a list of many contacts' entries. */
+/**
+ * Calls onPress(entry.id). `hasContactName` suits a list of many contacts' entries.
+ * `isBadgeRequired` keeps the badge on a narrow screen, to align with other rows that have one.
+ */
 function FinanceEntryRow({ entry, ...rowProps }) {
   return (
     <CostScope kind={getEntryContactKind(entry)}>

@@ -79,7 +79,12 @@ function MovementActivity({ record: movement }) {
 
 function EntryActivity({ record: entry, onEntryPress }) {
   return (
-    <FinanceEntryRow hasContactName entry={entry} onPress={onEntryPress} />
+    <FinanceEntryRow
+      hasContactName
+      isBadgeRequired
+      entry={entry}
+      onPress={onEntryPress}
+    />
   );
 }
 
