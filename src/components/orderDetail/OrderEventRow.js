@@ -33,6 +33,18 @@ const BADGES_BY_TYPE = {
   void: { icon: 'cash-remove', tone: 'error' },
 };
 
+// Chinese has one unit word for sheets and cut pieces, so a mixed event qualifies the pieces.
+function MeasureText({ qty, unit, isMixed, ...textProps }) {
+  const { formatCutPieces } = useFormat();
+  return isMixed && unit === 'piece' ? (
+    <AppText variant="secondary" tone="secondary">
+      {formatCutPieces(qty)}
+    </AppText>
+  ) : (
+    <QuantityText qty={qty} unit={unit} {...textProps} />
+  );
+}
+
 function EventFigures({ event, measures }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -51,10 +63,11 @@ function EventFigures({ event, measures }) {
         </AppText>
       )}
       {measures.map(measure => (
-        <QuantityText
+        <MeasureText
           key={measure.unit}
           variant={isZero(amount) ? 'bodyBold' : 'secondary'}
           tone={isZero(amount) ? tone : 'secondary'}
+          isMixed={measures.length > 1}
           {...measure}
         />
       ))}
