@@ -120,9 +120,7 @@ test('lists a transfer once', () => {
 
   renderDetail({ records: { ...records, movements } });
 
-  expect(
-    screen.getAllByText('Main warehouse → Shop floor · Li Wei'),
-  ).toHaveLength(1);
+  expect(screen.getAllByText(/^Main warehouse → Shop floor/)).toHaveLength(1);
 });
 
 test('refuses to archive a product with stock', async () => {

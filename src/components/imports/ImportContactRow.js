@@ -2,9 +2,9 @@ import { memo } from 'react';
 
 import { useFormat } from '../../hooks/useFormat';
 import { toDecimal } from '../../utils/decimal';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
+import DetailLine from '../DetailLine';
 import ListRow from '../ListRow';
 import ReplacedValues from './ReplacedValues';
 
@@ -14,7 +14,7 @@ function ImportContactRow({ row }) {
     <ListRow
       leading={<Avatar name={row.name} />}
       title={row.name}
-      subtitle={joinDetails([row.person, row.phone])}
+      subtitle={<DetailLine parts={[row.person, row.phone]} />}
       trailing={
         !toDecimal(row.openingBalance).isZero() && (
           <AppText variant="bodyBold">

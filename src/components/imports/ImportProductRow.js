@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { isPositive } from '../../utils/decimal';
-import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
+import DetailLine from '../DetailLine';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
 import QuantityText from '../QuantityText';
@@ -15,6 +15,11 @@ import ReplacedValues from './ReplacedValues';
 function ImportProductRow({ row }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const details = [
+    row.sku,
+    isPositive(row.thicknessMm) && format.formatThickness(row.thicknessMm),
+    format.formatSize(row),
+  ];
   const prices = [
     isPositive(row.purchasePrice) &&
       t('imports.buyAt', {
@@ -30,11 +35,7 @@ function ImportProductRow({ row }) {
     <ListRow
       leading={<ProductThumbnail product={row} />}
       title={row.name}
-      subtitle={joinDetails([
-        row.sku,
-        isPositive(row.thicknessMm) && format.formatThickness(row.thicknessMm),
-        format.formatSize(row),
-      ])}
+      subtitle={<DetailLine parts={details} />}
       trailing={
         row.openingQty && (
           <QuantityText

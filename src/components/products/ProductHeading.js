@@ -1,6 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
-import { joinDetails } from '../../utils/text';
+import DetailLine from '../DetailLine';
 import ListRow from '../ListRow';
 import ProductThumbnail from '../ProductThumbnail';
 
@@ -17,7 +17,7 @@ export default function ProductHeading({
     <ListRow
       leading={hasThumbnail && <ProductThumbnail product={product} />}
       title={product.name}
-      subtitle={joinDetails([formatSize(product), product.sku])}
+      subtitle={<DetailLine parts={[formatSize(product), product.sku]} />}
       {...rowProps}
     />
   );

@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import { useMovementLabels } from '../../hooks/stock/useMovementLabels';
 import { useFormat } from '../../hooks/useFormat';
-import { useLayout } from '../../hooks/useLayout';
 import { selectToday } from '../../store/selectors/company';
 import { getMovementKind } from '../../utils/movementKinds';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
+import DetailLine from '../DetailLine';
 import IconBadge from '../IconBadge';
 import ListRow from '../ListRow';
 import MovementFigure from './MovementFigure';
@@ -45,7 +45,6 @@ function MovementRow({
   onPress,
 }) {
   const { formatDate, formatShortDate, formatTime } = useFormat();
-  const { isNarrow } = useLayout();
   const today = useSelector(selectToday);
   const { product, kindLabel, reasonLabel, location, memberName } =
     useMovementLabels(movement);
@@ -61,21 +60,17 @@ function MovementRow({
   const badge = movement.reversesId
     ? REVERSAL_BADGE
     : BADGES_BY_KIND[getMovementKind(movement)];
-  // On a narrow screen, the number would otherwise wrap at a hyphen.
-  const hasNumberLine = isNarrow && Boolean(movement.sourceNumber);
-  const subtitle = joinDetails([
+  const summary = joinDetails([
     hasProductName && kindLabel,
-    !hasNumberLine && movement.sourceNumber,
     reasonLabel,
     formatWhen(movement),
   ]);
-  const context = joinDetails([location, memberName]);
 
   return (
     <ListRow
       leading={<IconBadge {...badge} />}
       title={hasProductName ? product?.name ?? kindLabel : kindLabel}
-      subtitle={subtitle}
+      subtitle={<DetailLine parts={[summary, movement.sourceNumber]} />}
       trailing={
         <MovementFigure
           movement={movement}
@@ -86,14 +81,7 @@ function MovementRow({
       isSelected={isSelected}
       onPress={() => onPress(movement)}
     >
-      {hasNumberLine && (
-        <AppText variant="secondary" tone="secondary">
-          {movement.sourceNumber}
-        </AppText>
-      )}
-      <AppText variant="secondary" tone="secondary" numberOfLines={2}>
-        {context}
-      </AppText>
+      <DetailLine parts={[location, memberName]} />
       {Boolean(movement.note) && (
         <AppText variant="secondary" numberOfLines={2}>
           {movement.note}

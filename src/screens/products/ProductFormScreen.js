@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
+import DetailLine from '../../components/DetailLine';
 import FormScreen from '../../components/forms/FormScreen';
 import ListRow from '../../components/ListRow';
 import ProductGlassFields from '../../components/products/ProductGlassFields';
@@ -15,7 +16,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../theme';
 import { convertSheetsToArea, hasSize } from '../../utils/area';
 import { readGlassSpec } from '../../utils/productForm';
-import { joinDetails } from '../../utils/text';
 
 export default function ProductFormScreen() {
   const { t } = useTranslation();
@@ -26,12 +26,7 @@ export default function ProductFormScreen() {
   const { name, sku, barcode } = form.values;
   const spec = readGlassSpec(form.values);
   const sheetArea = formatQtyWithUnit(convertSheetsToArea(1, spec), 'm2');
-  const summary = [
-    hasSize(spec) && joinDetails([formatSize(spec), sheetArea]),
-    joinDetails([sku, barcode]),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  const isPreviewEmpty = !hasSize(spec) && !sku && !barcode;
   const columnStyle = [styles.column, hasTwoColumns && styles.halfColumn];
 
   return (
@@ -48,8 +43,13 @@ export default function ProductFormScreen() {
             <ListRow
               leading={<ProductThumbnail product={spec} size={64} />}
               title={name || t('productForm.previewTitle')}
-              subtitle={summary || t('productForm.previewHint')}
-            />
+              subtitle={isPreviewEmpty && t('productForm.previewHint')}
+            >
+              {hasSize(spec) && (
+                <DetailLine parts={[formatSize(spec), sheetArea]} />
+              )}
+              <DetailLine parts={[sku, barcode]} />
+            </ListRow>
           </Card>
           <ProductGlassFields spec={spec} onChange={changeGlassSpec} />
         </View>
