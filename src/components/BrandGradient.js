@@ -4,9 +4,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useColors } from '../theme';
 
-/** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export default function BrandGradient() {
-  const colors = useColors();
+/** Fills its parent, which clips it with `overflow: 'hidden'`. `palette` overrides the theme. */
+export default function BrandGradient({ palette }) {
+  const themeColors = useColors();
+  const colors = palette ?? themeColors;
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardFrame } from '../../hooks/useKeyboardFrame';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, spacing } from '../../theme';
+import { lightColors } from '../../theme/colors';
 import AppText from '../AppText';
 import BrandGradient from '../BrandGradient';
 import Logo from '../Logo';
@@ -30,7 +31,8 @@ export default function AuthHero({ isCompact = false }) {
         !isOneLine && { minHeight: height * PHONE_HEIGHT_RATIO },
       ]}
     >
-      <BrandGradient />
+      {/* The dark theme's gradient is too bright behind the tagline. */}
+      <BrandGradient palette={lightColors} />
       <PanePattern height={patternHeight} />
       <View
         style={[

@@ -15,7 +15,7 @@ export default function SegmentedControl({
   const colors = useColors();
   const selectedStyle = {
     backgroundColor: colors.card,
-    borderColor: colors.fieldBorder,
+    borderColor: colors.text.brand,
   };
   return (
     <View
