@@ -35,12 +35,13 @@ export default function Screen({
 }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWide, hasDetailPane } = useLayout();
   const { isTab, isDetailPane } = useScreenPlacement();
 
   const hasFooterButtons = footerButtons.some(Boolean);
   const hasFooter = hasFooterButtons || Boolean(footerContent);
   const hasTabBar = isTab && !isWide;
+  const isFullWidth = hasDetailPane && maxWidth > sizes.formMaxWidth;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const columnStyle = [styles.column, { maxWidth }];
   const footerStyle = {
@@ -90,7 +91,12 @@ export default function Screen({
         <View style={[styles.footer, footerStyle]}>
           <View style={[columnStyle, styles.footerContent]}>
             {footerContent}
-            {hasFooterButtons && <ButtonRow buttons={footerButtons} />}
+            {hasFooterButtons && (
+              <ButtonRow
+                buttons={footerButtons}
+                style={isFullWidth && styles.trailingButtons}
+              />
+            )}
           </View>
         </View>
       )}
@@ -104,4 +110,9 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: { borderTopWidth: 1, paddingTop: spacing.md },
   footerContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  trailingButtons: {
+    alignSelf: 'flex-end',
+    width: '50%',
+    paddingLeft: spacing.md / 2,
+  },
 });

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useLayout } from '../hooks/useLayout';
 import { radius, spacing, useColors } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -24,6 +25,7 @@ const ICONS_BY_TONE = {
 
 function ToastMessage({ tone, message, isProgress }) {
   const colors = useColors();
+  const { isWide } = useLayout();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -34,7 +36,15 @@ function ToastMessage({ tone, message, isProgress }) {
     boxShadow: `0 6px 20px ${colors.strongShadow}`,
   };
   return (
-    <View accessible role="alert" style={[styles.toast, colorStyle]}>
+    <View
+      accessible
+      role="alert"
+      style={[
+        styles.toast,
+        isWide ? styles.contentWidth : styles.fullWidth,
+        colorStyle,
+      ]}
+    >
       {isProgress ? (
         <ActivityIndicator color={colors.text[tone]} />
       ) : (
@@ -67,12 +77,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    maxWidth: 480,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  contentWidth: { maxWidth: 480 },
+  fullWidth: { alignSelf: 'stretch' },
   message: { flexShrink: 1 },
 });
