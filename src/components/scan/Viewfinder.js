@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useColors } from '../../theme';
@@ -12,13 +13,22 @@ const CORNER_STYLES = [
   { bottom: 0, right: 0, transform: [{ scale: -1 }] },
 ];
 
-/** The aiming frame, with `children` below it. The frame shrinks to the available height. */
+/**
+ * The aiming frame, with `children` below it. The frame shrinks to the available height,
+ * and is hidden where its corners would meet.
+ */
 export default function Viewfinder({ isLocked, children }) {
   const colors = useColors();
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const borderColor = isLocked ? colors.scanSuccess : colors.text.onBrand;
   return (
     <View style={styles.container}>
-      <View style={styles.frame}>
+      <View
+        style={[styles.frame, isCollapsed && styles.hidden]}
+        onLayout={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.layout.height <= 2 * CORNER_SIZE)
+        }
+      >
         {CORNER_STYLES.map((cornerStyle, index) => (
           <View
             key={index}
@@ -42,11 +52,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   frame: { flexShrink: 1, width: '72%', maxWidth: 340, height: 150 },
+  hidden: { opacity: 0 },
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,
     height: CORNER_SIZE,
-    maxHeight: '40%',
     borderTopWidth: 4,
     borderLeftWidth: 4,
     borderTopLeftRadius: radius.card,

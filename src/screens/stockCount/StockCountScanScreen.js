@@ -10,15 +10,17 @@ import Screen from '../../components/Screen';
 import CountProgress from '../../components/stockCount/CountProgress';
 import CountRow from '../../components/stockCount/CountRow';
 import { useCountScope } from '../../hooks/stockCount/useCountScope';
+import { useLayout } from '../../hooks/useLayout';
 import { useProductLookup } from '../../hooks/useProductLookup';
 import { preferenceChanged } from '../../store/preferencesSlice';
 import { selectProductById } from '../../store/selectors/products';
 import { countOneSheet } from '../../store/stockCountThunks';
-import { spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 
 export default function StockCountScanScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isWide } = useLayout();
   const { scope, warehouseName } = useCountScope();
   const addsSheetPerScan = useSelector(
     state => state.preferences.addsSheetPerScan,
@@ -69,12 +71,17 @@ export default function StockCountScanScreen({ navigation }) {
         </View>
       }
     >
-      <ScannerView onCode={handleCode} isPaused={isLookingUp} />
+      <ScannerView
+        onCode={handleCode}
+        isPaused={isLookingUp}
+        style={isWide && styles.insetScanner}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  insetScanner: { margin: spacing.lg, borderRadius: radius.card },
   // CountRow has the same padding as the footer.
   scannedRow: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });
