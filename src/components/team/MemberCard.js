@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { getMemberStatus } from '../../utils/members';
 import AppText from '../AppText';
@@ -12,11 +13,12 @@ const STATUS_TONES = { invited: 'warning', deactivated: 'error' };
 
 export default function MemberCard({ member, trailing }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const status = getMemberStatus(member);
 
   return (
     <Card isPadded style={styles.card}>
-      <Avatar name={member.name} size={64} />
+      {!isNarrow && <Avatar name={member.name} size={64} />}
       <View style={styles.text}>
         <AppText variant="heading">{member.name}</AppText>
         <AppText variant="secondary" tone="secondary">

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AppText from '../AppText';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
@@ -13,7 +14,11 @@ export default function MemberRow({ member, isSelf, onPress }) {
       leading={<Avatar name={name} size={44} />}
       title={isSelf ? t('team.self', { name }) : name}
       titleTone={active ? 'default' : 'inactive'}
-      subtitle={email}
+      subtitle={
+        <AppText variant="secondary" tone="secondary" numberOfLines={1}>
+          {email}
+        </AppText>
+      }
       trailing={
         <StatusChip
           label={t(`common.roles.${role}`)}
