@@ -1,5 +1,6 @@
 const { createOwner } = require('../support/accounts');
 const { defineScenarios } = require('../support/scenarios');
+const { openProduct } = require('../support/stockedCompany');
 
 async function openEmptyForm({ device, t }) {
   await device.openRoute('Products');
@@ -26,6 +27,14 @@ defineScenarios('productForm', {
 
   filled: { ...buildFilledScenario(), height: 1800 },
 
+  edit: {
+    height: 1800,
+    async run({ device, t }) {
+      await openProduct(device, 'Clear float 6 mm');
+      await device.pressButton(t('products.actions.edit'));
+    },
+  },
+
   invalid: buildFilledScenario(async ({ device, t }) => {
     await device.fillField(t('productForm.salePrice'), '180.505');
     await device.pressButton(t('common.save'));
@@ -34,6 +43,11 @@ defineScenarios('productForm', {
   unsavedChanges: buildFilledScenario(({ device, t }) =>
     device.pressButton(t('common.back')),
   ),
+
+  saving: buildFilledScenario(async ({ device, page, t }) => {
+    await page.route('**/products', () => {});
+    await device.pressButton(t('common.save'));
+  }),
 
   locked: buildFilledScenario(async ({ device, page, t }) => {
     await page.route('**/products', route => route.fulfill({ status: 503 }));
