@@ -1,6 +1,7 @@
 const { createOwner } = require('../support/accounts');
 const { openCustomer, selectTab } = require('../support/finance');
 const { createLongContentOwner, LONG_NAME } = require('../support/longContent');
+const { pressMenuAction } = require('../support/orderActions');
 const { createCustomer } = require('../support/records');
 const { defineScenarios } = require('../support/scenarios');
 
@@ -46,6 +47,15 @@ defineScenarios('contacts', {
   longContent: {
     createAccount: createLongContentOwner,
     run: ({ device }) => openCustomer(device, LONG_NAME),
+  },
+
+  archiveConfirmation: {
+    createAccount: createOwner,
+    async run({ account, device, t }) {
+      const { name } = await createCustomer(account);
+      await openCustomer(device, name);
+      await pressMenuAction(device, t('common.archive'));
+    },
   },
 
   archived: {

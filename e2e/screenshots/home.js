@@ -36,6 +36,7 @@ defineScenarios('home', {
   longContent: { createAccount: createLongContentOwner, height: 1100 },
 
   recentActivity: {
+    role: 'sales',
     height: 1100,
     async run({ device, t }) {
       await device.getText(t('home.activity.title')).click();

@@ -84,6 +84,7 @@ defineScenarios('orderDetail', {
   menu: buildOrderScenario(createPartlyShippedSale, ({ device, t }) =>
     device.pressButton(t('common.moreActions')),
   ),
+  deleteDraft: buildMenuScenario(createQuotation, 'writes.order.delete'),
   cancel: buildMenuScenario(createSale, 'writes.order.cancel'),
   close: buildMenuScenario(createPartlyShippedSale, 'writes.order.close'),
   price: buildMenuScenario(createSale, 'orderDetail.price.title'),

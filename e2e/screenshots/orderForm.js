@@ -19,6 +19,8 @@ const {
 const { defineScenarios } = require('../support/scenarios');
 
 const CUSTOMER = { kind: 'customer', name: 'Eastside Windows' };
+const DEMO_SUPPLIER = { kind: 'supplier', name: 'Northern Float Glass' };
+const DEMO_PRODUCT = { name: 'Bronze tinted 5 mm' };
 const CLEAR_FLOAT = { name: 'Clear float 6 mm' };
 const LOW_IRON = {
   name: 'Low-iron 10 mm',
@@ -65,6 +67,16 @@ function buildScenario(fillForm, options) {
   };
 }
 
+function buildPickerScenario(labelKey) {
+  return {
+    role: 'sales',
+    async run({ device, t }) {
+      await device.pressButton(t('home.actions.newSale.title'));
+      await device.pressButton(t(labelKey));
+    },
+  };
+}
+
 async function fillSale({ device }) {
   await chooseContact(device, CUSTOMER);
   await addLine(device, CLEAR_FLOAT, '30');
@@ -78,6 +90,24 @@ function selectCounterSale({ page, t }) {
 defineScenarios('orderForm', {
   empty: buildScenario(),
   filled: buildScenario(fillSale),
+  purchase: {
+    role: 'purchaser',
+    async run({ device, t }) {
+      await device.pressButton(t('home.actions.newPurchase.title'));
+      await chooseContact(device, DEMO_SUPPLIER);
+      await addLine(device, DEMO_PRODUCT, '40');
+    },
+  },
+  customerPicker: buildPickerScenario('forms.customer.label'),
+  productPicker: buildPickerScenario('orderForm.addProduct'),
+  saving: buildScenario(
+    async context => {
+      await fillSale(context);
+      await context.page.route('**/orders', () => {});
+      await context.device.pressButton(context.t('common.confirm'));
+    },
+    { isLoading: true },
+  ),
   invalid: buildScenario(async ({ device, t }) => {
     await addLine(device, CLEAR_FLOAT, '0');
     await device.fillField(t('orderForm.priceOf', CLEAR_FLOAT), '180.505');
