@@ -2,26 +2,6 @@ const { createOwner } = require('../support/accounts');
 const { createLongContentOwner } = require('../support/longContent');
 const { defineScenarios } = require('../support/scenarios');
 
-// Runs in the page. Without its stored cache, the app waits for a first sync.
-function deleteStoredCache() {
-  return new Promise(resolve => {
-    indexedDB.open('panebook').onsuccess = ({ target }) => {
-      const transaction = target.result.transaction('entries', 'readwrite');
-      transaction
-        .objectStore('entries')
-        .delete(IDBKeyRange.bound('cache', 'cache\uffff'));
-      transaction.oncomplete = () => resolve();
-    };
-  });
-}
-
-async function relaunchWithoutCache(page, handleSyncRoute) {
-  await page.route(/\/sync(\?|$)/, handleSyncRoute);
-  await page.reload();
-  await page.evaluate(deleteStoredCache);
-  await page.reload();
-}
-
 function openToDos({ page, t }) {
   return page.getByRole('button', { name: t('home.toDo.types.ship') }).click();
 }
@@ -56,19 +36,6 @@ defineScenarios('home', {
     await device.pressButton(t('common.hideCosts'));
     await device.setOffline(true);
     await device.getButton(t('common.sync.offline')).waitFor();
-  },
-
-  loading: {
-    isLoading: true,
-    async run({ page, t }) {
-      await relaunchWithoutCache(page, () => {});
-      await page.getByLabel(t('common.loading')).waitFor();
-    },
-  },
-
-  async error({ device, page, t }) {
-    await relaunchWithoutCache(page, route => route.fulfill({ status: 503 }));
-    await device.getButton(t('common.retry')).waitFor();
   },
 
   toDos: { role: 'warehouse', run: openToDos },

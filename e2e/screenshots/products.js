@@ -1,4 +1,4 @@
-const { createOwner, signInThroughApi } = require('../support/accounts');
+const { createOwner } = require('../support/accounts');
 const { createLongContentOwner, LONG_NAME } = require('../support/longContent');
 const { createProduct } = require('../support/records');
 const { defineScenarios } = require('../support/scenarios');
@@ -22,25 +22,8 @@ async function openActions(context) {
   await context.device.pressButton(context.t('common.moreActions'));
 }
 
-/** Builds a scenario of a new company whose first sync is answered by `handleSyncRoute`. */
-function buildFirstLoadScenario(handleSyncRoute) {
-  return {
-    createAccount: signInThroughApi,
-    async run({ device, page, t }) {
-      await page.route(/\/sync(\?|$)/, handleSyncRoute);
-      await device.fillField(t('auth.setup.companyName'), 'Harbour Glass');
-      await device.pressButton(t('auth.setup.submit'));
-      await device.openRoute('Products');
-    },
-  };
-}
-
 defineScenarios('products', {
   list: openList,
-
-  loading: { ...buildFirstLoadScenario(() => {}), isLoading: true },
-
-  error: buildFirstLoadScenario(route => route.fulfill({ status: 503 })),
 
   empty: { createAccount: createOwner, run: openList },
 
