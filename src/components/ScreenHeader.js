@@ -79,7 +79,7 @@ export default function ScreenHeader({
               <AppText
                 variant="secondary"
                 tone={isWide ? 'secondary' : 'onBrandSecondary'}
-                numberOfLines={1}
+                numberOfLines={2}
               >
                 {subtitle}
               </AppText>

@@ -47,7 +47,7 @@ function createQtyFormatters({ t }) {
   // Chinese has one word for sheets and pieces, so a total names the pieces as cut.
   const formatCutPieces = pieceCount =>
     t('glass.cutPieces', { pieces: formatPieceCount(pieceCount) });
-  const formatWeight = weightKg => `${formatNumber(weightKg)} kg`;
+  const formatWeight = weightKg => `${formatNumber(weightKg)}\u00A0kg`;
   return {
     formatNumber,
     formatQty,

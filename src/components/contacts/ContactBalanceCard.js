@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useScreenPlacement } from '../../hooks/useScreenPlacement';
 import { spacing, useColors } from '../../theme';
 import { getBalanceStatus } from '../../utils/contacts';
 import { isPositive, toDecimal } from '../../utils/decimal';
@@ -21,6 +22,7 @@ const UNALLOCATED_FIELDS = ['availableCredit', 'openingOutstandingAmount'];
 /** `shortcuts` holds {icon, label, onPress}. */
 export default function ContactBalanceCard({ contact, shortcuts }) {
   const { t } = useTranslation();
+  const { isDetailPane } = useScreenPlacement();
   const colors = useColors();
   const { formatMoney } = useFormat();
   const status = getBalanceStatus(contact);
@@ -33,7 +35,7 @@ export default function ContactBalanceCard({ contact, shortcuts }) {
         tone={status === 'credit' ? 'success' : 'default'}
       >
         <SyncStatusChip status={contact.syncStatus} />
-        {contact.kind === 'supplier' && (
+        {contact.kind === 'supplier' && !isDetailPane && (
           <CostMaskToggle style={styles.costToggle} />
         )}
       </MoneyFigure>

@@ -57,7 +57,7 @@ export default function ContactsScreen({ navigation, route }) {
   });
 
   // The detail pane has its own toggle.
-  const hasCostToggle = kind === 'supplier' && hasContacts && !highlightedId;
+  const hasCostToggle = kind === 'supplier' && hasContacts;
 
   const list = (
     <Screen
