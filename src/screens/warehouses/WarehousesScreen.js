@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ActionSheet from '../../components/ActionSheet';
@@ -85,7 +86,7 @@ export default function WarehousesScreen({ navigation, route }) {
       primaryAction={isWide && addButton}
       footerButtons={[!isWide && addButton]}
     >
-      <FirstLoadGate>
+      <FirstLoadGate skeletonStyle={styles.skeleton}>
         <SectionTitle
           title={t('warehouses.active')}
           trailing={<CostMaskToggle />}
@@ -124,3 +125,7 @@ export default function WarehousesScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { margin: 0 },
+});
