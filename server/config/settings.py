@@ -33,7 +33,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "django.middleware.gzip.GZipMiddleware",
+    "panebook.api.core.compression.compress_responses",
     "django.middleware.locale.LocaleMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
