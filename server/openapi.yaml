@@ -1833,6 +1833,12 @@ paths:
       description: Updates, confirms, ships and pays a draft sale, all or nothing.
       parameters:
       - in: header
+        name: X-Attempt-Id
+        schema:
+          type: string
+          format: uuid
+        description: A refused attempt stays refused. To try again, send a new id.
+      - in: header
         name: X-Company-Id
         schema:
           type: string
