@@ -15,7 +15,7 @@ from panebook.exports.services import complete_export, delete_expired_exports
 
 logger = logging.getLogger(__name__)
 
-# The workbook of a company with a million movements takes about five minutes.
+# The workbook of a company with a million movements takes several minutes.
 TIME_LIMIT_SECONDS = 15 * 60
 
 
