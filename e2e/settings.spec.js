@@ -11,6 +11,7 @@ test('the chosen language survives a restart', async ({
   await device.pressButton('Language');
   await device.pressButton('简体中文');
   await expect(device.getButton('语言')).toBeVisible();
+  await device.waitUntilStored('"language":"zh"');
 
   await device.launchApp();
 

@@ -13,9 +13,11 @@ test('a new user reaches Company Setup with the mailed code', async ({
 
 test('a session survives a restart of the app', async ({ openDevice }) => {
   const device = await openDevice();
-  await device.signIn(createEmail());
+  const email = createEmail();
+  await device.signIn(email);
+  await device.waitUntilStored(email);
 
-  await device.page.reload();
+  await device.launchApp();
 
   await expect(device.getText('Set up your company')).toBeVisible();
 });

@@ -38,6 +38,7 @@ test('a count continues after a restart', async ({
 }) => {
   await device.fillField(QTY_LABEL, '5');
   await device.pressButton('Continue later');
+  await device.waitUntilStored('draftKey');
 
   await device.launchApp();
   await openStockShortcut(device, 'StockCount');

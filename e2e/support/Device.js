@@ -1,7 +1,8 @@
 const { expect } = require('@playwright/test');
-const { createBrowserContext } = require('./browserContext');
+const { createBrowserContext, readStoredValues } = require('./browserContext');
 const { readMailedCode } = require('./mail');
 const { createTranslator } = require('./translator');
+const { waitUntil } = require('./waitUntil');
 
 // Chromium itself logs refused and failed requests, which the app handles. A 500 is a defect.
 const NETWORK_LOG_PATTERN =
@@ -63,6 +64,13 @@ class Device {
         }),
       this.page.goto('/', { timeout: LAUNCH_TIMEOUT_MS }),
     ]);
+  }
+
+  /** The app stores a change after it shows it, so a restart must wait for this. */
+  async waitUntilStored(text) {
+    const isStored = async () =>
+      (await this.page.evaluate(readStoredValues)).join().includes(text);
+    await waitUntil(isStored, { description: `${text} in storage` });
   }
 
   /** With several matches, returns the last, which is the one in the topmost sheet. */

@@ -18,6 +18,19 @@ function buildStorageState(origin, { token, email, members, member }) {
   };
 }
 
+// Runs in the page.
+function readStoredValues() {
+  return new Promise(resolve => {
+    indexedDB.open('panebook').onsuccess = ({ target }) => {
+      const request = target.result
+        .transaction('entries')
+        .objectStore('entries')
+        .getAll();
+      request.onsuccess = () => resolve(request.result);
+    };
+  });
+}
+
 function hideCameraControls() {
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync('.preview-camera-controls { display: none; }');
@@ -44,4 +57,4 @@ async function createBrowserContext(
   return context;
 }
 
-module.exports = { createBrowserContext, getViewport };
+module.exports = { createBrowserContext, getViewport, readStoredValues };
