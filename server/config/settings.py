@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from kombu import Queue
 
 env = environ.Env()
 
@@ -108,6 +109,10 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+# With a worker per queue, a sign-in code never waits behind an export.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("mail", "files")]
+CELERY_TASK_DEFAULT_QUEUE = "files"
+CELERY_TASK_ROUTES = {"panebook.accounts.tasks.deliver_mail": {"queue": "mail"}}
 CELERY_IMPORTS = ["panebook.api.exports.tasks", "panebook.api.imports.tasks"]
 
 # Uploads and exports. Servers and workers on different hosts need the bucket.
