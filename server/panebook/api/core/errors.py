@@ -12,7 +12,7 @@ from django.utils.translation import gettext as _
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.settings import api_settings
 
-from panebook.api.core.json import camelize_keys, camelize_name, encode_json
+from panebook.api.core.json import build_json_response, camelize_keys, camelize_name, encode_json
 from panebook.common.errors import (
     DuplicateIdError,
     InvalidInputError,
@@ -90,5 +90,7 @@ def _flatten_messages(detail: Any, path: list[str]) -> Iterator[tuple[str, str]]
 
 def _build_response(status_code: int, code: str, message: str, **extra_fields: Any) -> HttpResponse:
     body = encode_json({"code": code, "message": message, **extra_fields})
-    headers = {"WWW-Authenticate": "Bearer"} if status_code == 401 else {}
-    return HttpResponse(body, content_type="application/json", status=status_code, headers=headers)
+    response = build_json_response(body, status_code)
+    if status_code == 401:
+        response["WWW-Authenticate"] = "Bearer"
+    return response
