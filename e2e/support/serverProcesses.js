@@ -61,8 +61,6 @@ async function createApiServer(variables, logging, workerCount) {
   const gunicorn = createServerProcess(
     'gunicorn',
     [
-      'config.asgi:application',
-      '--worker-class=uvicorn_worker.UvicornWorker',
       `--workers=${workerCount}`,
       `--bind=${address}`,
       `--log-level=${logging.level}`,

@@ -8,7 +8,7 @@ const { createRedisServer } = require('./redisServer');
 
 const STACK_TIMEOUT_MS = 300000;
 
-// A reused connection that the server closes at that moment would be an unplanned fault.
+// Reusing a connection to a server process that a test has killed would be an unplanned fault.
 http.globalAgent = new http.Agent({ keepAlive: false });
 
 // Playwright reads a fixture's dependencies from this pattern.
