@@ -1,8 +1,13 @@
 import { useSelector } from 'react-redux';
 
-import { selectListedOrders } from '../../store/selectors/orderList';
+import {
+  selectListedOrders,
+  selectOrderSearchTextGetter,
+} from '../../store/selectors/orderList';
+import { getFoldedTextGetter } from '../../utils/textSearch';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { usePagedHistory } from '../usePagedHistory';
+import { useSearchPreload } from '../useSearchPreload';
 
 const SERVER_SEARCH_DELAY_MS = 350;
 
@@ -20,6 +25,8 @@ export function useOrderList({ kind, scope, query }) {
   const cachedRecords = useSelector(state =>
     selectListedOrders(state, kind, scope, search),
   );
+  const getSearchText = useSelector(selectOrderSearchTextGetter);
+  useSearchPreload(cachedRecords, getFoldedTextGetter(getSearchText));
   const scopeFilters = SERVER_FILTERS_BY_SCOPE[scope];
   return usePagedHistory({
     resource: 'orders',

@@ -6,7 +6,7 @@ import { getRecord } from '../table';
 import { selectOrders } from './orders';
 import { selectRecords } from './records';
 
-const selectSearchTextGetter = createSelector(
+export const selectOrderSearchTextGetter = createSelector(
   [state => selectRecords(state).contacts],
   contacts => order =>
     [order.number, getRecord(contacts, order.contactId)?.name].join(' '),
@@ -27,7 +27,7 @@ export const selectListedOrders = createSelector(
   [
     selectOrdersInScope,
     (state, kind, scope, query) => query,
-    selectSearchTextGetter,
+    selectOrderSearchTextGetter,
   ],
   searchRecords,
 );
