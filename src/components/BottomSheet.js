@@ -17,6 +17,7 @@ import Overlay from './Overlay';
 
 function SheetPanel({
   title,
+  headerAction,
   onClose,
   footerButtons,
   isScrollable = true,
@@ -72,6 +73,9 @@ function SheetPanel({
           >
             {title}
           </AppText>
+          {headerAction && (
+            <IconButton size={22} tone="inactive" {...headerAction} />
+          )}
           <IconButton
             icon="close"
             size={22}

@@ -1,15 +1,14 @@
 import { CostScopeContext } from '../hooks/useFormat';
-
-const COST_KINDS = ['purchase', 'supplier'];
+import { isCostKind } from '../utils/costMask';
 
 /**
- * Every amount of a purchase or a supplier is a cost. If `kind`, an order or contact kind, is one
- * of those, the cost mask also applies to formatMoney() in `children`.
+ * If `isCost`, which follows `kind` by default, the cost mask also applies to formatMoney() and
+ * MoneyField in `children`, and a form among them has the cost toggle.
  */
-export default function CostScope({ kind, children }) {
-  return (
-    <CostScopeContext value={COST_KINDS.includes(kind)}>
-      {children}
-    </CostScopeContext>
-  );
+export default function CostScope({
+  kind,
+  isCost = isCostKind(kind),
+  children,
+}) {
+  return <CostScopeContext value={isCost}>{children}</CostScopeContext>;
 }

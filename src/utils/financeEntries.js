@@ -13,12 +13,12 @@ export function getSignedAmount({ direction, amount }) {
   return direction === 'in' ? amount : negateMoney(amount);
 }
 
-/** Returns 'customer', 'supplier', or null for income and expenses. */
-export function getEntryContactKind({ type, direction }) {
+/** Returns the CostScope kind of an entry: 'customer', 'supplier', 'income' or 'expense'. */
+export function getEntryScopeKind({ type, direction }) {
   if (type === 'refund') {
     return direction === 'in' ? 'supplier' : 'customer';
   }
-  return { receipt: 'customer', payment: 'supplier' }[type] ?? null;
+  return { receipt: 'customer', payment: 'supplier' }[type] ?? type;
 }
 
 /** Returns the types that the role can record. A refund is omitted: it starts from a contact. */

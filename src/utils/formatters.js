@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { hasSize } from './area';
+import { isCostKind, MASKED_VALUE } from './costMask';
 import { addDays, getToday, getZonedDateTime, isCalendarMonth } from './dates';
 import { isPositive, toDecimal } from './decimal';
 import {
@@ -13,8 +14,6 @@ import {
 import { GLASS_TYPES, PAYMENT_METHODS } from './presets';
 import { joinDetails } from './text';
 
-const MASKED_VALUE = '••••';
-
 function createMoneyFormatters({ t, currency, areCostsMasked, isCostScope }) {
   const formatAmount = (amount, options) =>
     formatCurrency(amount, currency, options);
@@ -27,6 +26,9 @@ function createMoneyFormatters({ t, currency, areCostsMasked, isCostScope }) {
     currencySymbol: getCurrencySymbol(currency).trim(),
     formatMoney,
     formatCost,
+    /** For an amount that is outside the CostScope of its `kind`. */
+    formatMoneyOfKind: (kind, amount, options) =>
+      (isCostKind(kind) ? formatCost : formatAmount)(amount, options),
     formatUnitPrice: (amount, unit) => appendUnit(formatMoney(amount), unit),
     formatUnitCost: (amount, unit) => appendUnit(formatCost(amount), unit),
     formatPaymentMethod: method =>

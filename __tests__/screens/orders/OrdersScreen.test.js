@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import OrdersScreen from '../../../src/screens/orders/OrdersScreen';
-import { preferenceChanged } from '../../../src/store/preferencesSlice';
 import {
   buildContact,
   buildOrder,
@@ -198,12 +197,12 @@ test('Hide costs masks every amount of a purchase, in the list and its detail', 
   expect(screen.queryByText(/¥/)).not.toBeOnTheScreen();
 });
 
-test('masked costs leave the amounts of sales visible', () => {
-  const { store } = renderOrders();
+test('Hide balances leaves the total of a sale, but not what is owed on it', async () => {
+  renderOrders({ role: 'sales' });
 
-  act(() => {
-    store.dispatch(preferenceChanged({ key: 'areCostsMasked', value: true }));
-  });
+  await pressButton('Hide balances');
 
-  expect(screen.getByText('¥900.00 owed')).toBeOnTheScreen();
+  const row = screen.getByRole('button', { name: /SO-2/ });
+  expect(row).toHaveTextContent(/¥900.00/);
+  expect(row).not.toHaveTextContent(/owed/);
 });

@@ -80,38 +80,36 @@ function ContactDetailContent({ contact }) {
       subtitle={t(`forms.${contact.kind}.label`)}
       {...actions}
     >
-      <CostScope kind={contact.kind}>
-        <CardList
-          header={
-            <>
-              {contact.archived && (
-                <Banner
-                  tone="warning"
-                  icon="archive-outline"
-                  message={t('contacts.archive.notice')}
-                />
-              )}
-              <ContactBalanceCard contact={contact} shortcuts={shortcuts} />
-            </>
-          }
-          cardHeader={
-            <TabStrip
-              tabs={[
-                { key: 'orders', label: t('contacts.orders') },
-                {
-                  key: 'entries',
-                  label: t(`contacts.${contact.kind}.entries`),
-                },
-                { key: 'details', label: t('common.details') },
-              ]}
-              activeKey={activeTab}
-              onChange={setActiveTab}
-            />
-          }
-          onRefresh={refresh}
-          {...listPropsByTab[activeTab]}
-        />
-      </CostScope>
+      <CardList
+        header={
+          <>
+            {contact.archived && (
+              <Banner
+                tone="warning"
+                icon="archive-outline"
+                message={t('contacts.archive.notice')}
+              />
+            )}
+            <ContactBalanceCard contact={contact} shortcuts={shortcuts} />
+          </>
+        }
+        cardHeader={
+          <TabStrip
+            tabs={[
+              { key: 'orders', label: t('contacts.orders') },
+              {
+                key: 'entries',
+                label: t(`contacts.${contact.kind}.entries`),
+              },
+              { key: 'details', label: t('common.details') },
+            ]}
+            activeKey={activeTab}
+            onChange={setActiveTab}
+          />
+        }
+        onRefresh={refresh}
+        {...listPropsByTab[activeTab]}
+      />
       {selectedEntry && (
         <FinanceEntryDetail
           entry={selectedEntry}
@@ -127,7 +125,11 @@ export default function ContactDetail({ contactId }) {
   const contact = useSelector(state => selectContactById(state, contactId));
 
   if (contact) {
-    return <ContactDetailContent contact={contact} />;
+    return (
+      <CostScope kind={contact.kind}>
+        <ContactDetailContent contact={contact} />
+      </CostScope>
+    );
   }
   return (
     <Screen title={t('common.routes.Contacts')}>

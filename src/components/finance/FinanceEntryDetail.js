@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
-import { getEntryContactKind, getEntryKind } from '../../utils/financeEntries';
+import { getEntryKind, getEntryScopeKind } from '../../utils/financeEntries';
 import BottomSheet from '../BottomSheet';
 import CostScope from '../CostScope';
 import CorrectionSheet from '../forms/CorrectionSheet';
@@ -27,8 +27,7 @@ function describeVoid(entry, t, formatMoney) {
   };
 }
 
-/** An entry with its orders and Void: a sheet if `onClose` is given, and otherwise a detail pane. */
-export default function FinanceEntryDetail({ entry, onClose }) {
+function EntryDetailContent({ entry, onClose }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { canManageCompany } = usePermissions();
@@ -47,10 +46,10 @@ export default function FinanceEntryDetail({ entry, onClose }) {
     footerButtons: canVoid ? [voidButton] : undefined,
   };
   const content = (
-    <CostScope kind={getEntryContactKind(entry)}>
+    <>
       <EntrySummaryCard entry={entry} />
       {entry.contactId && <EntryOrders entry={entry} />}
-    </CostScope>
+    </>
   );
 
   return (
@@ -71,5 +70,14 @@ export default function FinanceEntryDetail({ entry, onClose }) {
         />
       )}
     </>
+  );
+}
+
+/** An entry with its orders and Void: a sheet if `onClose` is given, and otherwise a detail pane. */
+export default function FinanceEntryDetail({ entry, onClose }) {
+  return (
+    <CostScope kind={getEntryScopeKind(entry)}>
+      <EntryDetailContent entry={entry} onClose={onClose} />
+    </CostScope>
   );
 }

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { selectContactById } from '../../store/selectors/contacts';
-import { getEntryContactKind, getEntryKind } from '../../utils/financeEntries';
+import { getEntryKind, getEntryScopeKind } from '../../utils/financeEntries';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import CostScope from '../CostScope';
@@ -80,7 +80,7 @@ function EntryListRow({
  */
 function FinanceEntryRow({ entry, ...rowProps }) {
   return (
-    <CostScope kind={getEntryContactKind(entry)}>
+    <CostScope kind={getEntryScopeKind(entry)}>
       <EntryListRow entry={entry} {...rowProps} />
     </CostScope>
   );

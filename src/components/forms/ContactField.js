@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useBalanceMask } from '../../hooks/useCostMask';
 import { useFormField } from '../../hooks/useFormField';
 import { useScreenResult } from '../../hooks/useScreenResult';
 import { selectContactById } from '../../store/selectors/contacts';
@@ -23,6 +24,7 @@ export default function ContactField({
   const resultKey = useScreenResult(field.setValue);
   const [isOpen, setIsOpen] = useState(false);
   const contact = useSelector(state => selectContactById(state, field.value));
+  const { areBalancesMasked, toggleAction } = useBalanceMask();
   const label = t(`forms.${kind}.label`);
 
   function selectContact({ id }) {
@@ -47,6 +49,7 @@ export default function ContactField({
       <BottomSheet
         isVisible={isOpen}
         title={label}
+        headerAction={toggleAction}
         isTall
         isPadded={false}
         isScrollable={false}
@@ -55,6 +58,7 @@ export default function ContactField({
         <ContactPickerList
           kind={kind}
           value={field.value}
+          areBalancesMasked={areBalancesMasked}
           onSelect={selectContact}
           onAdd={addContact}
         />

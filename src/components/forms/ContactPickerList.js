@@ -12,7 +12,7 @@ import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import PickerList from './PickerList';
 
-const ContactOption = memo(({ contact, isSelected, onPress }) => {
+const ContactOption = memo(({ contact, isSelected, isMasked, onPress }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const balance = toDecimal(contact.balance);
@@ -24,6 +24,7 @@ const ContactOption = memo(({ contact, isSelected, onPress }) => {
       isSelected={isSelected}
       onPress={() => onPress(contact)}
       trailing={
+        !isMasked &&
         !balance.isZero() && (
           <>
             <AppText variant="bodyBold">{formatMoney(balance.abs())}</AppText>
@@ -37,7 +38,14 @@ const ContactOption = memo(({ contact, isSelected, onPress }) => {
   );
 });
 
-export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
+/** With `areBalancesMasked`, only the contact whose id is `value` shows its balance. */
+export default function ContactPickerList({
+  kind,
+  value,
+  areBalancesMasked,
+  onSelect,
+  onAdd,
+}) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const contacts = useSelector(state => selectActiveContacts(state, kind));
@@ -59,6 +67,7 @@ export default function ContactPickerList({ kind, value, onSelect, onAdd }) {
         <ContactOption
           contact={item}
           isSelected={item.id === value}
+          isMasked={areBalancesMasked && item.id !== value}
           onPress={onSelect}
         />
       )}

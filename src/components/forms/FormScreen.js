@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useScopedCostMask } from '../../hooks/useCostMask';
 import { useFormButtons } from '../../hooks/useFormButtons';
 import { useLeaveGuard } from '../../hooks/useLeaveForm';
 import Screen from '../Screen';
@@ -16,11 +17,13 @@ export default function FormScreen({
   ...screenProps
 }) {
   const footerButtons = useFormButtons(form, buttons);
+  const { toggleAction } = useScopedCostMask();
   useLeaveGuard(form);
 
   return (
     <Screen
       {...screenProps}
+      headerActions={[toggleAction]}
       isScrollable={isScrollable}
       scrollViewRef={form.registry.scrollRef}
       footerButtons={footerButtons}

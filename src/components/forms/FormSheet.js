@@ -1,3 +1,4 @@
+import { useScopedCostMask } from '../../hooks/useCostMask';
 import { useFormButtons } from '../../hooks/useFormButtons';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
 import BottomSheet from '../BottomSheet';
@@ -11,10 +12,12 @@ import FormNotice from './FormNotice';
 export default function FormSheet({ form, title, buttons, onClose, children }) {
   const footerButtons = useFormButtons(form, buttons);
   const leaveForm = useLeaveForm(form);
+  const { toggleAction } = useScopedCostMask();
   return (
     <BottomSheet
       isVisible
       title={title}
+      headerAction={toggleAction}
       footerButtons={footerButtons}
       onClose={() => leaveForm(onClose)}
     >

@@ -1,12 +1,14 @@
 import { useFormat } from '../../hooks/useFormat';
 import { formatMoneyInput } from '../../utils/numberInput';
-import NumberField from './NumberField';
+import MoneyInput from './MoneyInput';
+import TextField from './TextField';
 
 /** An amount in the company's currency. `unit` ('sheet' or 'm2') makes it a unit price. */
 export default function MoneyField({ unit, ...fieldProps }) {
   const { currencySymbol, formatUnit } = useFormat();
   return (
-    <NumberField
+    <TextField
+      Input={MoneyInput}
       prefix={currencySymbol}
       suffix={unit && `/ ${formatUnit(unit, 1)}`}
       placeholder={formatMoneyInput(0)}

@@ -27,16 +27,16 @@ function OrderActivity({ record: order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canViewPrices } = usePermissions();
-  const { formatCost, formatMoney, formatRelativeDate } = useFormat();
+  const { formatMoneyOfKind, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
   const contactName = useSelector(
     state => selectContactById(state, order.contactId)?.name,
   );
   const isSale = order.kind === 'sale';
-  const formatTotal = isSale ? formatMoney : formatCost;
   const number = order.number ?? t('orders.unnumbered');
   const date = formatRelativeDate(order.date);
-  const total = canViewPrices && formatTotal(getAdjustedTotal(order));
+  const total =
+    canViewPrices && formatMoneyOfKind(order.kind, getAdjustedTotal(order));
 
   return (
     <ListRow

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useImportReview } from '../../hooks/imports/useImportReview';
+import { useCostMask } from '../../hooks/useCostMask';
 import { useLayout } from '../../hooks/useLayout';
 import { selectIsOnline } from '../../store/connectionSlice';
 import { sizes, spacing } from '../../theme';
@@ -24,6 +25,7 @@ export default function ImportReview({
 }) {
   const { t } = useTranslation();
   const { hasDetailPane } = useLayout();
+  const { toggleAction } = useCostMask();
   const isOnline = useSelector(selectIsOnline);
   const { job, isBusy, commitAction, pendingOptions, changeOptions } =
     useImportReview(checkedJob);
@@ -59,6 +61,7 @@ export default function ImportReview({
   return (
     <Screen
       title={t(`imports.${job.type}.title`)}
+      headerActions={[job.type !== 'customers' && toggleAction]}
       offlineMessage={t('imports.offline')}
       maxWidth={hasDetailPane ? sizes.pageMaxWidth : sizes.formMaxWidth}
       footerButtons={footerButtons}

@@ -77,31 +77,29 @@ function OrderDetailContent({ order, products }) {
       )}
       {...actions}
     >
-      <CostScope kind={order.kind}>
-        <CardList
-          header={
-            <>
-              <OrderSummaryCard
-                order={order}
-                products={products}
-                contact={contact}
-              />
-              <FailedWriteBanner recordId={order.id} />
-              <CounterSaleBanner order={order} />
-              <CreditBanner
-                order={order}
-                contact={contact}
-                refunds={refunds}
-                onApply={sheets.openCredit}
-              />
-            </>
-          }
-          records={rows}
-          renderRow={renderRow}
-          getSectionTitle={row => row.event && t('orderDetail.history')}
-          onRefresh={refresh}
-        />
-      </CostScope>
+      <CardList
+        header={
+          <>
+            <OrderSummaryCard
+              order={order}
+              products={products}
+              contact={contact}
+            />
+            <FailedWriteBanner recordId={order.id} />
+            <CounterSaleBanner order={order} />
+            <CreditBanner
+              order={order}
+              contact={contact}
+              refunds={refunds}
+              onApply={sheets.openCredit}
+            />
+          </>
+        }
+        records={rows}
+        renderRow={renderRow}
+        getSectionTitle={row => row.event && t('orderDetail.history')}
+        onRefresh={refresh}
+      />
       <OrderSheets
         order={order}
         products={products}
@@ -112,6 +110,14 @@ function OrderDetailContent({ order, products }) {
   );
 }
 
+function ScopedOrderDetail(orderProps) {
+  return (
+    <CostScope kind={orderProps.order.kind}>
+      <OrderDetailContent {...orderProps} />
+    </CostScope>
+  );
+}
+
 export default function OrderDetail({ orderId }) {
-  return <OrderLoader orderId={orderId} Content={OrderDetailContent} />;
+  return <OrderLoader orderId={orderId} Content={ScopedOrderDetail} />;
 }

@@ -47,7 +47,7 @@ function EventItemRow({ item: { line, product, qty, unit, isDamaged } }) {
 /** The goods of one event, with its delivery note and its reversal. */
 export default function OrderEventSheet({ order, event, products, sheets }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { formatDate } = useFormat();
   const permissions = usePermissions();
   const memberName = useSelector(
     state => selectMemberById(state, event.memberId)?.name,
@@ -63,7 +63,7 @@ export default function OrderEventSheet({ order, event, products, sheets }) {
       variant: 'secondary',
       tone: 'error',
       onPress: () =>
-        sheets.openCorrection(
+        sheets.openCorrection(format =>
           describeReversal(
             { order, products, t, format },
             event,
@@ -82,7 +82,7 @@ export default function OrderEventSheet({ order, event, products, sheets }) {
       <Divider isInset />
       <DetailList
         details={[
-          { label: t('forms.date'), value: format.formatDate(event.date) },
+          { label: t('forms.date'), value: formatDate(event.date) },
           { label: t('forms.warehouse'), value: warehouseName },
           { label: t('orderDetail.handledBy'), value: memberName },
           { label: t('common.note'), value: event.note },

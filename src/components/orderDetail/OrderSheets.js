@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { useFormat } from '../../hooks/useFormat';
 import { selectFinanceEntryById } from '../../store/selectors/finance';
 import DocumentSheet from '../documents/DocumentSheet';
 import FinanceEntryDetail from '../finance/FinanceEntryDetail';
@@ -11,6 +12,7 @@ import PriceCorrectionSheet from './PriceCorrectionSheet';
 /** Renders the active sheet of `sheets`, the result of useOrderSheets. */
 export default function OrderSheets({ order, products, contact, sheets }) {
   const { activeSheet, closeSheet } = sheets;
+  const format = useFormat();
   const entry = useSelector(state =>
     selectFinanceEntryById(state, activeSheet?.event?.financeEntryId),
   );
@@ -19,7 +21,7 @@ export default function OrderSheets({ order, products, contact, sheets }) {
     case 'correction':
       return (
         <CorrectionSheet
-          correction={activeSheet.correction}
+          correction={activeSheet.describeCorrection(format)}
           onClose={closeSheet}
         />
       );

@@ -15,8 +15,11 @@ import SyncStatusChip from '../SyncStatusChip';
 import { ORDER_NUMBER_WIDTH } from './orderNumberWidth';
 import OrderStatusChip from './OrderStatusChip';
 
-function describeAmounts(order, t, { formatMoney }) {
+function describeAmounts(order, t, { formatMoney }, isPaymentHidden) {
   const total = formatMoney(getAdjustedTotal(order));
+  if (isPaymentHidden) {
+    return { total };
+  }
   if (isOrderUnpaid(order)) {
     const amount = formatMoney(order.outstandingAmount);
     return { total, payment: t('orders.owed', { amount }), tone: 'warning' };
@@ -26,7 +29,13 @@ function describeAmounts(order, t, { formatMoney }) {
 }
 
 /** Calls onPress(order.id). `isContactHidden` suits a list of one contact's orders. */
-function OrderRow({ order, isContactHidden = false, isSelected, onPress }) {
+function OrderRow({
+  order,
+  isContactHidden = false,
+  isPaymentHidden = false,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const contactName = useSelector(
@@ -34,7 +43,8 @@ function OrderRow({ order, isContactHidden = false, isSelected, onPress }) {
   );
   const number = order.number ?? t('orders.unnumbered');
   // The warehouse role receives orders without amounts.
-  const amounts = order.total && describeAmounts(order, t, format);
+  const amounts =
+    order.total && describeAmounts(order, t, format, isPaymentHidden);
   const date = format.formatRelativeDate(order.date);
 
   return (

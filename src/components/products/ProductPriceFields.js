@@ -6,6 +6,7 @@ import { selectProductStockLevels } from '../../store/selectors/stock';
 import { UNITS } from '../../utils/presets';
 import { buildPriceUnits, hasPriceUnitChoice } from '../../utils/productForm';
 import Card from '../Card';
+import CostScope from '../CostScope';
 import FieldFrame from '../forms/FieldFrame';
 import FieldRow from '../forms/FieldRow';
 import MoneyField from '../forms/MoneyField';
@@ -47,12 +48,14 @@ export default function ProductPriceFields({ form, productId, priceNames }) {
       {priceNames.map(name => (
         <FieldFrame key={name} label={t(`productForm.${name}`)}>
           <FieldRow>
-            <MoneyField
-              name={name}
-              label={t(`productForm.${name}`)}
-              isLabelHidden
-              unit={!canChoosePriceUnit && unit}
-            />
+            <CostScope isCost={name === 'purchasePrice'}>
+              <MoneyField
+                name={name}
+                label={t(`productForm.${name}`)}
+                isLabelHidden
+                unit={!canChoosePriceUnit && unit}
+              />
+            </CostScope>
             {canChoosePriceUnit && (
               <SegmentedField
                 name={`${name}Unit`}

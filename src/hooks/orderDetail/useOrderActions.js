@@ -7,7 +7,6 @@ import {
 } from '../../utils/orderCorrections';
 import { isActiveFulfillment } from '../../utils/orderEvents';
 import { ENTRY_TYPE_BY_ORDER_KIND, getOrderActions } from '../../utils/orders';
-import { useFormat } from '../useFormat';
 import { usePermissions } from '../usePermissions';
 import { useDraftActions } from './useDraftActions';
 
@@ -18,7 +17,6 @@ import { useDraftActions } from './useDraftActions';
 export function useOrderActions({ order, products, contact, sheets }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const permissions = usePermissions();
   const { confirmDraft, deleteDraft, isConfirming } = useDraftActions(order);
 
@@ -30,7 +28,10 @@ export function useOrderActions({ order, products, contact, sheets }) {
   const { id: orderId, kind, contactId } = order;
   const entryType = ENTRY_TYPE_BY_ORDER_KIND[kind];
   const allowed = getOrderActions(order, permissions, contact);
-  const context = { order, products, t, format };
+  const openCorrection = describeCorrection =>
+    sheets.openCorrection(format =>
+      describeCorrection({ order, products, t, format }),
+    );
   const lastShipment =
     kind === 'sale' && order.events.filter(isActiveFulfillment).pop();
   const buildLink = (label, routeName, params = { orderId }) => ({
@@ -117,13 +118,13 @@ export function useOrderActions({ order, products, contact, sheets }) {
         label: t('writes.order.close'),
         description: t(`orderDetail.${kind}.closeHint`),
         isDestructive: true,
-        onPress: () => sheets.openCorrection(describeClosing(context)),
+        onPress: () => openCorrection(describeClosing),
       },
       allowed.canCancel && {
         icon: 'cancel',
         label: t('writes.order.cancel'),
         isDestructive: true,
-        onPress: () => sheets.openCorrection(describeCancellation(context)),
+        onPress: () => openCorrection(describeCancellation),
       },
       allowed.canDelete && {
         icon: 'delete-outline',

@@ -28,8 +28,9 @@ export function useOrderSheets(order) {
     openEvent,
     openCredit: () => setActiveSheet({ type: 'credit' }),
     openPrice: () => setActiveSheet({ type: 'price' }),
-    openCorrection: correction =>
-      setActiveSheet({ type: 'correction', correction }),
+    // describeCorrection(format) runs on each render, so that its amounts follow the cost toggle.
+    openCorrection: describeCorrection =>
+      setActiveSheet({ type: 'correction', describeCorrection }),
     openOrderDocument: () =>
       openDocument(order, 'order', { orderId: order.id }),
     openDeliveryNote: shipment =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
+import CostScope from '../../components/CostScope';
 import FormScreen from '../../components/forms/FormScreen';
 import MoneyField from '../../components/forms/MoneyField';
 import NoteField from '../../components/forms/NoteField';
@@ -135,12 +136,14 @@ export default function ContactFormScreen() {
       </Card>
       {canManageCompany && (
         <Card isPadded>
-          <MoneyField
-            name="openingBalance"
-            label={t('contactForm.openingBalance')}
-            hint={t(`contactForm.${kind}.openingBalanceHint`)}
-            isSigned
-          />
+          <CostScope kind={kind}>
+            <MoneyField
+              name="openingBalance"
+              label={t('contactForm.openingBalance')}
+              hint={t(`contactForm.${kind}.openingBalanceHint`)}
+              isSigned
+            />
+          </CostScope>
         </Card>
       )}
     </FormScreen>

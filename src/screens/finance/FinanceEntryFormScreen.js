@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
+import CostScope from '../../components/CostScope';
 import Divider from '../../components/Divider';
 import EntryAmountCard from '../../components/financeEntryForm/EntryAmountCard';
 import EntryOutcome from '../../components/financeEntryForm/EntryOutcome';
@@ -13,9 +14,11 @@ import NoteField from '../../components/forms/NoteField';
 import PaymentMethodField from '../../components/forms/PaymentMethodField';
 import { useFinanceEntryForm } from '../../hooks/finance/useFinanceEntryForm';
 import { selectToday } from '../../store/selectors/company';
+import { selectContactById } from '../../store/selectors/contacts';
+import { getEntryScopeKind } from '../../utils/financeEntries';
 import { getEntryMode } from '../../utils/financeEntryForm';
 
-export default function FinanceEntryFormScreen({ route: { params } }) {
+function FinanceEntryForm({ params }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
   const { form, account, preview, discountLimit, changeValues, changeContact } =
@@ -68,5 +71,16 @@ export default function FinanceEntryFormScreen({ route: { params } }) {
       )}
       {mode !== 'other' && <NoteField />}
     </FormScreen>
+  );
+}
+
+export default function FinanceEntryFormScreen({ route: { params } }) {
+  const contact = useSelector(state =>
+    selectContactById(state, params.contactId),
+  );
+  return (
+    <CostScope kind={contact?.kind ?? getEntryScopeKind(params)}>
+      <FinanceEntryForm params={params} />
+    </CostScope>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import CostScope from '../../components/CostScope';
 import ErrorState from '../../components/ErrorState';
 import ImportIntro from '../../components/imports/ImportIntro';
 import ImportProgress from '../../components/imports/ImportProgress';
@@ -66,12 +67,14 @@ export default function ImportScreen({ navigation, route }) {
 
   if (job) {
     return (
-      <ImportReview
-        checkedJob={job}
-        fileName={file.name}
-        onChooseFile={chooseFile}
-        onRestart={clearUpload}
-      />
+      <CostScope isCost={job.type === 'suppliers'}>
+        <ImportReview
+          checkedJob={job}
+          fileName={file.name}
+          onChooseFile={chooseFile}
+          onRestart={clearUpload}
+        />
+      </CostScope>
     );
   }
 

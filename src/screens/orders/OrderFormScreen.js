@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import CostScope from '../../components/CostScope';
 import FirstLoadGate from '../../components/FirstLoadGate';
 import OrderForm from '../../components/orderForm/OrderForm';
 import OrderFallback from '../../components/orders/OrderFallback';
@@ -26,7 +27,7 @@ function StoredOrderForm({ orderId, isDuplicate, isCounterSale }) {
   );
 }
 
-export default function OrderFormScreen({ route: { params } }) {
+function OrderFormContent({ params }) {
   const { kind, orderId, duplicateOrderId, failedClientId } = params;
   const { t } = useTranslation();
   const isFirstLoad = useSelector(selectIsFirstLoad);
@@ -52,4 +53,12 @@ export default function OrderFormScreen({ route: { params } }) {
     );
   }
   return <OrderForm source={copyOrderFields(params)} />;
+}
+
+export default function OrderFormScreen({ route: { params } }) {
+  return (
+    <CostScope kind={params.kind}>
+      <OrderFormContent params={params} />
+    </CostScope>
+  );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import CostScope from '../../components/CostScope';
 import FooterSummary from '../../components/FooterSummary';
 import SwitchField from '../../components/forms/SwitchField';
 import PortionFormGate from '../../components/fulfillment/PortionFormGate';
@@ -83,12 +84,14 @@ function ReturnForm({ context, rows }) {
 
 function ReturnContent(orderProps) {
   return (
-    <PortionFormGate
-      {...orderProps}
-      stage="returned"
-      buildRows={items => items.map(item => buildRow(item, 0))}
-      Form={ReturnForm}
-    />
+    <CostScope kind={orderProps.order.kind}>
+      <PortionFormGate
+        {...orderProps}
+        stage="returned"
+        buildRows={items => items.map(item => buildRow(item, 0))}
+        Form={ReturnForm}
+      />
+    </CostScope>
   );
 }
 

@@ -12,7 +12,7 @@ import SearchField from '../../components/SearchField';
 import SplitView from '../../components/SplitView';
 import TabStrip from '../../components/TabStrip';
 import { useOrderList } from '../../hooks/orders/useOrderList';
-import { useCostMask } from '../../hooks/useCostMask';
+import { useBalanceMask, useCostMask } from '../../hooks/useCostMask';
 import { useListSelection } from '../../hooks/useListSelection';
 import { useParamHandler } from '../../hooks/useParamHandler';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -32,6 +32,7 @@ export default function OrdersScreen({ navigation, route }) {
   const { kind } = route.params;
   const { t } = useTranslation();
   const { toggleAction } = useCostMask();
+  const balanceMask = useBalanceMask();
   const { refresh } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState('all');
@@ -54,13 +55,17 @@ export default function OrdersScreen({ navigation, route }) {
   const hasControls = orders.length > 0 || query !== '' || scope !== 'all';
   const addOrder = () => navigation.navigate('OrderForm', { kind });
 
+  const isSale = kind === 'sale';
   // The detail pane has its own toggle.
-  const hasCostToggle = kind === 'purchase' && hasControls && !highlightedId;
+  const hasCostToggle = !isSale && hasControls && !highlightedId;
 
   const list = (
     <Screen
       title={t(`orders.${kind}.title`)}
-      headerActions={[hasCostToggle && toggleAction]}
+      headerActions={[
+        hasCostToggle && toggleAction,
+        isSale && hasControls && balanceMask.toggleAction,
+      ]}
       headerContent={
         hasControls && (
           <SearchField
@@ -90,6 +95,7 @@ export default function OrdersScreen({ navigation, route }) {
             renderRow={order => (
               <OrderRow
                 order={order}
+                isPaymentHidden={isSale && balanceMask.areBalancesMasked}
                 isSelected={order.id === highlightedId}
                 onPress={openRecord}
               />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
 import AppText from '../../components/AppText';
+import CostScope from '../../components/CostScope';
 import FormScreen from '../../components/forms/FormScreen';
 import NoteField from '../../components/forms/NoteField';
 import RevaluationFields from '../../components/stockOperations/RevaluationFields';
@@ -49,18 +50,20 @@ export default function RevaluationScreen() {
   );
 
   return (
-    <FormScreen
-      form={form}
-      title={t('stockOperations.revaluation.title')}
-      buttons={[{ label: t('stockOperations.revaluation.save') }]}
-    >
-      <StockLevelCard form={form}>
-        {product && <RevaluationFields form={form} product={product} />}
-      </StockLevelCard>
-      <AppText variant="secondary" tone="secondary">
-        {t('stockOperations.revaluation.explanation')}
-      </AppText>
-      <NoteField />
-    </FormScreen>
+    <CostScope isCost>
+      <FormScreen
+        form={form}
+        title={t('stockOperations.revaluation.title')}
+        buttons={[{ label: t('stockOperations.revaluation.save') }]}
+      >
+        <StockLevelCard form={form}>
+          {product && <RevaluationFields form={form} product={product} />}
+        </StockLevelCard>
+        <AppText variant="secondary" tone="secondary">
+          {t('stockOperations.revaluation.explanation')}
+        </AppText>
+        <NoteField />
+      </FormScreen>
+    </CostScope>
   );
 }

@@ -19,7 +19,10 @@ export const selectPermissions = createSelector(
   joinedNames => getPermissionFlags(joinedNames?.split(',')),
 );
 
-/** The preference belongs to the device, and a role without costs cannot turn it off. */
+export const selectAreBalancesMasked = state =>
+  state.preferences.areCostsMasked;
+
+/** The preference belongs to the device, and a role without costs has no cost toggle. */
 export const selectAreCostsMasked = state =>
   state.preferences.areCostsMasked && selectPermissions(state).canViewCosts;
 

@@ -5,6 +5,7 @@ import {
   sumMoney,
   toDecimal,
 } from '../../utils/decimal';
+import { getEntryScopeKind } from '../../utils/financeEntries';
 import {
   getAdjustedTotal,
   isOrderPosted,
@@ -23,10 +24,25 @@ import {
 } from './payloads';
 import { createReferences, createRequestBuilder } from './requests';
 
+/** Formats the amount of an entry or an order action, whose contact or order tells if it is a cost. */
+function formatAmount(
+  { amount, contactId, orderId, type },
+  { format, findRecord },
+  options,
+) {
+  const record =
+    findRecord('contacts', contactId) ?? findRecord('orders', orderId);
+  return format.formatMoneyOfKind(
+    record?.kind ?? getEntryScopeKind({ type }),
+    amount,
+    options,
+  );
+}
+
 function describeEntry(label, entry, context) {
   const contactName = context.findRecord('contacts', entry.contactId)?.name;
   return {
-    title: joinDetails([label, context.format.formatMoney(entry.amount)]),
+    title: joinDetails([label, formatAmount(entry, context)]),
     subtitle:
       describeOrder(entry.orderId, context) || contactName || entry.note,
   };
@@ -88,12 +104,12 @@ export const adjustOrderPrice = defineOrderAction({
       type: 'price_adjustment',
       adjustmentAmount: roundMoney(write.payload.amount),
     }),
-  describeAction: (payload, { t, format }) => ({
+  describeAction: (payload, context) => ({
     icon: 'tag-edit-outline',
     tone: 'warning',
     title: joinDetails([
-      t('writes.order.adjustPrice'),
-      format.formatMoney(payload.amount, { isSigned: true }),
+      context.t('writes.order.adjustPrice'),
+      formatAmount(payload, context, { isSigned: true }),
     ]),
   }),
 });
@@ -115,12 +131,12 @@ export const allocateCredit = defineOrderAction({
       });
     }
   },
-  describeAction: (payload, { t, format }) => ({
+  describeAction: (payload, context) => ({
     icon: 'cash-check',
     tone: 'success',
     title: joinDetails([
-      t('writes.order.allocateCredit'),
-      format.formatMoney(payload.amount),
+      context.t('writes.order.allocateCredit'),
+      formatAmount(payload, context),
     ]),
   }),
 });

@@ -18,7 +18,7 @@ export function getOrderReferences({ payload }) {
 export function describeOrderPayload(label, payload, { format, findRecord }) {
   const { total } = priceDraft(payload, findRecord);
   return {
-    title: joinDetails([label, format.formatMoney(total)]),
+    title: joinDetails([label, format.formatMoneyOfKind(payload.kind, total)]),
     subtitle: findRecord('contacts', payload.contactId)?.name,
   };
 }
