@@ -1,8 +1,4 @@
-import {
-  getOrderActions,
-  getOrderProgress,
-  getRemainingQty,
-} from '../../src/utils/orders';
+import { getOrderActions, getRemainingQty } from '../../src/utils/orders';
 import { getPermissionFlags } from '../../src/utils/permissions';
 import {
   buildContact,
@@ -27,15 +23,6 @@ test('the remaining quantity excludes what is fulfilled or cancelled', () => {
       buildOrderLine({ fulfilledQty: '2.000', cancelledQty: '1.000' }),
     ),
   ).toBe('2.000');
-});
-
-test('progress weights lines equally, whatever their units', () => {
-  const lines = [
-    buildOrderLine({ fulfilledQty: '5.000' }),
-    buildOrderLine({ qty: '223.260' }),
-  ];
-
-  expect(getOrderProgress({ lines })).toBe(0.5);
 });
 
 test.each([

@@ -1,10 +1,8 @@
 import {
   isPositive,
   subtractQty,
-  sumDecimals,
   sumMoney,
   sumQty,
-  toDecimal,
   toThousandths,
 } from './decimal';
 import { canManageOrderKind } from './permissions';
@@ -39,22 +37,6 @@ export function hasRemainingQty(line) {
 
 export function hasFulfilledQty(order) {
   return order.lines.some(line => isPositive(line.fulfilledQty));
-}
-
-/** Returns the fulfilled or cancelled fraction of `line`, from 0 to 1. */
-function getLineProgress(line) {
-  return sumDecimals([line.fulfilledQty, line.cancelledQty])
-    .dividedBy(toDecimal(line.qty))
-    .toNumber();
-}
-
-/** Returns the mean progress of the lines, since their units can differ. */
-export function getOrderProgress(order) {
-  const progressSum = order.lines.reduce(
-    (sum, line) => sum + getLineProgress(line),
-    0,
-  );
-  return order.lines.length > 0 ? progressSum / order.lines.length : 0;
 }
 
 /** Returns the total after returns, closing and price corrections. */

@@ -49,12 +49,33 @@ test('the progress bar weights lines of one unit by quantity', () => {
   ).toHaveAccessibilityValue({ now: 25 });
 });
 
-test('shows the progress of mixed units as a percentage', () => {
-  const { lines } = buildCompletedOrder();
+describe('an order of sheets, cut pieces and m²', () => {
+  const areaLine = buildOrderLine({
+    id: 'line-3',
+    productId: 'product-2',
+    qty: '200.000',
+    fulfilledQty: '150.000',
+  });
+  const order = buildOrder({
+    lines: [...buildPartlyFulfilledOrder().lines, buildCutLine(), areaLine],
+  });
 
-  renderDetail(buildOrder({ lines: [...lines, buildCutLine()] }));
+  test.each([
+    ['en', ['2 of 5 sheets', '0 of 4 pieces', '150 of 200 m²']],
+    ['zh', ['2 / 5 片', '裁切 0 / 4 片', '150 / 200 m²']],
+  ])('names the progress of each unit in %s', (language, expectedTexts) => {
+    renderDetail(order, { language });
 
-  expect(screen.getByText('50%')).toBeOnTheScreen();
+    const texts = screen.getAllByText(/\d (of|\/) \d/);
+    expect(texts.map(text => text.props.children)).toEqual(expectedTexts);
+  });
+
+  test('has a progress bar per unit', () => {
+    renderDetail(order);
+
+    const bars = screen.getAllByRole('progressbar', { name: 'Shipped' });
+    expect(bars.map(bar => bar.props['aria-valuenow'])).toEqual([40, 0, 75]);
+  });
 });
 
 test('shows the sheets, area and weight', () => {

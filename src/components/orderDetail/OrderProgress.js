@@ -5,34 +5,37 @@ import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { toDecimal } from '../../utils/decimal';
 import { measureOrder } from '../../utils/measures';
-import {
-  getAdjustedTotal,
-  getOrderProgress,
-  isOrderUnpaid,
-} from '../../utils/orders';
+import { getAdjustedTotal, isOrderUnpaid } from '../../utils/orders';
 import { getMaxPortion, getPortion } from '../../utils/portions';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 
-/** Returns a Meter's {value, progress}. Units cannot be summed, so a mixed order shows a percentage. */
-function describeFulfillment(order, products, t, { formatQty }) {
+/** Returns {unit, value, progress} for each unit of `order`, because units cannot be summed. */
+function describeFulfillment(order, products, t, format) {
   const measureStage = getStagePortion =>
     measureOrder(order, products, line => getStagePortion(line, 'fulfilled'));
   const totals = measureStage(getMaxPortion);
-  if (totals.length > 1) {
-    const progress = getOrderProgress(order);
-    return { value: `${Math.floor(progress * 100)}%`, progress };
-  }
-  const [{ qty, unit }] = totals;
-  const fulfilledQty = measureStage(getPortion)[0]?.qty ?? 0;
-  const value = t(
-    unit === 'm2' ? 'orderDetail.areaProgress' : 'orderDetail.progress',
-    {
-      done: formatQty(fulfilledQty, unit),
-      total: formatQty(qty, unit),
-    },
-  );
-  return { value, progress: toDecimal(fulfilledQty).dividedBy(qty).toNumber() };
+  const fulfilledMeasures = measureStage(getPortion);
+  return totals.map(({ qty, unit }) => {
+    const fulfilledQty =
+      fulfilledMeasures.find(measure => measure.unit === unit)?.qty ?? 0;
+    const formatTotal =
+      totals.length > 1 || unit === 'm2'
+        ? format.formatQtyWithUnit
+        : format.formatQty;
+    const text = t('orderDetail.progress', {
+      done: format.formatQty(fulfilledQty, unit),
+      total: formatTotal(qty, unit),
+    });
+    return {
+      unit,
+      value:
+        totals.length > 1 && unit === 'piece'
+          ? t('glass.cutPieces', { pieces: text })
+          : text,
+      progress: toDecimal(fulfilledQty).dividedBy(qty).toNumber(),
+    };
+  });
 }
 
 function Meter({ label, value, ...barProps }) {
@@ -78,10 +81,15 @@ export default function OrderProgress({ order, products }) {
 
   return (
     <View style={styles.meters}>
-      <Meter
-        label={t(`orderDetail.${order.kind}.fulfilled`)}
-        {...describeFulfillment(order, products, t, format)}
-      />
+      {describeFulfillment(order, products, t, format).map(
+        ({ unit, ...meterProps }) => (
+          <Meter
+            key={unit}
+            label={t(`orderDetail.${order.kind}.fulfilled`)}
+            {...meterProps}
+          />
+        ),
+      )}
       {order.total !== undefined && <PaymentMeter order={order} />}
     </View>
   );
