@@ -3237,6 +3237,10 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        openingDiscountAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
         openingOutstandingAmount:
           type: string
           format: decimal

@@ -138,6 +138,7 @@ export function buildContact(fields) {
     note: null,
     showsPricesOnDeliveryNote: true,
     openingBalance: '0.00',
+    openingDiscountAmount: '0.00',
     balance: '0.00',
     availableCredit: '0.00',
     openingOutstandingAmount: '0.00',

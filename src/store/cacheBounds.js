@@ -41,3 +41,9 @@ export function pruneHistory(tableName, { table, boundary }, syncedRecords) {
     boundary: boundary && boundary > cutoff ? boundary : cutoff,
   };
 }
+
+/** Whether `cache` holds every order of `contact`, all of which were created after it. */
+export function hasAllOrders(cache, contact) {
+  const boundary = cache.historyBoundaries.orders;
+  return !boundary || contact.createdAt > boundary;
+}

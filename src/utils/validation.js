@@ -180,6 +180,11 @@ export function addCheck(rule, findMessage) {
   });
 }
 
+/** Fails with `message`. Unlike a check, it applies to blank input too. */
+export function buildRefusalRule(message) {
+  return addCheck(Joi.any(), () => message);
+}
+
 const compileSchema = memoizeByObject(schema =>
   Joi.compile(schema).prefs({ abortEarly: false, allowUnknown: true }),
 );

@@ -65,3 +65,29 @@ test('does not warn about the edited customer’s own name', async () => {
 
   expect(screen.queryByText(/already have a customer/)).not.toBeOnTheScreen();
 });
+
+test.each([
+  [
+    { openingBalance: '-300.00', availableCredit: '100.00' },
+    /^This removes ¥200.00 of credit/,
+  ],
+  [
+    { openingBalance: '200.00', openingDiscountAmount: '50.00' },
+    /^¥50.00 of the opening balance has been rounded off/,
+  ],
+])(
+  'refuses offline to clear the opening balance of %j',
+  async (fields, expectedMessage) => {
+    const { store } = renderScreen(<ContactFormScreen />, {
+      isOnline: false,
+      params: { kind: 'customer', contactId: 'contact-1' },
+      records: { contacts: [buildContact(fields)] },
+    });
+
+    await fillField('Opening balance', '');
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(store.getState().queue.writes).toEqual([]);
+  },
+);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { requestSync } from '../../../src/store/syncThunks';
-import { buildFinanceEntry } from '../../support/factories';
+import { buildContact, buildFinanceEntry } from '../../support/factories';
 import { fillField, pressButton } from '../../support/formActions';
 import { buildHistoryRecords } from '../../support/historyRecords';
 import { freezeClock } from '../../support/queuedState';
@@ -50,6 +50,27 @@ test('Void sends the reason', async () => {
       data: { note: 'Wrong customer' },
     },
   ]);
+});
+
+test('a refunded prepayment names the refund in place of Void', async () => {
+  await renderFinance({
+    isOnline: false,
+    records: {
+      contacts: [
+        buildContact({ balance: '-250.00', availableCredit: '250.00' }),
+      ],
+      financeEntries: [
+        buildFinanceEntry({ isPrepayment: true, orderId: null }),
+      ],
+    },
+  });
+
+  await pressButton('Riverside Glazing');
+
+  expect(
+    screen.getByText(/^¥150.00 of this has been refunded/),
+  ).toBeOnTheScreen();
+  expect(queryRow('Void entry')).not.toBeOnTheScreen();
 });
 
 test('an entry voided offline stays listed as void and pending', async () => {

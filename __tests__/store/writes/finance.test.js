@@ -1,7 +1,12 @@
 import { selectContactById } from '../../../src/store/selectors/contacts';
 import { selectFinanceEntries } from '../../../src/store/selectors/finance';
 import { selectOrderById } from '../../../src/store/selectors/orders';
-import { buildContact, buildOrder } from '../../support/factories';
+import {
+  buildContact,
+  buildFinanceEntry,
+  buildOrder,
+} from '../../support/factories';
+import { buildHistoryRecords } from '../../support/historyRecords';
 import { buildState, queueWrites } from '../../support/queuedState';
 
 function buildEntryWrite(amount, fields) {
@@ -217,4 +222,79 @@ test('a receipt that names only its orders lowers their contact balance', () => 
   expect(selectContact(queueWrites(buildState(), [receipt])).balance).toBe(
     '500.00',
   );
+});
+
+describe('a write that the server will refuse', () => {
+  const refund = buildEntryWrite('200', { id: 'entry-3', type: 'refund' });
+  const openingRoundOff = buildEntryWrite('150', { discountAmount: '50' });
+  const buildOpeningWrite = openingBalance => [
+    'updateContact',
+    { id: 'contact-1', openingBalance },
+  ];
+
+  test.each([
+    [
+      'voiding a refunded prepayment',
+      [prepayment, refund, voidWrite],
+      '600.00',
+    ],
+    [
+      'removing refunded opening credit',
+      [buildOpeningWrite('-300'), refund, buildOpeningWrite('-199')],
+      '800.00',
+    ],
+    [
+      'an opening balance below its round-off',
+      [buildOpeningWrite('200'), openingRoundOff, buildOpeningWrite('49')],
+      '900.00',
+    ],
+  ])('changes no balance: %s', (name, writes, expectedBalance) => {
+    expect(selectContact(queueWrites(buildState(), writes)).balance).toBe(
+      expectedBalance,
+    );
+  });
+
+  test('does not show its entry as void', () => {
+    const state = queueWrites(buildState(), [prepayment, refund, voidWrite]);
+
+    expect(selectFinanceEntries(state)).toMatchObject([
+      { isVoid: false },
+      { isVoid: false },
+    ]);
+  });
+
+  test.each([
+    [
+      'refund',
+      [
+        prepayment,
+        refund,
+        ['voidFinanceEntry', { entryId: 'entry-3' }],
+        voidWrite,
+      ],
+    ],
+    [
+      'round-off',
+      [
+        buildOpeningWrite('200'),
+        openingRoundOff,
+        voidWrite,
+        buildOpeningWrite('0'),
+      ],
+    ],
+  ])('applies once the %s is voided', (name, writes) => {
+    expect(selectContact(queueWrites(buildState(), writes)).balance).toBe(
+      '900.00',
+    );
+  });
+});
+
+test('voiding the receipt of an uncached order raises the balance', () => {
+  const state = buildState({
+    contacts: [buildContact({ createdAt: '2025-01-01T00:00:00.000000Z' })],
+    orders: buildHistoryRecords(buildOrder, 500, { status: 'cancelled' }),
+    financeEntries: [buildFinanceEntry({ id: 'entry-2' })],
+  });
+
+  expect(selectContact(queueWrites(state, [voidWrite])).balance).toBe('400.00');
 });

@@ -11,12 +11,12 @@ const app = require('../support/app');
  */
 
 /** @type {ActionType[]} */
-const WEIGHTED_ACTION_TYPES = [
+const ACTION_TYPES = [
   ...require('./finance'),
   ...require('./masterRecords'),
   ...require('./orders'),
   ...require('./stock'),
-].flatMap(actionType => Array(actionType.weight).fill(actionType));
+];
 
 /** Records are picked from what the device shows, which includes its pending writes. */
 function createContext(state, random) {
@@ -44,7 +44,7 @@ function createContext(state, random) {
 }
 
 /** Returns {type, clientId, payload, effect}. The note repeats clientId, to identify the rows. */
-function pickAction(state, random) {
+function pickAction(state, random, actionTypes = ACTION_TYPES) {
   const context = createContext(state, random);
   const { clientId, permissions } = context;
   const {
@@ -52,11 +52,15 @@ function pickAction(state, random) {
     effect,
     isAllowed = () => true,
     buildPayload,
-  } = random.pickItem(WEIGHTED_ACTION_TYPES);
+  } = random.pickItem(
+    actionTypes.flatMap(actionType =>
+      Array(actionType.weight).fill(actionType),
+    ),
+  );
   const payload = isAllowed(permissions) && buildPayload(context);
   return payload
     ? { type, clientId, effect, payload: { ...payload, note: clientId } }
-    : pickAction(state, random);
+    : pickAction(state, random, actionTypes);
 }
 
 module.exports = { pickAction };

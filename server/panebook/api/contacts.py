@@ -45,6 +45,7 @@ class ContactSerializer(RecordSerializer):
             "note",
             "shows_prices_on_delivery_note",
             "opening_balance",
+            "opening_discount_amount",
             "opening_outstanding_amount",
             "balance",
             "available_credit",

@@ -55,6 +55,7 @@ RESTRICTED_FIELDS: dict[str, dict[Permission, list[str]]] = {
     "Contact": {
         Permission.VIEW_PRICES: [
             "opening_balance",
+            "opening_discount_amount",
             "opening_outstanding_amount",
             "balance",
             "available_credit",

@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
+import { selectRefundedAmount } from '../../store/selectors/finance';
+import { isPositive, ZERO_MONEY } from '../../utils/decimal';
 import { getEntryKind, getEntryScopeKind } from '../../utils/financeEntries';
+import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import CostScope from '../CostScope';
 import CorrectionSheet from '../forms/CorrectionSheet';
@@ -35,6 +39,10 @@ function EntryDetailContent({ entry, onClose }) {
 
   const canVoid =
     canManageCompany && !entry.isVoid && entry.syncStatus !== 'failed';
+  const refundedAmount = useSelector(state =>
+    canVoid ? selectRefundedAmount(state, entry) : ZERO_MONEY,
+  );
+  const isRefunded = isPositive(refundedAmount);
   const voidButton = {
     label: t('finance.void.action'),
     variant: 'secondary',
@@ -43,11 +51,18 @@ function EntryDetailContent({ entry, onClose }) {
   };
   const frameProps = {
     title: t(`finance.kinds.${getEntryKind(entry)}`),
-    footerButtons: canVoid ? [voidButton] : undefined,
+    footerButtons: canVoid && !isRefunded ? [voidButton] : undefined,
   };
   const content = (
     <>
       <EntrySummaryCard entry={entry} />
+      {isRefunded && (
+        <Banner
+          message={t('finance.void.refunded', {
+            amount: formatMoney(refundedAmount),
+          })}
+        />
+      )}
       {entry.contactId && <EntryOrders entry={entry} />}
     </>
   );

@@ -9,6 +9,7 @@ import MoneyField from '../../components/forms/MoneyField';
 import NoteField from '../../components/forms/NoteField';
 import SwitchField from '../../components/forms/SwitchField';
 import TextField from '../../components/forms/TextField';
+import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useReturnResult } from '../../hooks/useScreenResult';
 import { useValueBeforeWrite } from '../../hooks/useValueBeforeWrite';
@@ -17,11 +18,14 @@ import {
   selectContactById,
   selectContactsByName,
 } from '../../store/selectors/contacts';
+import { findOpeningBalanceRefusal } from '../../utils/contactCredit';
 import { ZERO_MONEY } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
 import {
+  addCheck,
   buildAmountRule,
   buildNoteRule,
+  buildRefusalRule,
   buildTextRule,
 } from '../../utils/validation';
 
@@ -33,14 +37,16 @@ const staffSchema = {
   note: buildNoteRule(),
 };
 
-const ownerSchema = {
-  ...staffSchema,
-  openingBalance: buildAmountRule({
-    isRequired: false,
-    emptyValue: ZERO_MONEY,
-    sign: 'any',
-  }),
-};
+function buildOpeningBalanceRule(text, findMessage) {
+  const blankMessage = text.trim() === '' && findMessage(ZERO_MONEY);
+  if (blankMessage) {
+    return buildRefusalRule(blankMessage);
+  }
+  return addCheck(
+    buildAmountRule({ isRequired: false, emptyValue: ZERO_MONEY, sign: 'any' }),
+    findMessage,
+  );
+}
 
 function buildInitialValues(contact, hasOpeningBalance) {
   return {
@@ -60,8 +66,25 @@ export default function ContactFormScreen() {
   const { t } = useTranslation();
   const { kind, contactId, name } = useRoute().params;
   const { canManageCompany } = usePermissions();
+  const { formatMoney } = useFormat();
   const contact = useSelector(state => selectContactById(state, contactId));
   const returnResult = useReturnResult();
+
+  function findRefusalMessage(openingBalance) {
+    const refusal =
+      contact && findOpeningBalanceRefusal(contact, openingBalance);
+    return (
+      refusal &&
+      t(`contactForm.refusals.${refusal.code}`, {
+        amount: formatMoney(refusal.amount),
+      })
+    );
+  }
+
+  const buildOwnerSchema = ({ openingBalance = '' }) => ({
+    ...staffSchema,
+    openingBalance: buildOpeningBalanceRule(openingBalance, findRefusalMessage),
+  });
 
   function buildWrite(values, { changedValues, recordId }) {
     if (!contactId) {
@@ -81,7 +104,7 @@ export default function ContactFormScreen() {
 
   const form = useWriteForm({
     initialValues: buildInitialValues(contact ?? { name }, canManageCompany),
-    schema: canManageCompany ? ownerSchema : staffSchema,
+    schema: canManageCompany ? buildOwnerSchema : staffSchema,
     buildWrite,
     onSaved: ({ payload }) => returnResult(payload?.id),
   });

@@ -1,10 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { ZERO_MONEY } from '../../utils/decimal';
 import { PAYMENT_METHODS } from '../../utils/presets';
-import { BY_NEWEST_CREATION } from '../sortOrders';
-import { createSortedList, createTableIndex } from '../tableIndex';
+import { hasAllOrders } from '../cacheBounds';
+import { BY_NEWEST_CREATION, BY_OLDEST_DATE } from '../sortOrders';
+import { createSortedList, createTableIndex, sortRecords } from '../tableIndex';
+import { planVoid } from '../writes/effects/voidPlan';
 import { selectCompany, selectPermissions } from './company';
 import { selectContactById } from './contacts';
-import { selectContactUnpaidOrders } from './orders';
+import { selectContactOrders, selectContactUnpaidOrders } from './orders';
 import { selectRecordById, selectRecords } from './records';
 
 const listEntries = createSortedList(BY_NEWEST_CREATION);
@@ -36,3 +39,16 @@ export const selectContactAccount = createSelector(
   [selectContactById, selectContactUnpaidOrders],
   (contact, unpaidOrders) => ({ contact, unpaidOrders }),
 );
+
+/** Returns the part of `entry` that is known to be refunded, which prevents its void. */
+export function selectRefundedAmount(state, entry) {
+  const contact = selectContactById(state, entry.contactId);
+  if (!contact || entry.isUnapplied) {
+    return ZERO_MONEY;
+  }
+  return planVoid(entry, {
+    contact,
+    orders: sortRecords(selectContactOrders(state, contact.id), BY_OLDEST_DATE),
+    hasAllOrders: hasAllOrders(state.cache, contact),
+  }).refundedAmount;
+}

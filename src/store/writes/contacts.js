@@ -1,3 +1,4 @@
+import { findOpeningBalanceRefusal } from '../../utils/contactCredit';
 import { roundMoney, subtractMoney, ZERO_MONEY } from '../../utils/decimal';
 import { creditContact } from './effects/balances';
 import {
@@ -17,6 +18,7 @@ const CONTACT_DEFAULTS = {
 
 const ZERO_BALANCES = {
   openingBalance: ZERO_MONEY,
+  openingDiscountAmount: ZERO_MONEY,
   openingOutstandingAmount: ZERO_MONEY,
   balance: ZERO_MONEY,
   availableCredit: ZERO_MONEY,
@@ -58,7 +60,17 @@ export const createContact = {
 
 export const updateContact = {
   ...defineUpdateWrite('contacts'),
-  applyPendingWrite: applyContactChanges,
+  applyPendingWrite(overlay, write) {
+    const { id, openingBalance } = write.payload;
+    const contact = overlay.get('contacts', id);
+    const isRefused =
+      contact &&
+      openingBalance !== undefined &&
+      findOpeningBalanceRefusal(contact, openingBalance);
+    if (!isRefused) {
+      applyContactChanges(overlay, write);
+    }
+  },
   describeWrite: ({ payload }, { t, findRecord }) => ({
     icon: 'account-edit-outline',
     tone: 'brand',

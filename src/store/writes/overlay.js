@@ -1,4 +1,5 @@
 import { getPermissionFlags } from '../../utils/permissions';
+import { hasAllOrders } from '../cacheBounds';
 
 /**
  * Returns the object through which `write` reads and changes `buffer`. For a
@@ -41,6 +42,7 @@ export function createOverlay(buffer, write) {
     baseStockLevels: stockLevels,
     get: buffer.get,
     listContactOrders: buffer.listContactOrders,
+    hasAllOrders: contact => hasAllOrders(buffer.baseRecords, contact),
     getDailyTotals: () => buffer.dailyTotals,
     insert: insertRecord,
     mark: (tableName, id) => updateRecord(tableName, id, {}),

@@ -1,20 +1,13 @@
+import { addUnallocatedAmount } from '../../../utils/contactCredit';
 import { createEmptyDailyTotals } from '../../../utils/dailyTotals';
-import {
-  clampMoneyToZero,
-  negateMoney,
-  subtractMoney,
-  sumMoney,
-} from '../../../utils/decimal';
+import { negateMoney, sumMoney } from '../../../utils/decimal';
 
 const TOTAL_FIELD_BY_ORDER_KIND = {
   sale: 'salesAmount',
   purchase: 'purchasesAmount',
 };
 
-/**
- * Adds signed amounts to a contact. `unallocatedAmount` is money that pays no
- * order: it settles the opening balance, and the rest is credit.
- */
+/** Adds signed amounts to a contact. `unallocatedAmount` is money that pays no order. */
 export function addContactAmounts(
   overlay,
   contactId,
@@ -24,14 +17,9 @@ export function addContactAmounts(
   if (contact?.balance === undefined) {
     return;
   }
-  const netCredit = subtractMoney(
-    sumMoney([contact.availableCredit, unallocatedAmount]),
-    contact.openingOutstandingAmount,
-  );
   overlay.update('contacts', contactId, {
+    ...addUnallocatedAmount(contact, unallocatedAmount),
     balance: sumMoney([contact.balance, balanceAmount]),
-    availableCredit: clampMoneyToZero(netCredit),
-    openingOutstandingAmount: clampMoneyToZero(negateMoney(netCredit)),
   });
 }
 

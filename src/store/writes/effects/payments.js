@@ -1,3 +1,4 @@
+import { addUnallocatedAmount } from '../../../utils/contactCredit';
 import {
   negateMoney,
   roundMoney,
@@ -7,7 +8,6 @@ import {
   toDecimal,
 } from '../../../utils/decimal';
 import { listDebts, spreadEntry, sumDebts } from '../../../utils/settlements';
-import { creditContact } from './balances';
 import { addOrderEvent } from './orderEvents';
 
 function getDirection(type, contact) {
@@ -63,15 +63,29 @@ function buildPayments(overlay, entry, contact, payload) {
     : null;
 }
 
-/** Returns the signed cash of `entry`, plus the round-off that no order took. */
-export function getCreditedAmount(entry, payments) {
+/**
+ * Returns `contact` with `entry` booked as unallocated money: its signed cash, and
+ * the round-off that none of `payments` took. A `sign` of -1 undoes it.
+ */
+export function addEntryToContact(contact, entry, payments, sign = 1) {
+  const applySign = amount => roundMoney(toDecimal(amount).times(sign));
   const openingDiscount = subtractMoney(
     entry.discountAmount,
     sumMoney(payments.map(payment => payment.discountAmount)),
   );
-  return entry.type === 'refund'
-    ? negateMoney(entry.amount)
-    : sumMoney([entry.amount, openingDiscount]);
+  const creditedAmount = applySign(
+    entry.type === 'refund'
+      ? negateMoney(entry.amount)
+      : sumMoney([entry.amount, openingDiscount]),
+  );
+  return {
+    ...addUnallocatedAmount(contact, creditedAmount),
+    balance: subtractMoney(contact.balance, creditedAmount),
+    openingDiscountAmount: sumMoney([
+      contact.openingDiscountAmount,
+      applySign(openingDiscount),
+    ]),
+  };
 }
 
 /** An entry that the server would refuse is listed with isUnapplied, and changes no balance. */
@@ -85,7 +99,9 @@ export function applyFinanceEntry(overlay, write, payload) {
   if (!payments) {
     return;
   }
-  creditContact(overlay, entry.contactId, getCreditedAmount(entry, payments));
+  if (contact?.balance !== undefined) {
+    overlay.upsert('contacts', addEntryToContact(contact, entry, payments));
+  }
   for (const { order, paidAmount, discountAmount } of payments) {
     addOrderEvent(overlay, write, order.id, {
       type: 'payment',
