@@ -5,6 +5,11 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from panebook.accounts.errors import InvalidTokenError
 from panebook.accounts.models import User
+from panebook.common.queries import CompiledQuery, Parameter
+
+USER_QUERY = CompiledQuery(
+    User.objects.filter(id=Parameter("id"), token_version=Parameter("token_version"))
+)
 
 
 class SessionToken(AccessToken):
@@ -22,6 +27,9 @@ def get_token_user(encoded_token: str) -> User:
     try:
         # simplejwt annotates the encoded string as Token.
         token = SessionToken(encoded_token)  # type: ignore[arg-type]
-        return User.objects.get(id=token["user_id"], token_version=token["version"])
-    except (TokenError, User.DoesNotExist) as error:
+    except TokenError as error:
         raise InvalidTokenError from error
+    users = USER_QUERY.fetch_records(id=token["user_id"], token_version=token["version"])
+    if not users:
+        raise InvalidTokenError
+    return users[0]

@@ -9,9 +9,6 @@ from panebook.companies.models import MasterRecord
 from panebook.companies.records import delete_record, save_record
 from panebook.companies.writes import WriteContext
 
-# Repeats values of orders.OrderStatus for the apps that reach orders by a reverse relation.
-UNFINISHED_ORDER_STATUSES = ["draft", "confirmed"]
-
 
 def cap_updated_at(write_context: WriteContext, updated_at: datetime | None) -> datetime:
     """Limit a device's updated_at to the server's clock, which is also the default."""

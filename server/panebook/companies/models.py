@@ -11,6 +11,9 @@ from panebook.common.errors import RoleDeniedError
 from panebook.common.fields import build_qty_field
 from panebook.companies.roles import ROLE_PERMISSIONS, Permission, Role
 
+# Repeats values of orders.OrderStatus for the apps that reach orders by a reverse relation.
+UNFINISHED_ORDER_STATUSES = ["draft", "confirmed"]
+
 
 class Company(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)

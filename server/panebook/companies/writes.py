@@ -8,15 +8,30 @@ from itertools import count
 from operator import attrgetter
 from uuid import UUID, uuid4
 
+from django.db.models import F
 from django.utils import timezone
 
 from panebook.accounts.models import User
+from panebook.common.lookups import IsAnyOf, format_id_array
+from panebook.common.queries import CompiledQuery, Parameter
 from panebook.common.transactions import open_write_transaction
 from panebook.companies.errors import MemberDeactivatedError
 from panebook.companies.events import publish_record_changed
 from panebook.companies.models import Company, Member, StoredResponse
 
 MICROSECOND = timedelta(microseconds=1)
+
+COMPANY_LOCK_QUERY = CompiledQuery(
+    Company.objects.filter(id=Parameter("id")).select_for_update(no_key=True)
+)
+MEMBER_ACCESS_QUERY = CompiledQuery(
+    Member.objects.filter(id=Parameter("id")).values_list("role", "active")
+)
+RESPONSES_QUERY = CompiledQuery(
+    StoredResponse.objects.filter(
+        IsAnyOf(F("client_id"), Parameter("client_ids")), user=Parameter("user_id")
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -95,10 +110,10 @@ def save_sync_timestamp(company: Company, timestamp: datetime) -> None:
 
 def _lock_company(member: Member) -> None:
     """Lock member.company and bring member up to date."""
-    company = Company.objects.select_for_update(no_key=True).get(id=member.company_id)
+    [company] = COMPANY_LOCK_QUERY.fetch_records(id=member.company_id)
     if company.sync_timestamp != member.company.sync_timestamp:
         # A write committed since member was loaded, and it may have changed member.
-        member.refresh_from_db(fields=["role", "active"])
+        [(member.role, member.active)] = MEMBER_ACCESS_QUERY.fetch_rows(id=member.id)
     member.company = company
     if not member.active:
         raise MemberDeactivatedError
@@ -114,7 +129,9 @@ def _open_write_context(member: Member, client_id: UUID) -> Iterator[WriteContex
 
 
 def _find_response(user_id: UUID | None, *client_ids: UUID | None) -> StoredResponse | None:
-    responses = StoredResponse.objects.filter(user=user_id, client_id__in=filter(None, client_ids))
+    responses = RESPONSES_QUERY.fetch_records(
+        user_id=user_id, client_ids=format_id_array(filter(None, client_ids))
+    )
     # A committed write takes precedence over the refusal of an earlier attempt.
     return min(responses, key=attrgetter("status_code"), default=None)
 

@@ -8,8 +8,13 @@ from django.utils.translation import gettext_lazy as _
 
 from panebook.common.decimals import ZERO
 from panebook.common.fields import build_money_field, build_qty_field
-from panebook.companies.master_records import UNFINISHED_ORDER_STATUSES
-from panebook.companies.models import Company, CompanyRecord, Member, Warehouse
+from panebook.companies.models import (
+    UNFINISHED_ORDER_STATUSES,
+    Company,
+    CompanyRecord,
+    Member,
+    Warehouse,
+)
 from panebook.contacts.models import Contact, ContactKind
 from panebook.products.models import Product, Unit
 from panebook.stock.models import StockMovement

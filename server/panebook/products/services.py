@@ -3,11 +3,11 @@ from typing import Any
 
 from panebook.companies.errors import RecordHasOpenOrdersError, RecordHasStockError
 from panebook.companies.master_records import (
-    UNFINISHED_ORDER_STATUSES,
     advance_updated_at,
     cap_updated_at,
     delete_or_archive_record,
 )
+from panebook.companies.models import UNFINISHED_ORDER_STATUSES
 from panebook.companies.records import assign_fields, save_record
 from panebook.companies.selectors import get_company_records
 from panebook.companies.visibility import get_hidden_field_names

@@ -3,13 +3,15 @@
 import datetime
 from collections import defaultdict
 from decimal import Decimal
-from functools import partial
+from functools import cache, partial
+from typing import Any
+from uuid import UUID
 
 from django.db.models import QuerySet, Sum
 
 from panebook.common.decimals import ZERO_MONEY
+from panebook.common.queries import CompiledQuery, Parameter
 from panebook.companies.models import Member
-from panebook.companies.selectors import get_company_records
 from panebook.orders.models import (
     ADJUSTMENT_EVENT_TYPES,
     BILLED_STATUSES,
@@ -29,6 +31,9 @@ ORDER_KEY_FIELDS = {"customer": "contact_id", "supplier": "contact_id", "employe
 
 DAILY_TOTAL_DAY_COUNT = 7
 DAILY_AMOUNT_NAMES = {OrderKind.SALE: "sales_amount", OrderKind.PURCHASE: "purchases_amount"}
+
+# By order kind and date.
+DailyAmounts = dict[tuple[str, datetime.date], Decimal]
 
 
 def get_sales_report(member: Member, *, date_range: DateRange, group_by: str) -> Report:
@@ -50,32 +55,47 @@ def get_daily_totals(member: Member) -> list[Row]:
         for kind, amount_name in DAILY_AMOUNT_NAMES.items()
         if get_order_permission(kind) in member.permissions
     }
-    # Every sync calls this, so both kinds share the queries.
-    orders, adjustments = _get_billed_records(member, date_range, list(kinds_by_name.values()))
-    amounts: defaultdict[tuple[str, datetime.date], Decimal] = defaultdict(lambda: ZERO_MONEY)
-    for kind, date, amount in [
-        *orders.values_list("kind", "date").annotate(Sum("total")),
-        *adjustments.values_list("order_kind", "date").annotate(Sum("adjustment_amount")),
-    ]:
-        amounts[kind, date] += amount
+    amounts = _sum_daily_amounts(member.company_id, date_range) if kinds_by_name else {}
     return [
         {"date": date, **{name: amounts[kind, date] for name, kind in kinds_by_name.items()}}
         for date in date_range.list_dates()
     ]
 
 
+def _sum_daily_amounts(company_id: UUID, date_range: DateRange) -> DailyAmounts:
+    amounts: DailyAmounts = defaultdict(lambda: ZERO_MONEY)
+    for query in _get_daily_amount_queries():
+        for kind, date, amount in query.fetch_rows(company_id=company_id, **date_range._asdict()):
+            amounts[kind, date] += amount
+    return amounts
+
+
+@cache
+def _get_daily_amount_queries() -> list[CompiledQuery[Any]]:
+    """Every sync runs these."""
+    date_range = (Parameter("start_date"), Parameter("end_date"))
+    orders, adjustments = _get_billed_records(Parameter("company_id"), date_range, list(OrderKind))
+    return [
+        CompiledQuery(orders.values_list("kind", "date").annotate(Sum("total"))),
+        CompiledQuery(
+            adjustments.values_list("order_kind", "date").annotate(Sum("adjustment_amount"))
+        ),
+    ]
+
+
 def _get_billed_records(
-    member: Member, date_range: DateRange, kinds: list[OrderKind]
+    company_id: UUID | Parameter,
+    date_range: DateRange | tuple[Parameter, Parameter],
+    kinds: list[OrderKind],
 ) -> tuple[QuerySet[Order], QuerySet[OrderEvent]]:
     """Return the orders and the adjustments that count in date_range."""
-    orders = get_company_records(Order, member).filter(
-        kind__in=kinds, status__in=BILLED_STATUSES, date__range=date_range
-    )
-    adjustments = get_company_records(OrderEvent, member).filter(
+    conditions = {"company": company_id, "date__range": date_range}
+    orders = Order.objects.filter(kind__in=kinds, status__in=BILLED_STATUSES, **conditions)
+    adjustments = OrderEvent.objects.filter(
         type__in=ADJUSTMENT_EVENT_TYPES,
-        date__range=date_range,
         order_kind__in=kinds,
         order__status__in=BILLED_STATUSES,
+        **conditions,
     )
     return orders, adjustments
 
@@ -83,7 +103,7 @@ def _get_billed_records(
 def _build_sources(
     kind: OrderKind, member: Member, date_range: DateRange, group_by: str
 ) -> list[FigureSource]:
-    orders, adjustments = _get_billed_records(member, date_range, [kind])
+    orders, adjustments = _get_billed_records(member.company_id, date_range, [kind])
     if group_by == "product":
         return [
             FigureSource(

@@ -7,9 +7,12 @@ from decimal import Decimal
 from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
+from django.db.models import F
+
 from panebook.common.decimals import ZERO, prorate_amount, round_money
 from panebook.common.limits import check_amount_limit, check_qty_limit
-from panebook.common.lookups import match_ids
+from panebook.common.lookups import IsAnyOf, format_id_array
+from panebook.common.queries import CompiledQuery, Parameter
 from panebook.companies.master_records import check_not_archived
 from panebook.companies.models import Warehouse
 from panebook.companies.records import insert_records, upsert_records
@@ -21,6 +24,13 @@ from panebook.stock.models import StockLevel, StockMovement
 
 # (product_id, warehouse_id)
 LevelKey = tuple[UUID, UUID]
+
+LEVELS_QUERY = CompiledQuery(
+    StockLevel.objects.filter(
+        IsAnyOf(F("product_id"), Parameter("product_ids")),
+        IsAnyOf(F("warehouse_id"), Parameter("warehouse_ids")),
+    )
+)
 
 
 class PostingOptions(TypedDict, total=False):
@@ -95,9 +105,9 @@ def post_movements(
 def load_levels(level_keys: Iterable[LevelKey]) -> dict[LevelKey, StockLevel]:
     """Return the level of each key, with an unsaved empty level where none is stored."""
     unique_keys = set(level_keys)
-    stored_levels = StockLevel.objects.filter(
-        match_ids("product_id", {product_id for product_id, _ in unique_keys}),
-        match_ids("warehouse_id", {warehouse_id for _, warehouse_id in unique_keys}),
+    stored_levels = LEVELS_QUERY.fetch_records(
+        product_ids=format_id_array({product_id for product_id, _ in unique_keys}),
+        warehouse_ids=format_id_array({warehouse_id for _, warehouse_id in unique_keys}),
     )
     levels = {(level.product_id, level.warehouse_id): level for level in stored_levels}
     return {

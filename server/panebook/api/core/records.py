@@ -11,12 +11,14 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+from django.db.models import F, Model, QuerySet
 from rest_framework import serializers
 
 from panebook.api.core.json import JsonObject
-from panebook.api.core.rows import CompiledIdQuery, fetch_json_rows
+from panebook.api.core.rows import fetch_json_rows
 from panebook.api.core.serializers import CamelCaseSerializer
+from panebook.common.lookups import IsAnyOf, format_id_array
+from panebook.common.queries import CompiledQuery, Parameter
 from panebook.companies.models import Member
 from panebook.companies.roles import ROLE_PERMISSIONS
 from panebook.companies.visibility import filter_visible_records, get_hidden_field_names
@@ -46,9 +48,8 @@ def serialize_records(
     serializer_class: type[RecordSerializer], records: QuerySet[Any], member: Member
 ) -> list[JsonObject]:
     """Return records with the fields that member sees, in one query per nesting level."""
-    layout = _get_layout(serializer_class, member.role)
-    rows = fetch_json_rows(records.values_list(*layout.columns.values()))
-    return _build_objects(serializer_class, rows, member)
+    query = compile_record_query(serializer_class, records, member.role)
+    return serialize_rows(serializer_class, fetch_json_rows(query), member)
 
 
 def serialize_record(
@@ -56,6 +57,30 @@ def serialize_record(
 ) -> JsonObject:
     """Return the stored state of record."""
     return _serialize_by_id(serializer_class, "id", [record.pk], member)[str(record.pk)][0]
+
+
+def compile_record_query(
+    serializer_class: type[RecordSerializer], records: QuerySet[Any], role: str
+) -> CompiledQuery[Any]:
+    """Select the columns of records that role sees."""
+    return CompiledQuery(records.values_list(*_get_layout(serializer_class, role).columns.values()))
+
+
+def serialize_rows(
+    serializer_class: type[RecordSerializer], rows: Iterable[Sequence[Any]], member: Member
+) -> list[JsonObject]:
+    """rows come from the query of compile_record_query."""
+    layout = _get_layout(serializer_class, member.role)
+    json_objects = [dict(zip(layout.columns, row, strict=True)) for row in rows]
+    if not json_objects:
+        return []
+    for relation_name, child_serializer_class in layout.nested_serializers.items():
+        foreign_key = getattr(serializer_class.Meta.model, relation_name).field
+        ids = [json_object["id"] for json_object in json_objects]
+        children_by_id = _serialize_by_id(child_serializer_class, foreign_key.attname, ids, member)
+        for json_object in json_objects:
+            json_object[relation_name] = children_by_id.get(json_object["id"], [])
+    return json_objects
 
 
 @cache
@@ -75,12 +100,13 @@ def _get_layout(serializer_class: type[RecordSerializer], role: str) -> RecordLa
 @cache
 def _get_id_query(
     serializer_class: type[RecordSerializer], field_name: str, role: str
-) -> CompiledIdQuery:
+) -> CompiledQuery[Any]:
     """Its rows hold field_name, then the columns of the layout."""
     model: type[Model] = serializer_class.Meta.model
-    records = filter_visible_records(model._default_manager.all(), ROLE_PERMISSIONS[role])
+    records = model._default_manager.filter(IsAnyOf(F(field_name), Parameter("ids")))
+    records = filter_visible_records(records, ROLE_PERMISSIONS[role])
     columns = _get_layout(serializer_class, role).columns.values()
-    return CompiledIdQuery(records.values_list(field_name, *columns), field_name)
+    return CompiledQuery(records.values_list(field_name, *columns))
 
 
 def _serialize_by_id(
@@ -90,25 +116,10 @@ def _serialize_by_id(
     member: Member,
 ) -> dict[str, list[JsonObject]]:
     """Return the records whose field_name is in ids, grouped by that id."""
-    rows = _get_id_query(serializer_class, field_name, member.role).fetch_rows(ids)
-    json_objects = _build_objects(serializer_class, (row[1:] for row in rows), member)
+    query = _get_id_query(serializer_class, field_name, member.role)
+    rows = fetch_json_rows(query, ids=format_id_array(ids))
+    json_objects = serialize_rows(serializer_class, (row[1:] for row in rows), member)
     objects_by_id = defaultdict(list)
     for row, json_object in zip(rows, json_objects, strict=True):
         objects_by_id[row[0]].append(json_object)
     return objects_by_id
-
-
-def _build_objects(
-    serializer_class: type[RecordSerializer], rows: Iterable[Sequence[Any]], member: Member
-) -> list[JsonObject]:
-    layout = _get_layout(serializer_class, member.role)
-    json_objects = [dict(zip(layout.columns, row, strict=True)) for row in rows]
-    if not json_objects:
-        return []
-    for relation_name, child_serializer_class in layout.nested_serializers.items():
-        foreign_key = getattr(serializer_class.Meta.model, relation_name).field
-        ids = [json_object["id"] for json_object in json_objects]
-        children_by_id = _serialize_by_id(child_serializer_class, foreign_key.attname, ids, member)
-        for json_object in json_objects:
-            json_object[relation_name] = children_by_id.get(json_object["id"], [])
-    return json_objects

@@ -1,6 +1,7 @@
 """Selects the records of a sync response: a delta, or a bounded snapshot."""
 
 from datetime import datetime
+from functools import cache
 from typing import Any
 
 import orjson
@@ -12,16 +13,23 @@ from rest_framework import serializers
 from panebook.api.contacts import ContactSerializer
 from panebook.api.core.json import JsonObject, encode_json
 from panebook.api.core.lists import NEWEST_FIRST
-from panebook.api.core.records import RecordSerializer, serialize_records
+from panebook.api.core.records import (
+    RecordSerializer,
+    compile_record_query,
+    serialize_records,
+    serialize_rows,
+)
+from panebook.api.core.rows import fetch_json_rows
 from panebook.api.finance import FinanceEntrySerializer
 from panebook.api.members import MemberSerializer
 from panebook.api.orders.records import OrderSerializer
 from panebook.api.products import ProductSerializer
 from panebook.api.stock.serializers import MovementSerializer, StockLevelSerializer
 from panebook.api.warehouses import WarehouseSerializer
+from panebook.common.queries import CompiledQuery, Parameter
 from panebook.companies.models import CompanyRecord, Member, Tombstone, Warehouse
 from panebook.companies.roles import Permission
-from panebook.companies.selectors import get_visible_records
+from panebook.companies.selectors import get_role_records, get_visible_records
 from panebook.contacts.models import Contact
 from panebook.finance.models import FinanceEntry
 from panebook.orders.models import IS_OPEN, IS_UNFINISHED, Order
@@ -62,10 +70,7 @@ CHANGED_COLLECTIONS_SQL = " UNION ALL ".join(
     " WHERE company_id = %(company_id)s HAVING max(sync_timestamp) > %(since)s"
     for name, (model, _) in COLLECTIONS.items()
 )
-
-
-class ChangeFilter(filters.FilterSet):
-    since = filters.IsoDateTimeFilter("sync_timestamp", "gt")
+SINCE_FILTER = filters.IsoDateTimeFilter("sync_timestamp", "gt")
 
 
 def read_changes(member: Member, since: datetime | None) -> JsonObject:
@@ -88,18 +93,24 @@ def _read_delta(member: Member, since: datetime) -> JsonObject | None:
     """Return the records changed after since, or None if a collection has too many."""
     delta: JsonObject = {name: [] for name in COLLECTIONS}
     for name in _find_changed_collections(member, since):
-        model, serializer_class = COLLECTIONS[name]
-        records = ChangeFilter({"since": since}, get_visible_records(model, member)).qs
-        delta[name] = serialize_records(
-            serializer_class, records[: MAX_DELTA_ROW_COUNT + 1], member
-        )
-        if len(delta[name]) > MAX_DELTA_ROW_COUNT:
+        query = _get_delta_query(name, member.role)
+        rows = fetch_json_rows(query, company_id=member.company_id, since=since)
+        if len(rows) > MAX_DELTA_ROW_COUNT:
             return None
+        _, serializer_class = COLLECTIONS[name]
+        delta[name] = serialize_rows(serializer_class, rows, member)
     return delta
 
 
+@cache
+def _get_delta_query(name: str, role: str) -> CompiledQuery[Any]:
+    model, serializer_class = COLLECTIONS[name]
+    records = SINCE_FILTER.filter(get_role_records(model, role), Parameter("since"))
+    return compile_record_query(serializer_class, records[: MAX_DELTA_ROW_COUNT + 1], role)
+
+
 def _find_changed_collections(member: Member, since: datetime) -> list[str]:
-    """Most writes change two or three collections, and building an ORM query costs the most."""
+    """Most writes change two or three collections, so this saves the queries of the others."""
     if since == member.company.sync_timestamp:
         return []
     with connection.cursor() as cursor:

@@ -8,12 +8,11 @@ from panebook.companies.errors import (
     RecordHasStockError,
 )
 from panebook.companies.master_records import (
-    UNFINISHED_ORDER_STATUSES,
     advance_updated_at,
     cap_updated_at,
     delete_or_archive_record,
 )
-from panebook.companies.models import Warehouse
+from panebook.companies.models import UNFINISHED_ORDER_STATUSES, Warehouse
 from panebook.companies.records import assign_fields, save_record
 from panebook.companies.selectors import get_company_records
 from panebook.companies.writes import WriteContext
