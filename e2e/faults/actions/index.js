@@ -25,7 +25,9 @@ function createContext(state, random) {
     random.pickItem(
       app
         .listRecords(app.selectRecords(state)[tableName])
-        .filter(record => record.syncStatus !== 'failed' && isSuitable(record)),
+        .filter(record => record.syncStatus !== 'failed' && isSuitable(record))
+        // Ids are random, so a table's own order would differ between runs of one seed.
+        .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1)),
     );
   return {
     clientId: randomUUID(),
