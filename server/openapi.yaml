@@ -2591,7 +2591,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/MovementBatch'
+                $ref: '#/components/schemas/StockCountResult'
           description: ''
         default:
           content:
@@ -5767,6 +5767,20 @@ components:
       - countedQty
       - expectedQty
       - productId
+    StockCountResult:
+      type: object
+      properties:
+        movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+        syncCursor:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - movements
+      - syncCursor
     StockLevel:
       type: object
       properties:

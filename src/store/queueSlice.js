@@ -18,6 +18,7 @@ import { sessionEnded, sessionStarted, syncReceived } from './events';
  * @property {import('../api/apiError').SerializedError} [error] Why it failed.
  * @property {boolean} [isUnanswered] It was sent and may have been committed.
  * @property {boolean} [isReplacement] It is the edited version of a failed write.
+ * @property {{from: string, to: string}} [cursorAdvance] See cursorAdvance.js.
  * @property {number} [serverErrorCount] The number of 500 responses so far.
  */
 

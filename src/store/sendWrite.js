@@ -1,6 +1,16 @@
 import { ErrorCode, serializeError } from '../api/apiError';
 import { connectivityChanged } from './connectionSlice';
-import { writeRemoved, writeSuperseded, writeUpserted } from './queueSlice';
+import {
+  applyCursorAdvance,
+  inheritCursorAdvance,
+  readCursorAdvance,
+} from './cursorAdvance';
+import {
+  selectWrites,
+  writeRemoved,
+  writeSuperseded,
+  writeUpserted,
+} from './queueSlice';
 import { getWriteType } from './writes/writeTypes';
 
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -82,13 +92,16 @@ function handleSendError(write, error) {
  * Sends one stored write and records the answer in the queue.
  * Resolves to a {@link import('./queueThunks').WriteResult}.
  */
-export function sendWrite(write) {
+export function sendWrite(queuedWrite) {
   return async (dispatch, getState, { apiClient }) => {
+    const write = inheritCursorAdvance(queuedWrite, selectWrites(getState()));
     let record;
     // Not awaited: the session must not change before the request is built.
     dispatch(updateWrite(write, { isUnanswered: true }));
     try {
-      const request = getWriteType(write.type).buildRequest(write);
+      const request = getWriteType(write.type).buildRequest(
+        applyCursorAdvance(write),
+      );
       const headers = { 'X-Attempt-Id': write.attemptId };
       record = (await apiClient.request({ ...request, headers })).data;
     } catch (error) {
@@ -97,7 +110,12 @@ export function sendWrite(write) {
     if (isSuperseded(write, record)) {
       dispatch(writeSuperseded(write));
     }
-    await dispatch(updateWrite(write, { status: 'acknowledged' }));
+    await dispatch(
+      updateWrite(write, {
+        status: 'acknowledged',
+        cursorAdvance: readCursorAdvance(write, record),
+      }),
+    );
     return { outcome: 'saved', record };
   };
 }

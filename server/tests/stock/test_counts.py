@@ -111,3 +111,25 @@ def test_recount_clears_needs_recount(shop):
     shop.count_stock(expected_qty="5", counted_qty="5")
 
     assert shop.get_level()["needsRecount"] is False
+
+
+def post_empty_count(shop, **fields):
+    line = {"productId": shop.product["id"], "expectedQty": "0", "countedQty": "0"}
+    return shop.owner.post(
+        "/stock-counts", warehouseId=shop.warehouse["id"], lines=[line], **fields
+    )
+
+
+def test_movement_with_the_cursor_that_its_count_returned_needs_no_recount(shop):
+    count = post_empty_count(shop, syncCursor=get_cursor(shop))
+
+    shop.scan_in("2", syncCursor=count["syncCursor"])
+
+    assert shop.get_level()["needsRecount"] is False
+
+
+def test_count_does_not_advance_its_cursor_past_another_count(shop):
+    cursor = get_cursor(shop)
+    post_empty_count(shop)
+
+    assert post_empty_count(shop, syncCursor=cursor)["syncCursor"] == cursor

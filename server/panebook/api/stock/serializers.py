@@ -61,6 +61,10 @@ class MovementBatchSerializer(CamelCaseSerializer):
     movements = MovementSerializer(many=True)
 
 
+class StockCountResultSerializer(MovementBatchSerializer):
+    sync_cursor = serializers.DateTimeField(allow_null=True)
+
+
 class SingleMovementSerializer(StockWriteSerializer):
     id = serializers.UUIDField(source="movement_id", required=False)
     product_id = serializers.UUIDField()

@@ -17,6 +17,7 @@ from panebook.api.stock.serializers import (
     MovementSerializer,
     RevaluationSerializer,
     ScanSerializer,
+    StockCountResultSerializer,
     StockCountSerializer,
     TransferSerializer,
 )
@@ -25,7 +26,7 @@ from panebook.companies.selectors import get_record
 from panebook.companies.writes import WriteContext
 from panebook.stock.models import MovementType, SourceType, StockMovement
 from panebook.stock.services.conversions import post_conversion
-from panebook.stock.services.counts import post_stock_count
+from panebook.stock.services.counts import advance_sync_cursor, post_stock_count
 from panebook.stock.services.movements import post_breakage, post_revaluation, post_scan
 from panebook.stock.services.reversals import reverse_movement
 from panebook.stock.services.transfers import post_transfer
@@ -81,9 +82,11 @@ class TransferView(APIView):
 
 
 class StockCountView(APIView):
-    @stock_endpoint(body=StockCountSerializer, response=MovementBatchSerializer)
+    @stock_endpoint(body=StockCountSerializer, response=StockCountResultSerializer)
     def post(self, write_context: WriteContext, values: JsonObject) -> JsonObject:
-        return _serialize_batch(write_context, post_stock_count(write_context, **values))
+        sync_cursor = advance_sync_cursor(write_context, values.get("sync_cursor"))
+        movements = post_stock_count(write_context, **values)
+        return _serialize_batch(write_context, movements) | {"syncCursor": sync_cursor}
 
 
 class ConversionView(APIView):

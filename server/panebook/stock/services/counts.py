@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import datetime
 from decimal import Decimal
 from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
@@ -11,7 +12,7 @@ from panebook.companies.writes import WriteContext
 from panebook.products.models import Product
 from panebook.stock.errors import StaleStockCountError
 from panebook.stock.ledger import MovementRequest, PostingOptions, load_levels, post_movements
-from panebook.stock.models import MovementType, SourceType, StockMovement
+from panebook.stock.models import MovementType, SourceType, StockLevel, StockMovement
 
 
 class CountLineInput(TypedDict):
@@ -55,6 +56,22 @@ def post_stock_count(
         level.needs_recount = False
     upsert_records(write_context, levels)
     return movements
+
+
+def advance_sync_cursor(
+    write_context: WriteContext, sync_cursor: datetime | None
+) -> datetime | None:
+    """Return the sync_cursor for movements entered after the count that is about to be posted.
+
+    It passes that count only if it passes no other, which those movements may have preceded.
+    """
+    if sync_cursor is None:
+        return None
+    # The redundant sync_timestamp condition lets the query use an index.
+    has_other_count = StockLevel.objects.filter(
+        company=write_context.company, sync_timestamp__gt=sync_cursor, counted_at__gt=sync_cursor
+    ).exists()
+    return sync_cursor if has_other_count else write_context.timestamp
 
 
 def _check_expected_quantities(warehouse: Warehouse, lines: Sequence[CountLineInput]) -> None:
