@@ -1,12 +1,15 @@
 """Matches rows to products, and keeps their SKUs and barcodes unique without a query per row."""
 
 from collections import defaultdict
-from collections.abc import Hashable, Iterable, Mapping
+from collections.abc import Hashable, Iterable, Mapping, Sequence
 from itertools import count
 from typing import Any
 
+from django.db.models import Q, QuerySet
 from django.utils.translation import gettext as _
 
+from panebook.companies.models import Member
+from panebook.companies.selectors import get_company_records
 from panebook.imports.errors import CellError
 from panebook.imports.planning.plan import UniqueValues, get_required_value
 from panebook.imports.reading.rows import Row
@@ -14,6 +17,18 @@ from panebook.imports.reading.text import fold_text
 from panebook.products.codes import normalize_barcode, normalize_sku
 from panebook.products.errors import DuplicateBarcodeError
 from panebook.products.models import Product
+
+
+def get_candidate_products(member: Member, rows: Sequence[Row]) -> QuerySet[Product]:
+    """Return the products that rows can update or conflict with. Without SKUs, that is all."""
+    products = get_company_records(Product, member)
+    sku_keys = [normalize_sku(row.values["sku"]) for row in rows if "sku" in row.values]
+    if not sku_keys:
+        return products
+    barcode_keys = [
+        normalize_barcode(row.values["barcode"]) for row in rows if "barcode" in row.values
+    ]
+    return products.filter(Q(sku_key__in=sku_keys) | Q(barcode_key__in=barcode_keys))
 
 
 class ProductIndex:

@@ -4,7 +4,6 @@ from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from typing import Any
 
-from panebook.companies.selectors import get_company_records
 from panebook.imports.models import ImportJob
 from panebook.imports.planning.opening_stock import STOCK_VALUE_NAMES, OpeningStockPlanner
 from panebook.imports.planning.plan import (
@@ -14,7 +13,7 @@ from panebook.imports.planning.plan import (
     get_required_value,
     plan_rows,
 )
-from panebook.imports.planning.product_index import ProductIndex
+from panebook.imports.planning.product_index import ProductIndex, get_candidate_products
 from panebook.imports.reading.rows import Row
 from panebook.products.models import Product, Unit
 from panebook.products.services import apply_product_changes, set_derived_fields
@@ -32,7 +31,7 @@ class _ProductPlanner:
         self.price_units: dict[str, set[str]] = {}
         self._job = job
         self._has_skus = any("sku" in row.values for row in rows)
-        self._index = ProductIndex(get_company_records(Product, job.member))
+        self._index = ProductIndex(get_candidate_products(job.member, rows))
         self._stock_planner = OpeningStockPlanner(job)
 
     def plan_row(self, row: Row) -> PlannedRow:
