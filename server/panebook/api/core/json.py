@@ -32,18 +32,13 @@ def camelize_keys(value: Any) -> Any:
 
 
 def encode_json(data: Any) -> bytes:
-    return orjson.dumps(data, default=_encode_decimal, option=orjson.OPT_UTC_Z)
+    # Unlike str, Decimal.__str__ raises TypeError for any other type.
+    return orjson.dumps(data, default=Decimal.__str__, option=orjson.OPT_UTC_Z)
 
 
 def build_json_response(body: bytes | memoryview, status_code: int = 200) -> HttpResponse:
     """DRF's Response would keep its data in a reference cycle until the next garbage collection."""
     return HttpResponse(body, content_type="application/json", status=status_code)
-
-
-def _encode_decimal(value: Any) -> str:
-    if not isinstance(value, Decimal):
-        raise TypeError(f"{type(value).__name__} is not JSON serializable")
-    return str(value)
 
 
 class JsonRenderer(BaseRenderer):
