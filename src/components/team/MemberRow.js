@@ -5,7 +5,7 @@ import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
 
-export default function MemberRow({ member, isSelf, onPress }) {
+export default function MemberRow({ member, isSelf, isSelected, onPress }) {
   const { t } = useTranslation();
   const { name, email, role, active } = member;
 
@@ -25,6 +25,7 @@ export default function MemberRow({ member, isSelf, onPress }) {
           tone={role === 'owner' ? 'info' : 'brand'}
         />
       }
+      isSelected={isSelected}
       onPress={onPress}
     />
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -6,9 +7,15 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import FirstLoadGate from '../../components/FirstLoadGate';
 import Screen from '../../components/Screen';
+import SplitView from '../../components/SplitView';
+import MemberForm from '../../components/team/MemberForm';
 import MemberRow from '../../components/team/MemberRow';
+import { useListSelection } from '../../hooks/useListSelection';
 import { selectMember } from '../../store/selectors/company';
-import { selectMembersByStatus } from '../../store/selectors/team';
+import {
+  selectMemberById,
+  selectMembersByStatus,
+} from '../../store/selectors/team';
 import { getMemberStatus } from '../../utils/members';
 
 export default function TeamScreen({ navigation }) {
@@ -20,10 +27,26 @@ export default function TeamScreen({ navigation }) {
     onPress: () => navigation.navigate('Invitation'),
   };
   const hasEmployees = members.length > 1;
+  const formRef = useRef(null);
+  const { detailId, highlightedId, openRecord } = useListSelection({
+    records: members,
+    selectRecordById: selectMemberById,
+    routeName: 'Member',
+    paramName: 'memberId',
+  });
 
-  return (
+  function openMember(memberId) {
+    if (highlightedId && highlightedId !== memberId) {
+      formRef.current.leaveForm(() => openRecord(memberId));
+    } else {
+      openRecord(memberId);
+    }
+  }
+
+  const list = (
     <Screen
       title={t('common.routes.Team')}
+      offlineMessage={t('team.offline')}
       primaryAction={
         hasEmployees && { icon: 'account-plus-outline', ...inviteAction }
       }
@@ -38,9 +61,8 @@ export default function TeamScreen({ navigation }) {
             <MemberRow
               member={member}
               isSelf={member.id === ownId}
-              onPress={() =>
-                navigation.navigate('Member', { memberId: member.id })
-              }
+              isSelected={member.id === highlightedId}
+              onPress={() => openMember(member.id)}
             />
           )}
           footer={
@@ -59,5 +81,16 @@ export default function TeamScreen({ navigation }) {
         />
       </FirstLoadGate>
     </Screen>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={
+        detailId && (
+          <MemberForm key={detailId} ref={formRef} memberId={detailId} />
+        )
+      }
+    />
   );
 }
