@@ -43,3 +43,12 @@ test.each([
 ])('on 31 March 2027, %s is %s to %s', (preset, startDate, endDate) => {
   expect(getPresetRange(preset, '2027-03-31')).toEqual({ startDate, endDate });
 });
+
+test('a time zone that the device lacks falls back to the device zone', () => {
+  const localTimestamp = new Date(2027, 0, 31, 23, 30).toISOString();
+
+  expect(getZonedDateTime(localTimestamp, 'Europe/Unreleased')).toEqual({
+    date: '2027-01-31',
+    time: '23:30',
+  });
+});

@@ -9,11 +9,23 @@ function pressSetting(labelKey) {
   };
 }
 
+async function openTimeZones(context) {
+  await pressSetting('settings.companyForm.title')(context);
+  await context.device.pressButton(context.t('settings.companyForm.timeZone'));
+}
+
 defineScenarios('settings', {
   owner: { height: 1100, run: openSettings },
   staff: { role: 'warehouse', run: openSettings },
   name: pressSetting('settings.editName'),
   language: pressSetting('settings.language'),
   company: { height: 1100, run: pressSetting('settings.companyForm.title') },
+  timeZones: openTimeZones,
+  async timeZoneSearch(context) {
+    await openTimeZones(context);
+    await context.page
+      .getByPlaceholder(context.t('common.search'))
+      .fill('UTC-3');
+  },
   signOut: pressSetting('settings.signOut.label'),
 });

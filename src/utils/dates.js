@@ -5,18 +5,30 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const MS_PER_MINUTE = 60000;
 const formattersByTimeZone = new Map();
 
+const ZONED_FORMAT_OPTIONS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+function createZonedFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      ...ZONED_FORMAT_OPTIONS,
+      timeZone,
+    });
+  } catch {
+    // An old device rejects a timeZone newer than its own database, and then uses its own zone.
+    return new Intl.DateTimeFormat('en-US', ZONED_FORMAT_OPTIONS);
+  }
+}
+
 function getZonedFormatter(timeZone) {
   if (!formattersByTimeZone.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-    formattersByTimeZone.set(timeZone, formatter);
+    formattersByTimeZone.set(timeZone, createZonedFormatter(timeZone));
   }
   return formattersByTimeZone.get(timeZone);
 }

@@ -9,8 +9,8 @@ import PickerList from './PickerList';
 
 const MAX_COUNT_WITHOUT_SEARCH = 14;
 
-function getSearchText(option) {
-  return `${option.label} ${option.subtitle ?? ''}`;
+function getSearchText({ label, subtitle, keywords }) {
+  return [label, subtitle, keywords].join(' ');
 }
 
 function SearchableOptions({ options, renderOption, onSelect }) {
@@ -29,7 +29,10 @@ function SearchableOptions({ options, renderOption, onSelect }) {
   );
 }
 
-/** Choose one of `options` ({ value, label, subtitle? }). Calls onClose, then onSelect(value). */
+/**
+ * Choose one of `options` ({ value, label, subtitle?, keywords? }); `keywords` is searched but not
+ * shown. Calls onClose, then onSelect(value).
+ */
 export default function OptionSheet({
   options,
   value,

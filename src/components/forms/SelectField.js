@@ -4,7 +4,7 @@ import { useFormField } from '../../hooks/useFormField';
 import OptionSheet from './OptionSheet';
 import PickerButton from './PickerButton';
 
-/** One of `options` ({ value, label, subtitle? }). Other props go to PickerButton. */
+/** One of `options`, as in OptionSheet. Other props go to PickerButton. */
 export default function SelectField({
   name,
   label,

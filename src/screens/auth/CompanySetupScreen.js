@@ -15,6 +15,7 @@ import {
   refreshMemberships,
   signOut,
 } from '../../store/sessionThunks';
+import { getTimeZoneOption } from '../../utils/timeZones';
 import { showToast } from '../../utils/toast';
 import { buildTextRule } from '../../utils/validation';
 
@@ -25,7 +26,7 @@ const schema = {
 };
 
 export default function CompanySetupScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const email = useSelector(state => state.session.email);
   const [clientId] = useState(() => createUuid());
@@ -88,7 +89,11 @@ export default function CompanySetupScreen() {
         autoComplete="name"
       />
       <TextField name="warehouseName" label={t('auth.setup.warehouseName')} />
-      <CurrencyField hint={t('auth.setup.timeZone', { timeZone })} />
+      <CurrencyField
+        hint={t('auth.setup.timeZone', {
+          timeZone: getTimeZoneOption(timeZone, i18n.language).label,
+        })}
+      />
     </AuthScreen>
   );
 }

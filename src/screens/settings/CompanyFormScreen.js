@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getTimeZone } from 'react-native-localize';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -7,9 +6,9 @@ import CurrencyField from '../../components/forms/CurrencyField';
 import FormScreen from '../../components/forms/FormScreen';
 import MoneyField from '../../components/forms/MoneyField';
 import NumberField from '../../components/forms/NumberField';
-import SelectField from '../../components/forms/SelectField';
 import TextField from '../../components/forms/TextField';
 import SectionTitle from '../../components/SectionTitle';
+import TimeZoneField from '../../components/settings/TimeZoneField';
 import { useForm } from '../../hooks/useForm';
 import { updateCompany } from '../../store/companyThunks';
 import { selectCompany } from '../../store/selectors/company';
@@ -54,7 +53,6 @@ export default function CompanyFormScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const company = useSelector(selectCompany);
-  const timeZones = new Set([company.timeZone, getTimeZone()]);
 
   const form = useForm({
     initialValues: buildInitialValues(company),
@@ -105,14 +103,7 @@ export default function CompanyFormScreen({ navigation }) {
       <SectionTitle title={t('settings.companyForm.region')} />
       <Card isPadded>
         <CurrencyField hint={t('settings.companyForm.currencyHint')} />
-        <SelectField
-          name="timeZone"
-          label={t('settings.companyForm.timeZone')}
-          hint={t('settings.companyForm.timeZoneHint')}
-          variant="box"
-          options={[...timeZones].map(value => ({ value, label: value }))}
-          disabled={timeZones.size === 1}
-        />
+        <TimeZoneField />
       </Card>
     </FormScreen>
   );
