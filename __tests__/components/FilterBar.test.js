@@ -1,12 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import FilterBar from '../../src/components/FilterBar';
 import FilterChip from '../../src/components/FilterChip';
-
-function fireLayout(element, layout) {
-  fireEvent(element, 'layout', { nativeEvent: { layout } });
-}
+import { fireLayout } from '../support/fireLayout';
 
 test.each([
   [270, 54],

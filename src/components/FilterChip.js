@@ -1,6 +1,7 @@
-import { use, useEffect, useState } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRevealWhenSelected } from '../hooks/useScrollReveal';
 import { radius, spacing, useColors } from '../theme';
 import AppText from './AppText';
 import { RevealChipContext } from './FilterBar';
@@ -22,20 +23,14 @@ export default function FilterChip({
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.card, borderColor: colors.fieldBorder };
 
-  const revealChip = use(RevealChipContext);
-  const [frame, setFrame] = useState(null);
-  useEffect(() => {
-    if (isSelected && frame) {
-      revealChip?.(frame);
-    }
-  }, [isSelected, frame, revealChip]);
+  const measureChip = useRevealWhenSelected(isSelected, use(RevealChipContext));
 
   return (
     <Touchable
       label={label}
       aria-selected={isSelected}
       disabled={disabled}
-      onLayout={event => setFrame(event.nativeEvent.layout)}
+      onLayout={measureChip}
       onPress={() => onPress()}
       style={styles.target}
     >

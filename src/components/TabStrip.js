@@ -3,10 +3,35 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useHorizontalOverflow } from '../hooks/useHorizontalOverflow';
 import { useLayout } from '../hooks/useLayout';
+import { useRevealWhenSelected } from '../hooks/useScrollReveal';
 import { spacing, useColors } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
+
+function Tab({ label, isActive, revealItem, onPress }) {
+  const colors = useColors();
+  const measureTab = useRevealWhenSelected(isActive, revealItem);
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isActive}
+      onLayout={measureTab}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <AppText variant="bodyBold" tone={isActive ? 'brand' : 'inactive'}>
+        {label}
+      </AppText>
+      {isActive && (
+        <View
+          style={[styles.underline, { backgroundColor: colors.text.brand }]}
+        />
+      )}
+    </Touchable>
+  );
+}
 
 /** `tabs` holds `{ key, label }`; falsy entries are skipped. */
 export default function TabStrip({ tabs, activeKey, onChange, style }) {
@@ -33,29 +58,13 @@ export default function TabStrip({ tabs, activeKey, onChange, style }) {
         {...overflow.scrollViewProps}
       >
         {tabs.filter(Boolean).map(({ key, label }) => (
-          <Touchable
+          <Tab
             key={key}
-            role="tab"
             label={label}
-            aria-selected={key === activeKey}
+            isActive={key === activeKey}
+            revealItem={overflow.revealItem}
             onPress={() => onChange(key)}
-            style={styles.tab}
-          >
-            <AppText
-              variant="bodyBold"
-              tone={key === activeKey ? 'brand' : 'inactive'}
-            >
-              {label}
-            </AppText>
-            {key === activeKey && (
-              <View
-                style={[
-                  styles.underline,
-                  { backgroundColor: colors.text.brand },
-                ]}
-              />
-            )}
-          </Touchable>
+          />
         ))}
       </ScrollView>
       {overflow.hasOverflow && (

@@ -1,27 +1,31 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useMeasuredWidth } from './useMeasuredWidth';
+import { useScrollReveal } from './useScrollReveal';
 
 /**
- * Tracks a horizontal ScrollView whose content has `padding` at each end. `onContainerLayout`
- * belongs on the view that holds it and its scroll button, whose width does not depend on that button.
+ * Adds the state of a scroll button to useScrollReveal, for content with `padding` at each end.
+ * `onContainerLayout` belongs on the view that holds the ScrollView and the button, whose width does
+ * not depend on that button.
  */
 export function useHorizontalOverflow(padding) {
-  const scrollViewRef = useRef(null);
+  const { revealItem, viewportWidth, scrollViewProps } = useScrollReveal();
   const [containerWidth, onContainerLayout] = useMeasuredWidth();
   const [contentWidth, setContentWidth] = useState(0);
-  const [isAtEnd, setIsAtEnd] = useState(false);
+  const [offset, setOffset] = useState(0);
+  const isAtEnd = offset + viewportWidth >= contentWidth - padding;
 
-  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    const visibleEnd = contentOffset.x + layoutMeasurement.width;
-    setIsAtEnd(visibleEnd >= contentWidth - padding);
+  function handleScroll(event) {
+    scrollViewProps.onScroll(event);
+    setOffset(event.nativeEvent.contentOffset.x);
   }
 
   function scrollToOtherEnd() {
+    const scrollView = scrollViewProps.ref.current;
     if (isAtEnd) {
-      scrollViewRef.current.scrollTo({ x: 0 });
+      scrollView.scrollTo({ x: 0 });
     } else {
-      scrollViewRef.current.scrollToEnd();
+      scrollView.scrollToEnd();
     }
   }
 
@@ -29,10 +33,10 @@ export function useHorizontalOverflow(padding) {
     hasOverflow: containerWidth > 0 && contentWidth - padding > containerWidth,
     isAtEnd,
     scrollToOtherEnd,
+    revealItem,
     onContainerLayout,
     scrollViewProps: {
-      ref: scrollViewRef,
-      scrollEventThrottle: 16,
+      ...scrollViewProps,
       onContentSizeChange: width => setContentWidth(width),
       onScroll: handleScroll,
     },
