@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 
 import ErrorBoundary from './src/components/ErrorBoundary';
-import ToastHost from './src/components/ToastHost';
+import ToastProvider from './src/components/ToastProvider';
 import { AdaptersContext } from './src/hooks/useAdapters';
 import { useDownloadCleanup } from './src/hooks/useDownloadCleanup';
 import { useLanguagePreference } from './src/hooks/useLanguagePreference';
@@ -58,10 +58,11 @@ export default function App({ adapters, apiUrl }) {
           <Provider store={store}>
             <AdaptersContext value={adapters}>
               <StoreEffects apiUrl={apiUrl} />
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
-              <ToastHost />
+              <ToastProvider>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </ToastProvider>
             </AdaptersContext>
           </Provider>
         </I18nextProvider>

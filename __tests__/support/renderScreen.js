@@ -9,7 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import ConfirmProvider from '../../src/components/ConfirmProvider';
-import ToastHost from '../../src/components/ToastHost';
+import ToastProvider from '../../src/components/ToastProvider';
 import { AdaptersContext } from '../../src/hooks/useAdapters';
 import { i18n } from '../../src/i18n';
 import { createTestAdapters } from './testAdapters';
@@ -63,27 +63,31 @@ export function renderScreen(
       <AdaptersContext.Provider value={adapters}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <ConfirmProvider>
-              <NavigationContainer ref={navigation} initialState={initialState}>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name={routeName}>
-                    {screenProps => (
-                      <element.type {...screenProps} {...element.props} />
-                    )}
-                  </Stack.Screen>
-                  {DESTINATION_ROUTE_NAMES.filter(
-                    name => name !== routeName,
-                  ).map(name => (
-                    <Stack.Screen
-                      key={name}
-                      name={name}
-                      component={destinations[name] ?? EmptyScreen}
-                    />
-                  ))}
-                </Stack.Navigator>
-              </NavigationContainer>
-            </ConfirmProvider>
-            <ToastHost />
+            <ToastProvider>
+              <ConfirmProvider>
+                <NavigationContainer
+                  ref={navigation}
+                  initialState={initialState}
+                >
+                  <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name={routeName}>
+                      {screenProps => (
+                        <element.type {...screenProps} {...element.props} />
+                      )}
+                    </Stack.Screen>
+                    {DESTINATION_ROUTE_NAMES.filter(
+                      name => name !== routeName,
+                    ).map(name => (
+                      <Stack.Screen
+                        key={name}
+                        name={name}
+                        component={destinations[name] ?? EmptyScreen}
+                      />
+                    ))}
+                  </Stack.Navigator>
+                </NavigationContainer>
+              </ConfirmProvider>
+            </ToastProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </AdaptersContext.Provider>

@@ -7,6 +7,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { spacing } from '../theme';
 import Banner from './Banner';
+import ToastAnchor from './ToastAnchor';
 
 // Every online write is pending briefly; the delay keeps the banner from flashing.
 const PENDING_DELAY_MS = 3000;
@@ -95,11 +96,13 @@ export default function SyncBanner({ offlineMessage, style }) {
     return null;
   }
   return (
-    <Banner
-      {...notice}
-      onPress={isQueueScreen ? undefined : () => navigation.navigate('Queue')}
-      style={style ?? (isWide ? styles.inset : styles.fullWidth)}
-    />
+    <ToastAnchor>
+      <Banner
+        {...notice}
+        onPress={isQueueScreen ? undefined : () => navigation.navigate('Queue')}
+        style={style ?? (isWide ? styles.inset : styles.fullWidth)}
+      />
+    </ToastAnchor>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import {
   AccessibilityInfo,
   ActivityIndicator,
@@ -23,13 +23,28 @@ const ICONS_BY_TONE = {
   error: 'alert-circle',
 };
 
-function ToastMessage({ tone, message, isProgress }) {
+/** Returns the window coordinate of the bottom edge of `anchor`, or 0 without one. */
+function useAnchorBottom(anchor, message) {
+  const [bottom, setBottom] = useState(0);
+  // An anchor can scroll, so each message measures it again.
+  useLayoutEffect(() => {
+    anchor?.viewRef.current?.measureInWindow((x, y, width, height) =>
+      setBottom(y + height),
+    );
+  }, [anchor, message]);
+  return anchor ? bottom : 0;
+}
+
+function ToastMessage({ tone, message, isProgress, anchor, topOffset }) {
   const colors = useColors();
   const { isWide } = useLayout();
+  const anchorBottom = useAnchorBottom(anchor, message);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
+  // Toast reads its topOffset only in show(), which can precede the change of screen.
+  const marginTop = Math.max(0, anchorBottom + spacing.sm - topOffset);
   const colorStyle = {
     backgroundColor: colors.tint[tone],
     borderColor: colors.text[tone],
@@ -43,6 +58,7 @@ function ToastMessage({ tone, message, isProgress }) {
         styles.toast,
         isWide ? styles.contentWidth : styles.fullWidth,
         colorStyle,
+        { marginTop },
       ]}
     >
       {isProgress ? (
@@ -57,17 +73,18 @@ function ToastMessage({ tone, message, isProgress }) {
   );
 }
 
-const toastConfig = {
-  message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
-};
-
-export default function ToastHost() {
-  const insets = useSafeAreaInsets();
+/** `anchor` is the state of ToastProvider. */
+export default function ToastHost({ anchor }) {
+  const topOffset = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  const renderMessage = ({ isVisible, props }) =>
+    isVisible && (
+      <ToastMessage {...props} anchor={anchor} topOffset={topOffset} />
+    );
   return (
     <Toast
       type="message"
-      config={toastConfig}
-      topOffset={insets.top + HEADER_CLEARANCE}
+      config={{ message: renderMessage }}
+      topOffset={topOffset}
     />
   );
 }
