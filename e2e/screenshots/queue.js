@@ -134,6 +134,19 @@ defineScenarios('queue', {
     },
   },
 
+  orderOfDiscardedProduct: {
+    createAccount: createOwner,
+    async run(context) {
+      const { device, t } = context;
+      await showHeldBack(context);
+      await device.setOffline(true);
+      await device.pressButton(t('common.discard'));
+      await device.pressButton(t('queue.discardConfirm'));
+      await device.pressButton(t('common.back'));
+      await device.pressButton('Riverside Glazing');
+    },
+  },
+
   newerEditWon: {
     createAccount: createOwner,
     async run(context) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
-import { selectContactById } from '../../store/selectors/contacts';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { getEntryKind, getEntryScopeKind } from '../../utils/financeEntries';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -27,7 +27,7 @@ function EntryListRow({
   const { formatPaymentMethod, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
   const contactName = useSelector(
-    state => hasContactName && selectContactById(state, entry.contactId)?.name,
+    state => hasContactName && selectContactName(state, entry),
   );
   const kindName = t(`finance.kinds.${getEntryKind(entry)}`);
   // The note of an income or expense says what it was for.

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectToday } from '../../store/selectors/company';
-import { selectContactById } from '../../store/selectors/contacts';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { spacing } from '../../theme';
 import { isPositive } from '../../utils/decimal';
 import { buildRow } from '../../utils/portionForm';
@@ -30,9 +30,7 @@ export default function PortionFormScreen({
 }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const contactName = useSelector(
-    state => selectContactById(state, order.contactId)?.name,
-  );
+  const contactName = useSelector(state => selectContactName(state, order));
   const getLabel = name =>
     t(`fulfillment.${stage}.${name}`, { context: order.kind });
   const hasQty = items.some(item => isPositive(item.qty));

@@ -6,9 +6,9 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { usePermissions } from '../../hooks/usePermissions';
-import { selectContactById } from '../../store/selectors/contacts';
 import { selectFinanceEntryById } from '../../store/selectors/finance';
 import { selectRecentActivity } from '../../store/selectors/home';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { canOpenSourceOrder } from '../../utils/movementKinds';
 import { getAdjustedTotal } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
@@ -29,9 +29,7 @@ function OrderActivity({ record: order }) {
   const { canViewPrices } = usePermissions();
   const { formatMoneyOfKind, formatRelativeDate } = useFormat();
   const { isNarrow } = useLayout();
-  const contactName = useSelector(
-    state => selectContactById(state, order.contactId)?.name,
-  );
+  const contactName = useSelector(state => selectContactName(state, order));
   const isSale = order.kind === 'sale';
   const number = order.number ?? t('orders.unnumbered');
   const date = formatRelativeDate(order.date);

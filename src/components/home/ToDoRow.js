@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useLayout } from '../../hooks/useLayout';
-import { selectContactById } from '../../store/selectors/contacts';
 import { selectLineTotals } from '../../store/selectors/orders';
 import { selectProductById } from '../../store/selectors/products';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { selectWarehouseById } from '../../store/selectors/warehouses';
 import { isPositive } from '../../utils/decimal';
 import { getRemainingQty } from '../../utils/orders';
@@ -54,9 +54,7 @@ function RemainingQuantities({ order }) {
 
 function OrderToDoRow({ type, order, isSelected, onOrderPress }) {
   const { t } = useTranslation();
-  const contactName = useSelector(
-    state => selectContactById(state, order.contactId)?.name,
-  );
+  const contactName = useSelector(state => selectContactName(state, order));
   return (
     <ListRow
       leading={<ToDoBadge type={type} />}

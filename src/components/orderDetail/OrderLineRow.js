@@ -34,6 +34,10 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
     );
   }
 
+  function openProduct() {
+    navigation.navigate('ProductDetail', { productId: product.id });
+  }
+
   const chips = [
     isConfirmed &&
       buildChip(
@@ -69,9 +73,7 @@ function OrderLineRow({ line, product, kind, isConfirmed }) {
           {!areChipsBelowText && chips}
         </>
       }
-      onPress={() =>
-        navigation.navigate('ProductDetail', { productId: product.id })
-      }
+      onPress={product.id ? openProduct : undefined}
     >
       {areChipsBelowText && chips.length > 0 && (
         <View style={styles.chips}>{chips}</View>

@@ -5,7 +5,10 @@ import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
-import { selectWarehouseById } from '../../store/selectors/warehouses';
+import {
+  selectContactName,
+  selectWarehouseName,
+} from '../../store/selectors/recordNames';
 import { spacing } from '../../theme';
 import { getAdjustedTotal, isOrderPosted } from '../../utils/orders';
 import { canManageOrderKind } from '../../utils/permissions';
@@ -41,9 +44,8 @@ function OrderSummaryCard({ order, products, contact }) {
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
   const canManage = canManageOrderKind(usePermissions(), order.kind);
-  const warehouseName = useSelector(
-    state => selectWarehouseById(state, order.warehouseId)?.name,
-  );
+  const contactName = useSelector(state => selectContactName(state, order));
+  const warehouseName = useSelector(state => selectWarehouseName(state, order));
   const isCancelled = order.status === 'cancelled';
   const isAwaitingShipment =
     order.kind === 'sale' && order.status === 'confirmed';
@@ -55,7 +57,7 @@ function OrderSummaryCard({ order, products, contact }) {
   return (
     <Card>
       <ListRow
-        title={contact?.name}
+        title={contactName}
         subtitle={joinDetails([formatDate(order.date), warehouseName])}
         trailing={
           <>
@@ -63,7 +65,7 @@ function OrderSummaryCard({ order, products, contact }) {
             <SyncStatusChip status={order.syncStatus} />
           </>
         }
-        onPress={canManage ? openContact : undefined}
+        onPress={canManage && contact ? openContact : undefined}
         style={styles.contact}
       />
       <View style={styles.figures}>

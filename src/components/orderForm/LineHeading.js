@@ -33,11 +33,10 @@ function LineStockText({ item: { line, product }, warehouseId }) {
 
 /** The product of a line with its stock on hand, the line's `amount` and its menu. */
 export default function LineHeading({ item, amount, warehouseId, actions }) {
-  const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { isNarrow } = useLayout();
   const { product } = item;
-  const name = product.name || t('orderForm.deletedProduct');
+  const { name } = product;
 
   return (
     <View style={styles.heading}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
-import { selectContactById } from '../../store/selectors/contacts';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { spacing } from '../../theme';
 import { isPositive } from '../../utils/decimal';
 import { getAdjustedTotal, isOrderUnpaid } from '../../utils/orders';
@@ -38,9 +38,7 @@ function OrderRow({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const contactName = useSelector(
-    state => selectContactById(state, order.contactId)?.name,
-  );
+  const contactName = useSelector(state => selectContactName(state, order));
   const number = order.number ?? t('orders.unnumbered');
   // The warehouse role receives orders without amounts.
   const amounts =

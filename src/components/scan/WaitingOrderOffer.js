@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { useFormat } from '../../hooks/useFormat';
-import { selectContactById } from '../../store/selectors/contacts';
 import { selectOrdersWaitingForProduct } from '../../store/selectors/orders';
+import { selectContactName } from '../../store/selectors/recordNames';
 import { radius, spacing, useColors } from '../../theme';
 import { getWaitingQty, ORDER_KIND_BY_SCAN_TYPE } from '../../utils/stockEntry';
 import { joinDetails } from '../../utils/text';
@@ -23,8 +23,8 @@ export default function WaitingOrderOffer({ type, product, onChoose }) {
   const orders = useSelector(state =>
     selectOrdersWaitingForProduct(state, kind, product.id),
   );
-  const contacts = useSelector(
-    state => orders.map(order => selectContactById(state, order.contactId)),
+  const contactNames = useSelector(
+    state => orders.map(order => selectContactName(state, order)),
     shallowEqual,
   );
 
@@ -34,7 +34,7 @@ export default function WaitingOrderOffer({ type, product, onChoose }) {
 
   const options = orders.map((order, index) => ({
     value: order.id,
-    label: contacts[index]?.name,
+    label: contactNames[index],
     subtitle: joinDetails([
       t(`scan.${type}.waitingQty`, {
         qty: formatQtyWithUnit(getWaitingQty(order, product.id), product.unit),

@@ -15,7 +15,7 @@ export default function MovementCard({ movement, onProductPress }) {
   const { t } = useTranslation();
   const { formatCost, formatDate, formatDateTime, formatUnitCost } =
     useFormat();
-  const { product, reasonLabel, location, memberName } =
+  const { product, productName, reasonLabel, location, memberName } =
     useMovementLabels(movement);
   const { qty, unitCost, costAmount, date, createdAt } = movement;
   const isBackdated = formatDate(date) !== formatDate(createdAt);
@@ -37,11 +37,11 @@ export default function MovementCard({ movement, onProductPress }) {
 
   return (
     <Card>
-      {product && (
+      {productName && (
         <ListRow
-          leading={<ProductThumbnail product={product} />}
-          title={product.name}
-          subtitle={product.sku}
+          leading={product && <ProductThumbnail product={product} />}
+          title={productName}
+          subtitle={product?.sku}
           trailing={
             <MovementFigure
               movement={movement}

@@ -36,12 +36,13 @@ export default function MovementDetail({
   const { productId, sourceId: orderId } = movement;
 
   const footerButtons = [
-    canReverseMovement(movement, permissions) && {
-      variant: 'secondary',
-      icon: 'undo-variant',
-      label: t('stock.reversal.action'),
-      onPress: () => setReversalTarget(movement),
-    },
+    product &&
+      canReverseMovement(movement, permissions) && {
+        variant: 'secondary',
+        icon: 'undo-variant',
+        label: t('stock.reversal.action'),
+        onPress: () => setReversalTarget(movement),
+      },
     canOpenSourceOrder(movement, permissions) && {
       label: t('stock.openOrder'),
       onPress: () => navigation.push('OrderDetail', { orderId }),
@@ -55,7 +56,7 @@ export default function MovementDetail({
   const card = (
     <MovementCard
       movement={movement}
-      onProductPress={hasProductLink ? openProduct : undefined}
+      onProductPress={hasProductLink && product ? openProduct : undefined}
     />
   );
 

@@ -46,7 +46,7 @@ function MovementRow({
 }) {
   const { formatDate, formatShortDate, formatTime } = useFormat();
   const today = useSelector(selectToday);
-  const { product, kindLabel, reasonLabel, location, memberName } =
+  const { product, productName, kindLabel, reasonLabel, location, memberName } =
     useMovementLabels(movement);
 
   function formatWhen({ date, createdAt }) {
@@ -69,7 +69,7 @@ function MovementRow({
   return (
     <ListRow
       leading={<IconBadge {...badge} />}
-      title={hasProductName ? product?.name ?? kindLabel : kindLabel}
+      title={hasProductName ? productName ?? kindLabel : kindLabel}
       subtitle={<DetailLine parts={[summary, movement.sourceNumber]} />}
       trailing={
         <MovementFigure

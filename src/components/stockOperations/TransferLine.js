@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectProductById } from '../../store/selectors/products';
+import {
+  DELETED_PRODUCT,
+  selectProductById,
+} from '../../store/selectors/products';
 import { spacing } from '../../theme';
 import { readNumberInput } from '../../utils/numberInput';
 import QuantityField from '../forms/QuantityField';
@@ -13,11 +16,9 @@ import StockChangeRow from './StockChangeRow';
 export default function TransferLine({ form, index, onRemove }) {
   const { t } = useTranslation();
   const { productId, qty } = form.values.lines[index];
-  // A reopened transfer can refer to a product whose creation was discarded.
   const product = useSelector(state => selectProductById(state, productId)) ?? {
+    ...DELETED_PRODUCT,
     id: productId,
-    name: t('products.missing.title'),
-    unit: 'sheet',
   };
   const { name } = product;
 

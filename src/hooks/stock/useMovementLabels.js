@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectProductById } from '../../store/selectors/products';
+import {
+  selectProductName,
+  selectWarehouseName,
+} from '../../store/selectors/recordNames';
 import { selectMemberById } from '../../store/selectors/team';
-import { selectWarehouseById } from '../../store/selectors/warehouses';
 import { getMovementKind } from '../../utils/movementKinds';
 
 function selectLocationText(state, movement) {
@@ -14,7 +17,7 @@ function selectLocationText(state, movement) {
       : [warehouseId, counterpartWarehouseId];
   return warehouseIds
     .filter(Boolean)
-    .map(id => selectWarehouseById(state, id)?.name)
+    .map(id => selectWarehouseName(state, movement, id))
     .join(' → ');
 }
 
@@ -25,6 +28,7 @@ export function useMovementLabels(movement) {
   const kindName = t(`movements.kinds.${getMovementKind(movement)}`);
   return {
     product: useSelector(state => selectProductById(state, productId)),
+    productName: useSelector(state => selectProductName(state, movement)),
     kindLabel: reversesId
       ? t('movements.reversal', { kind: kindName })
       : kindName,

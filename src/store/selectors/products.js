@@ -4,10 +4,18 @@ import { compareValues, getFacetValue } from '../../utils/productFilters';
 import { BY_NAME } from '../sortOrders';
 import { createRecordCounter, createValueSet } from '../tableAggregate';
 import { createSortedList, createTableIndex } from '../tableIndex';
+import { getDeletedRecordName } from './recordNames';
 import { selectRecordById, selectRecords } from './records';
 
 /** A product that only unsynced orders refer to can be deleted, or its creation discarded. */
-export const DELETED_PRODUCT = { name: '', unit: 'sheet', archived: true };
+export const DELETED_PRODUCT = {
+  // A getter, because the language can change.
+  get name() {
+    return getDeletedRecordName('products');
+  },
+  unit: 'sheet',
+  archived: true,
+};
 
 const countProducts = createRecordCounter();
 const listActiveProducts = createSortedList(

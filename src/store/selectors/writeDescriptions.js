@@ -1,6 +1,17 @@
+import { selectIsFirstLoad } from '../cacheSlice';
 import { getRecord } from '../table';
 import { getWriteType } from '../writes/writeTypes';
+import { getDeletedRecordName } from './recordNames';
 import { selectRecordById } from './records';
+
+const MASTER_TABLE_NAMES = ['products', 'contacts', 'warehouses'];
+
+function buildDeletedRecord(state, tableName) {
+  // The queue can outlive the cache, until the next snapshot arrives.
+  const isDeleted =
+    MASTER_TABLE_NAMES.includes(tableName) && !selectIsFirstLoad(state);
+  return isDeleted ? { name: getDeletedRecordName(tableName) } : undefined;
+}
 
 // A record that a queued write deletes is still named in descriptions, from
 // the cache or from the payload that creates it.
@@ -11,7 +22,8 @@ function findDescribedRecord(state, tableName, id) {
   return (
     selectRecordById(state, tableName, id) ??
     getRecord(state.cache[tableName], id) ??
-    state.queue.writes.find(write => write.payload.id === id)?.payload
+    state.queue.writes.find(write => write.payload.id === id)?.payload ??
+    buildDeletedRecord(state, tableName)
   );
 }
 

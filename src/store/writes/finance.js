@@ -30,10 +30,11 @@ function formatAmount(
   { format, findRecord },
   options,
 ) {
-  const record =
-    findRecord('contacts', contactId) ?? findRecord('orders', orderId);
+  const kind =
+    findRecord('contacts', contactId)?.kind ??
+    findRecord('orders', orderId)?.kind;
   return format.formatMoneyOfKind(
-    record?.kind ?? getEntryScopeKind({ type }),
+    kind ?? getEntryScopeKind({ type }),
     amount,
     options,
   );
