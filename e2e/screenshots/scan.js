@@ -49,6 +49,19 @@ async function createLargeAreaOwner(stack) {
   return owner;
 }
 
+async function createOwnerWithOrders(stack, orderCount) {
+  const owner = await createOwner(stack);
+  const product = await createProduct(owner);
+  const customer = await createCustomer(owner);
+  await postStockIn(owner, product, { qty: '200' });
+  for (let index = 0; index < orderCount; index += 1) {
+    await createOrder(owner, customer, {
+      lines: [{ productId: product.id, qty: '120', unitPrice: '180' }],
+    });
+  }
+  return owner;
+}
+
 defineScenarios('scan', {
   ready: context => openScanner(context),
   cameraUndetermined: buildCameraRun('undetermined'),
@@ -62,6 +75,17 @@ defineScenarios('scan', {
   },
   stockOut: { role: 'warehouse', run: buildScanRun(SKU) },
   areaStockIn: buildScanRun('CL-6-CUT', 'in'),
+  waitingOrder: {
+    createAccount: stack => createOwnerWithOrders(stack, 1),
+    run: buildScanRun(SKU),
+  },
+  waitingOrderChoice: {
+    createAccount: stack => createOwnerWithOrders(stack, 2),
+    async run(context) {
+      await buildScanRun(SKU)(context);
+      await context.device.pressButton(context.t('scan.out.chooseOrder'));
+    },
+  },
   unknownCode: buildScanRun('4006381333931'),
   archivedProduct: {
     createAccount: createArchivedProductOwner,

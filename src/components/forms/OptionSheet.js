@@ -10,7 +10,9 @@ import PickerList from './PickerList';
 const MAX_COUNT_WITHOUT_SEARCH = 14;
 
 function getSearchText({ label, subtitle, keywords }) {
-  return [label, subtitle, keywords].join(' ');
+  return [label, typeof subtitle === 'string' ? subtitle : '', keywords].join(
+    ' ',
+  );
 }
 
 function SearchableOptions({ options, renderOption, onSelect }) {

@@ -8,7 +8,7 @@ import { selectOrdersWaitingForProduct } from '../../store/selectors/orders';
 import { selectContactName } from '../../store/selectors/recordNames';
 import { radius, spacing, useColors } from '../../theme';
 import { getWaitingQty, ORDER_KIND_BY_SCAN_TYPE } from '../../utils/stockEntry';
-import { joinDetails } from '../../utils/text';
+import DetailLine from '../DetailLine';
 import OptionSheet from '../forms/OptionSheet';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -35,12 +35,20 @@ export default function WaitingOrderOffer({ type, product, onChoose }) {
   const options = orders.map((order, index) => ({
     value: order.id,
     label: contactNames[index],
-    subtitle: joinDetails([
-      t(`scan.${type}.waitingQty`, {
-        qty: formatQtyWithUnit(getWaitingQty(order, product.id), product.unit),
-      }),
-      order.number,
-    ]),
+    keywords: order.number,
+    subtitle: (
+      <DetailLine
+        parts={[
+          t(`scan.${type}.waitingQty`, {
+            qty: formatQtyWithUnit(
+              getWaitingQty(order, product.id),
+              product.unit,
+            ),
+          }),
+          order.number,
+        ]}
+      />
+    ),
   }));
   const [firstOption] = options;
   const rowProps =
