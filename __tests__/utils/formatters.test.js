@@ -26,6 +26,7 @@ test.each([
   ['formatQtyWithUnit', ['-1.000', 'sheet'], '−1 sheet'],
   ['formatQtyWithUnit', ['312.564', 'm2'], '312.564 m²'],
   ['formatQtyWithUnit', ['1223.26', 'm2'], '1,223.260 m²'],
+  ['formatWeightCases', ['3348.9'], '66.98 weight cases'],
   ['formatWeight', ['3348.9'], '3,348.9\u00A0kg'],
   ['formatPercent', ['27.75'], '27.8%'],
   ['formatSize', [{ widthMm: 2440, heightMm: 1830 }], '2440 × 1830'],

@@ -11,6 +11,7 @@ import {
   getCurrencySymbol,
   isAbsent,
 } from './formatNumbers';
+import { convertKgToWeightCases } from './glassTotals';
 import { GLASS_TYPES, PAYMENT_METHODS } from './presets';
 import { joinDetails } from './text';
 
@@ -50,6 +51,8 @@ function createQtyFormatters({ t }) {
   const formatCutPieces = pieceCount =>
     t('glass.cutPieces', { pieces: formatPieceCount(pieceCount) });
   const formatWeight = weightKg => `${formatNumber(weightKg)}\u00A0kg`;
+  const formatWeightCaseCount = weightKg =>
+    formatNumber(convertKgToWeightCases(weightKg), { decimalPlaces: 2 });
   return {
     formatNumber,
     formatQty,
@@ -58,6 +61,9 @@ function createQtyFormatters({ t }) {
     formatPieceCount,
     formatCutPieces,
     formatWeight,
+    formatWeightCaseCount,
+    formatWeightCases: weightKg =>
+      t('glass.weightCases', { caseCount: formatWeightCaseCount(weightKg) }),
     /** Takes the result of calculateGlassTotals. */
     formatGlassTotals: ({ sheetQty, pieceCount, areaM2, weightKg }) =>
       joinDetails([

@@ -2,6 +2,7 @@ import { MM2_PER_M2 } from './area';
 import { roundQty, toDecimal, toThousandths } from './decimal';
 
 const KG_PER_M2_PER_MM = '2.5';
+const KG_PER_WEIGHT_CASE = 50;
 
 function getUnitAreaMm2({ unit, widthMm, heightMm }) {
   return unit === 'm2' ? MM2_PER_M2 : (widthMm ?? 0) * (heightMm ?? 0);
@@ -44,4 +45,8 @@ export function calculateGlassTotals(items) {
     areaM2: roundQty(fromThousandths(area).dividedBy(MM2_PER_M2)),
     weightKg: weightKg.toFixed(1),
   };
+}
+
+export function convertKgToWeightCases(weightKg) {
+  return toDecimal(weightKg).dividedBy(KG_PER_WEIGHT_CASE);
 }

@@ -82,6 +82,7 @@ test('shows the sheets, area and weight', () => {
   renderDetail(buildOrder());
 
   expect(screen.getByText('5 sheets · 22.326 m² · 334.9 kg')).toBeOnTheScreen();
+  expect(screen.getByText('6.70 weight cases')).toBeOnTheScreen();
 });
 
 test('lists a receipt with its author, time and method', () => {

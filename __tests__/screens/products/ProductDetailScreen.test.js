@@ -46,6 +46,7 @@ test('shows the on-hand total with its area and weight', () => {
 
   expect(screen.getByText('70 sheets')).toBeOnTheScreen();
   expect(screen.getByText('312.564 m² · 4,688.5 kg')).toBeOnTheScreen();
+  expect(screen.getByText('93.77 weight cases')).toBeOnTheScreen();
 });
 
 test('shows the owner the average cost across warehouses', () => {

@@ -22,6 +22,7 @@ test.each([
   ['sheets', '7'],
   ['area', '44.652 m²'],
   ['weight', '669.8 kg'],
+  ['weight cases', '13.40'],
   ['value', '¥1,230.00'],
 ])('shows the %s of the stock', (figureName, expectedText) => {
   renderWarehouses();

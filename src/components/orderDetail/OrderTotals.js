@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { selectLineTotals } from '../../store/selectors/orders';
 import { spacing } from '../../theme';
-import { isZero, negateMoney } from '../../utils/decimal';
+import { isPositive, isZero, negateMoney } from '../../utils/decimal';
 import { isOrderPosted, isOrderUnpaid } from '../../utils/orders';
 import AppText from '../AppText';
 import DetailRow from '../DetailRow';
@@ -30,7 +30,7 @@ function listAmountRows(order) {
 /** The order's glass, and the sum from its total down to what is outstanding. */
 export default function OrderTotals({ order }) {
   const { t } = useTranslation();
-  const { formatGlassTotals, formatMoney } = useFormat();
+  const { formatGlassTotals, formatMoney, formatWeightCases } = useFormat();
   const glassTotals = useSelector(state =>
     selectLineTotals(state, order.lines),
   );
@@ -38,9 +38,20 @@ export default function OrderTotals({ order }) {
 
   return (
     <View style={styles.totals}>
-      <AppText variant="secondaryBold" tone="secondary" style={styles.row}>
-        {formatGlassTotals(glassTotals)}
-      </AppText>
+      <View style={[styles.row, styles.glass]}>
+        <AppText
+          variant="secondaryBold"
+          tone="secondary"
+          style={styles.glassText}
+        >
+          {formatGlassTotals(glassTotals)}
+        </AppText>
+        {isPositive(glassTotals.weightKg) && (
+          <AppText variant="secondary" tone="secondary">
+            {formatWeightCases(glassTotals.weightKg)}
+          </AppText>
+        )}
+      </View>
       {rows.map(({ name, amount, isSigned, tone }) => (
         <DetailRow
           key={name}
@@ -57,4 +68,6 @@ export default function OrderTotals({ order }) {
 const styles = StyleSheet.create({
   totals: { paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  glass: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  glassText: { maxWidth: '100%' },
 });

@@ -25,8 +25,13 @@ import ProductStockChip from './ProductStockChip';
 
 /** `qty` in the product's other unit, and its weight. */
 function QtyEquivalents({ product, qty }) {
-  const { formatNumber, formatQtyWithUnit, formatUnit, formatWeight } =
-    useFormat();
+  const {
+    formatNumber,
+    formatQtyWithUnit,
+    formatUnit,
+    formatWeight,
+    formatWeightCases,
+  } = useFormat();
   const { areaM2, weightKg } = calculateGlassTotals([{ product, qty }]);
 
   function formatSheetCount() {
@@ -44,9 +49,14 @@ function QtyEquivalents({ product, qty }) {
       ? formatQtyWithUnit(areaM2, 'm2')
       : hasSize(product) && formatSheetCount();
   return (
-    <AppText variant="secondary" tone="secondary">
-      {joinDetails([otherUnitText, formatWeight(weightKg)])}
-    </AppText>
+    <>
+      <AppText variant="secondary" tone="secondary">
+        {joinDetails([otherUnitText, formatWeight(weightKg)])}
+      </AppText>
+      <AppText variant="secondary" tone="secondary">
+        {formatWeightCases(weightKg)}
+      </AppText>
+    </>
   );
 }
 

@@ -17,8 +17,13 @@ import SyncStatusChip from '../SyncStatusChip';
 
 function WarehouseFigures({ warehouse, totals }) {
   const { t } = useTranslation();
-  const { formatCost, formatNumber, formatQtyWithUnit, formatWeight } =
-    useFormat();
+  const {
+    formatCost,
+    formatNumber,
+    formatQtyWithUnit,
+    formatWeight,
+    formatWeightCaseCount,
+  } = useFormat();
   const hasPendingStock = useSelector(state =>
     selectHasPendingStock(state, warehouse.id),
   );
@@ -42,6 +47,11 @@ function WarehouseFigures({ warehouse, totals }) {
         ]}
       />
       <Divider />
+      <DetailRow
+        label={t('warehouses.weightCases')}
+        value={formatWeightCaseCount(totals.weightKg)}
+      />
+      <Divider />{' '}
       <DetailRow
         label={t('products.fields.stockValue')}
         value={
