@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import ScanScreen from '../../../src/screens/scan/ScanScreen';
 import { selectOnHandQty } from '../../../src/store/selectors/stock';
@@ -10,6 +10,7 @@ import {
   buildWarehouse,
 } from '../../support/factories';
 import { fillField, pressButton } from '../../support/formActions';
+import { holdRequest } from '../../support/queueHelpers';
 import { renderScreen } from '../../support/renderScreen';
 import { scanFrame } from '../../support/scanActions';
 
@@ -127,6 +128,16 @@ test.each(['Cancel', 'Close scanner'])(
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   },
 );
+
+test('disables Cancel while the scan is saving', async () => {
+  const { server } = await scanProductOut();
+  const { release } = holdRequest(server, 'POST /movements');
+
+  await pressButton('Save stock-out');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  await act(async () => release());
+});
 
 test('offers the product form for an unknown code', async () => {
   const { getCurrentRoute } = await scanProductOut({

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import SettingsScreen from '../../../src/screens/settings/SettingsScreen';
 import { buildMember } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
 import { fillField, pressButton } from '../../support/formActions';
+import { holdRequest } from '../../support/queueHelpers';
 import { renderScreen } from '../../support/renderScreen';
 
 async function renderSettings(options) {
@@ -52,7 +53,7 @@ test('hides the company switcher from a member of one company', async () => {
   expect(screen.queryByText('Switch company')).not.toBeOnTheScreen();
 });
 
-test('switches to a company whose invitation arrived after sign-in', async () => {
+function renderWithInvitation() {
   const server = createFakeServer();
   const membership = buildMember({
     id: 'member-2',
@@ -62,13 +63,39 @@ test('switches to a company whose invitation arrived after sign-in', async () =>
   server.respond('POST /auth/memberships', {
     data: { members: [server.member, membership] },
   });
-  const { store } = await renderSettings({ server });
+  return renderSettings({ server });
+}
+
+test('switches to a company whose invitation arrived after sign-in', async () => {
+  const { store } = await renderWithInvitation();
 
   await pressButton('Switch company');
   await pressButton('Bay Mirrors');
 
   expect(store.getState().session.memberId).toBe('member-2');
 });
+
+test.each([
+  ['Switch company', 'Bay Mirrors', 'POST /auth/memberships'],
+  ['Sign out on all devices', 'Sign out', 'POST /auth/revoke-tokens'],
+])(
+  '%s shows progress until the server answers',
+  async (rowName, choiceName, route) => {
+    const { server } = await renderWithInvitation();
+    holdRequest(server, route);
+
+    await pressButton(rowName);
+    await act(async () => {
+      fireEvent.press(
+        screen.getAllByRole('button', { name: choiceName }).at(-1),
+      );
+    });
+
+    expect(
+      screen.getByRole('button', { name: rowName, disabled: true }),
+    ).toBeBusy();
+  },
+);
 
 test('signing out says what happens to queued changes', async () => {
   await renderSettings({

@@ -34,6 +34,7 @@ export default function ScanPanel({
   const cancelButton = onCancel && {
     variant: 'secondary',
     label: t('common.cancel'),
+    disabled: buttons.some(button => button?.isLoading),
     onPress: onCancel,
     ...(buttons.length > 0 && { style: styles.cancelButton }),
   };

@@ -13,7 +13,12 @@ export default function AccountSection({ member }) {
   const confirm = useConfirm();
   const unsyncedCount = useSelector(selectUnsyncedCount);
 
-  const { onPress: confirmSignOut } = useServerAction(async (key, thunk) => {
+  const signOutAction = useServerAction(() => dispatch(signOut()));
+  const signOutAllAction = useServerAction(() =>
+    dispatch(signOutOnAllDevices()),
+  );
+
+  async function confirmSignOut(key, action) {
     const paragraphs = [t(`settings.${key}.message`)];
     if (unsyncedCount > 0) {
       paragraphs.push(
@@ -30,9 +35,9 @@ export default function AccountSection({ member }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(thunk);
+      await action.onPress();
     }
-  });
+  }
 
   return (
     <SettingsSection
@@ -42,14 +47,16 @@ export default function AccountSection({ member }) {
           icon: 'logout',
           tone: 'error',
           title: t('settings.signOut.label'),
-          onPress: () => confirmSignOut('signOut', signOut()),
+          isLoading: signOutAction.isLoading,
+          onPress: () => confirmSignOut('signOut', signOutAction),
         },
         {
           icon: 'cellphone-remove',
           tone: 'error',
           title: t('settings.signOutAll.label'),
           subtitle: t('settings.signOutAll.hint'),
-          onPress: () => confirmSignOut('signOutAll', signOutOnAllDevices()),
+          isLoading: signOutAllAction.isLoading,
+          onPress: () => confirmSignOut('signOutAll', signOutAllAction),
         },
       ]}
     />

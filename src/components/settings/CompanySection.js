@@ -39,12 +39,16 @@ export default function CompanySection({ member }) {
     });
   }
 
-  const { onPress: selectMembership } = useServerAction(async memberId => {
+  const switchAction = useServerAction(memberId =>
+    dispatch(switchCompany(memberId)),
+  );
+
+  async function selectMembership(memberId) {
     const needsConfirmation = memberId !== member.id && unsyncedCount > 0;
     if (!needsConfirmation || (await confirmUnsyncedSwitch())) {
-      await dispatch(switchCompany(memberId));
+      await switchAction.onPress(memberId);
     }
-  });
+  }
 
   const companyRow = { icon: 'storefront-outline', title: member.companyName };
   const editableCompanyRow = {
@@ -63,6 +67,7 @@ export default function CompanySection({ member }) {
           memberships.length > 1 && {
             icon: 'swap-horizontal',
             title: t('settings.switchCompany'),
+            isLoading: switchAction.isLoading,
             onPress: () => setIsChoosingCompany(true),
           },
         ]}
