@@ -1,4 +1,5 @@
 const { createEmail, signInThroughApi } = require('../support/accounts');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 const SIGNED_OUT = { createAccount: () => undefined };
@@ -41,4 +42,18 @@ defineScenarios('auth', {
   },
 
   companySetup: { createAccount: signInThroughApi },
+
+  signInSaving: {
+    ...SIGNED_OUT,
+    run: buildSavingRun('auth.signIn.sendCode', ({ device, t }) =>
+      device.fillField(t('auth.signIn.email'), createEmail('lin')),
+    ),
+  },
+
+  companySetupSaving: {
+    createAccount: signInThroughApi,
+    run: buildSavingRun('auth.setup.submit', ({ device, t }) =>
+      device.fillField(t('auth.setup.companyName'), 'Harbour Glass'),
+    ),
+  },
 });

@@ -1,3 +1,4 @@
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 function openCustomerForm({ device, t }) {
@@ -49,5 +50,16 @@ defineScenarios('contactForm', {
       await device.fillField(t('contactForm.name'), 'Riverside Glazing');
       await device.pressButton(t('common.back'));
     },
+  },
+
+  saving: {
+    role: 'sales',
+    run: buildSavingRun('common.save', async context => {
+      await openCustomerForm(context);
+      await context.device.fillField(
+        context.t('contactForm.name'),
+        'Hillside Glazing',
+      );
+    }),
   },
 });

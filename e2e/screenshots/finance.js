@@ -6,6 +6,7 @@ const {
   selectTab,
 } = require('../support/finance');
 const { createLongContentOwner } = require('../support/longContent');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 const CUSTOMER_NAME = 'Riverside Glazing';
@@ -63,6 +64,10 @@ function buildTabScenario(tab) {
 async function openRecordSheet({ device, t }) {
   await device.openRoute('Finance');
   await device.pressButton(t('finance.recordMoney'));
+}
+
+function openVoidSheet({ device, t }) {
+  return device.pressButton(t('finance.void.action'));
 }
 
 async function enterExpense(context) {
@@ -126,9 +131,7 @@ defineScenarios('finance', {
 
   entry: buildEntryScenario(),
 
-  voidConfirmation: buildEntryScenario(({ device, t }) =>
-    device.pressButton(t('finance.void.action')),
-  ),
+  voidConfirmation: buildEntryScenario(openVoidSheet),
 
   voidEntry: buildEntryScenario(async ({ device, t }) => {
     await device.pressButton(t('finance.void.action'));
@@ -195,4 +198,13 @@ defineScenarios('finance', {
       await device.pressButton(t('finance.record.refund'));
     },
   }),
+
+  receiptSaving: buildReceiptFormScenario(
+    '10000',
+    buildSavingRun('common.save'),
+  ),
+
+  voidSaving: buildEntryScenario(
+    buildSavingRun('finance.void.action', openVoidSheet),
+  ),
 });

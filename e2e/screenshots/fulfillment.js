@@ -6,6 +6,7 @@ const {
   createSale,
   SHEET_NAME,
 } = require('../support/orderSamples');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 function openReceipt({ device, t }) {
@@ -38,4 +39,13 @@ defineScenarios('fulfillment', {
     await device.pressButton(t('fulfillment.returned.submit'));
     await device.getButton(t('fulfillment.refund.accept')).waitFor();
   }),
+
+  receiveSaving: buildOrderScenario(
+    createPurchase,
+    buildSavingRun('fulfillment.fulfilled.submit_purchase', openReceipt),
+  ),
+  returnSaving: buildOrderScenario(
+    createPartlyShippedSale,
+    buildSavingRun('fulfillment.returned.submit', fillReturn),
+  ),
 });

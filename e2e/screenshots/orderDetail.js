@@ -9,6 +9,7 @@ const {
   createSale,
   postReceipt,
 } = require('../support/orderSamples');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 async function createCorrectedSale(account) {
@@ -54,6 +55,15 @@ async function createSaleWithLongContent(account) {
 function buildMenuScenario(createSample, labelKey) {
   return buildOrderScenario(createSample, ({ device, t }) =>
     pressMenuAction(device, t(labelKey)),
+  );
+}
+
+function buildSavingMenuScenario(createSample, labelKey) {
+  return buildOrderScenario(
+    createSample,
+    buildSavingRun(labelKey, ({ device, t }) =>
+      pressMenuAction(device, t(labelKey)),
+    ),
   );
 }
 
@@ -132,4 +142,14 @@ defineScenarios('orderDetail', {
     },
     run: ({ device }) => device.pressButton('Riverside Glazing'),
   },
+
+  confirmSaving: buildOrderScenario(
+    createQuotation,
+    buildSavingRun('common.confirm'),
+  ),
+  cancelSaving: buildSavingMenuScenario(createSale, 'writes.order.cancel'),
+  creditSaving: buildSavingMenuScenario(
+    createSaleWithCredit,
+    'writes.order.allocateCredit',
+  ),
 });

@@ -16,6 +16,7 @@ const {
   createProduct,
   postStockIn,
 } = require('../support/records');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 const CUSTOMER = { kind: 'customer', name: 'Eastside Windows' };
@@ -100,14 +101,7 @@ defineScenarios('orderForm', {
   },
   customerPicker: buildPickerScenario('forms.customer.label'),
   productPicker: buildPickerScenario('orderForm.addProduct'),
-  saving: buildScenario(
-    async context => {
-      await fillSale(context);
-      await context.page.route('**/orders', () => {});
-      await context.device.pressButton(context.t('common.confirm'));
-    },
-    { isLoading: true },
-  ),
+  saving: buildScenario(buildSavingRun('common.confirm', fillSale)),
   invalid: buildScenario(async ({ device, t }) => {
     await addLine(device, CLEAR_FLOAT, '0');
     await device.fillField(t('orderForm.priceOf', CLEAR_FLOAT), '180.505');

@@ -1,4 +1,5 @@
 const { createOwner } = require('../support/accounts');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 const { openProduct } = require('../support/stockedCompany');
 
@@ -44,10 +45,7 @@ defineScenarios('productForm', {
     device.pressButton(t('common.back')),
   ),
 
-  saving: buildFilledScenario(async ({ device, page, t }) => {
-    await page.route('**/products', () => {});
-    await device.pressButton(t('common.save'));
-  }),
+  saving: buildFilledScenario(buildSavingRun('common.save')),
 
   locked: buildFilledScenario(async ({ device, page, t }) => {
     await page.route('**/products', route => route.fulfill({ status: 503 }));

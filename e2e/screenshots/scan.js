@@ -6,6 +6,7 @@ const {
   createProduct,
   postStockIn,
 } = require('../support/records');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 const SKU = 'CL-6-2440';
@@ -123,4 +124,6 @@ defineScenarios('scan', {
     await device.scanCode(SKU);
     await device.pressButton(t('products.actions.stockIn'));
   },
+
+  stockOutSaving: buildSavingRun('scan.out.save', buildScanRun(SKU)),
 });

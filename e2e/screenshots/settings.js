@@ -1,3 +1,4 @@
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 const openSettings = ({ device }) => device.openRoute('Settings');
@@ -28,4 +29,13 @@ defineScenarios('settings', {
       .fill('UTC-3');
   },
   signOut: pressSetting('settings.signOut.label'),
+
+  nameSaving: buildSavingRun('common.save', pressSetting('settings.editName')),
+  signOutAllSaving: {
+    height: 1100,
+    run: buildSavingRun(
+      'settings.signOut.label',
+      pressSetting('settings.signOutAll.label'),
+    ),
+  },
 });

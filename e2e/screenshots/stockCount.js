@@ -1,5 +1,6 @@
 const { createOwner } = require('../support/accounts');
 const { createLongContentOwner, LONG_NAME } = require('../support/longContent');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 const {
   createStockedOwner,
@@ -26,6 +27,11 @@ async function countThreeProducts(context) {
   );
   await stepCount(context, 'increase', 'Clear float 5 mm');
   await device.pressButton(t('common.clearSearch'));
+}
+
+async function reviewCount(context) {
+  await countThreeProducts(context);
+  await context.device.pressButton(context.t('stockCount.openReview'));
 }
 
 async function reviewStaleCount(context) {
@@ -110,10 +116,7 @@ defineScenarios('stockCount', {
     await context.device.setCameraStatus('denied');
   },
 
-  async review(context) {
-    await countThreeProducts(context);
-    await context.device.pressButton(context.t('stockCount.openReview'));
-  },
+  review: reviewCount,
 
   stale: { createAccount: createStockedOwner, run: reviewStaleCount },
 
@@ -133,4 +136,6 @@ defineScenarios('stockCount', {
         .filter({ hasText: t('home.toDo.verbs.recount') })
         .click(),
   },
+
+  reviewSaving: buildSavingRun('stockCount.review.post', reviewCount),
 });

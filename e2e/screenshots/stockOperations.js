@@ -1,5 +1,6 @@
 const { createOwner } = require('../support/accounts');
 const { pressMenuAction } = require('../support/orderActions');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 const {
   openProduct,
@@ -27,6 +28,12 @@ async function reviewTransfer(context, sheetQty) {
   );
 }
 
+async function fillBreakage({ device, t }) {
+  await openStockShortcut(device, 'Breakage');
+  await pickProduct(device, t('forms.product.title'), SHEET_NAME);
+  await device.pressButton(t('glass.breakageReasons.handling'));
+}
+
 async function openConversion({ device, t }, name) {
   await openStockShortcut(device, 'Conversion');
   await pickProduct(device, t('stockOperations.conversion.chooseSheets'), name);
@@ -47,11 +54,7 @@ defineScenarios('stockOperations', {
     run: ({ device }) => openStockShortcut(device, 'Transfer'),
   },
 
-  async breakage({ device, t }) {
-    await openStockShortcut(device, 'Breakage');
-    await pickProduct(device, t('forms.product.title'), SHEET_NAME);
-    await device.pressButton(t('glass.breakageReasons.handling'));
-  },
+  breakage: fillBreakage,
 
   async breakageInvalid({ device, t }) {
     await openStockShortcut(device, 'Breakage');
@@ -67,4 +70,11 @@ defineScenarios('stockOperations', {
     await pressMenuAction(device, t('products.actions.revaluation'));
     await device.fillField(t('stockOperations.revaluation.avgCost'), '135');
   },
+
+  transferSaving: buildSavingRun(
+    'stockOperations.transfer.confirm',
+    reviewTransfer,
+  ),
+
+  breakageSaving: buildSavingRun('stockOperations.breakage.save', fillBreakage),
 });

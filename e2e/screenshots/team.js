@@ -3,6 +3,7 @@ const {
   createEmployee,
   createOwner,
 } = require('../support/accounts');
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
 async function createTeam(stack) {
@@ -32,6 +33,11 @@ async function openMember({ device }) {
   await device.pressButton('Mei Chen');
 }
 
+async function openDeactivation(context) {
+  await openMember(context);
+  await context.device.pressButton(context.t('team.deactivate.label'));
+}
+
 defineScenarios('team', {
   list: { createAccount: createTeam, run: openTeam },
   empty: { createAccount: stack => createOwner(stack), run: openTeam },
@@ -42,11 +48,15 @@ defineScenarios('team', {
     await context.device.pressButton(context.t('team.invite.submit'));
   },
   member: { createAccount: createTeam, run: openMember },
-  deactivation: {
+  deactivation: { createAccount: createTeam, run: openDeactivation },
+  memberSaving: {
     createAccount: createTeam,
-    async run(context) {
-      await openMember(context);
-      await context.device.pressButton(context.t('team.deactivate.label'));
-    },
+    run: buildSavingRun('common.save', openMember),
+  },
+
+  deactivationSaving: {
+    height: 900,
+    createAccount: createTeam,
+    run: buildSavingRun('team.deactivate.label', openDeactivation),
   },
 });

@@ -1,3 +1,4 @@
+const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 const { createStockedOwner } = require('../support/stockedCompany');
 
@@ -40,4 +41,9 @@ defineScenarios('warehouses', {
       await device.pressButton(t('common.save'));
     },
   },
+
+  addSaving: buildSavingRun('common.save', async context => {
+    await openNameSheet(context);
+    await context.device.fillField(context.t('warehouses.name'), 'North yard');
+  }),
 });
