@@ -38,9 +38,9 @@ function describeFulfillment(order, products, t, format) {
   });
 }
 
-function Meter({ label, value, ...barProps }) {
+function Meter({ label, value, style, ...barProps }) {
   return (
-    <View style={styles.meter}>
+    <View style={[styles.meter, style]}>
       <View style={styles.caption}>
         <AppText variant="secondary" tone="secondary">
           {label}
@@ -77,19 +77,18 @@ function PaymentMeter({ order }) {
 /** How much of a posted order is delivered and, for a role with prices, paid. */
 export default function OrderProgress({ order, products }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const meters = describeFulfillment(order, products, t, useFormat());
 
   return (
     <View style={styles.meters}>
-      {describeFulfillment(order, products, t, format).map(
-        ({ unit, ...meterProps }) => (
-          <Meter
-            key={unit}
-            label={t(`orderDetail.${order.kind}.fulfilled`)}
-            {...meterProps}
-          />
-        ),
-      )}
+      {meters.map(({ unit, ...meterProps }) => (
+        <Meter
+          key={unit}
+          label={t(`orderDetail.${order.kind}.fulfilled`)}
+          style={meters.length > 1 && styles.fullWidthMeter}
+          {...meterProps}
+        />
+      ))}
       {order.total !== undefined && <PaymentMeter order={order} />}
     </View>
   );
@@ -104,5 +103,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
   },
   meter: { flexGrow: 1, flexBasis: 140, gap: spacing.xs },
+  fullWidthMeter: { flexBasis: '100%' },
   caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });
