@@ -1,3 +1,6 @@
+const { createOwner } = require('../support/accounts');
+const { createReceipt, openCustomer } = require('../support/finance');
+const { createCustomer } = require('../support/records');
 const { buildSavingRun } = require('../support/saving');
 const { defineScenarios } = require('../support/scenarios');
 
@@ -28,6 +31,27 @@ defineScenarios('contactForm', {
     async run(context) {
       await openCustomerForm(context);
       await context.device.pressButton(context.t('common.save'));
+    },
+  },
+
+  openingBalanceRefused: {
+    height: 900,
+    async createAccount(stack) {
+      const owner = await createOwner(stack);
+      const customer = await createCustomer(owner, {
+        openingBalance: '-500.00',
+      });
+      await createReceipt(owner, customer, {
+        amount: '200.00',
+        type: 'refund',
+      });
+      return owner;
+    },
+    async run({ device, t }) {
+      await openCustomer(device, 'Riverside Glazing');
+      await device.pressButton(t('common.edit'));
+      await device.fillField(t('contactForm.openingBalance'), '0');
+      await device.pressButton(t('common.save'));
     },
   },
 

@@ -140,6 +140,23 @@ defineScenarios('finance', {
     await device.getText(t('finance.void.done')).waitFor();
   }),
 
+  refundedEntry: {
+    ...buildEntryScenario(),
+    async createAccount(stack) {
+      const owner = await createOwner(stack);
+      const { customer } = await createDebtor(owner, []);
+      await createReceipt(owner, customer, {
+        amount: '500.00',
+        isPrepayment: true,
+      });
+      await createReceipt(owner, customer, {
+        amount: '200.00',
+        type: 'refund',
+      });
+      return owner;
+    },
+  },
+
   expenseForm: enterExpense,
 
   async invalidForm(context) {
