@@ -173,6 +173,16 @@ test('masks an expense in its row and its detail', async () => {
   expect(screen.queryAllByText(/25\.00/)).toHaveLength(0);
 });
 
+test('the sheet of an expense shows its amount after its own Show costs', async () => {
+  await maskCosts(await renderFinance());
+  await pressButton('Expense');
+  const [, sheetToggle] = screen.getAllByLabelText('Show costs');
+
+  fireEvent.press(sheetToggle);
+
+  expect(screen.getAllByText('−¥25.00')).toHaveLength(2);
+});
+
 test('masks the opening balances of imported suppliers', async () => {
   const job = buildImportJob({
     type: 'suppliers',

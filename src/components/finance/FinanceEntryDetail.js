@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useScopedCostMask } from '../../hooks/useCostMask';
 import { useFormat } from '../../hooks/useFormat';
 import { usePermissions } from '../../hooks/usePermissions';
 import { selectRefundedAmount } from '../../store/selectors/finance';
@@ -35,6 +36,7 @@ function EntryDetailContent({ entry, onClose }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { canManageCompany } = usePermissions();
+  const { toggleAction } = useScopedCostMask();
   const [isVoiding, setIsVoiding] = useState(false);
 
   const canVoid =
@@ -70,7 +72,12 @@ function EntryDetailContent({ entry, onClose }) {
   return (
     <>
       {onClose ? (
-        <BottomSheet isVisible={!isVoiding} onClose={onClose} {...frameProps}>
+        <BottomSheet
+          isVisible={!isVoiding}
+          headerAction={toggleAction}
+          onClose={onClose}
+          {...frameProps}
+        >
           {content}
         </BottomSheet>
       ) : (
