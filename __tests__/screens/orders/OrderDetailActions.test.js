@@ -185,9 +185,13 @@ test('a shipment with a later return cannot be reversed', async () => {
 
 test('a receipt in the history can be opened to void it', async () => {
   const events = [
-    buildOrderEvent({ type: 'payment', financeEntryId: 'entry-1' }),
+    buildOrderEvent({
+      type: 'payment',
+      financeEntryId: 'entry-1',
+      paidAmount: '400.00',
+    }),
   ];
-  renderDetail(buildOrder({ events }), {
+  renderDetail(buildOrder({ events, paid: '400.00' }), {
     records: { financeEntries: [buildFinanceEntry()] },
   });
 
