@@ -20,7 +20,9 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
     '<rootDir>/__tests__/support/mockNativeModules.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/unmountAfterEach.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/configureTestingLibrary.js',
+  ],
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/__tests__/support/SvgMock.js',
   },

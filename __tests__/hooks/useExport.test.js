@@ -44,14 +44,12 @@ test('shares the file once polling finds it ready', async () => {
 
   await pressButton('Share');
 
-  await waitFor(
-    () =>
-      expect(adapters.share.shareFile).toHaveBeenCalledWith({
-        path: '/cache/Document.pdf',
-        mimeType: 'application/pdf',
-        title: 'Document.pdf',
-      }),
-    { timeout: 10000 },
+  await waitFor(() =>
+    expect(adapters.share.shareFile).toHaveBeenCalledWith({
+      path: '/cache/Document.pdf',
+      mimeType: 'application/pdf',
+      title: 'Document.pdf',
+    }),
   );
 });
 
