@@ -43,9 +43,9 @@ def test_variant_reads_like_the_clean_file(shop, content):
     assert list_row_values(review) == list_row_values(review_file(shop, PRODUCTS_CSV))
 
 
-@pytest.mark.parametrize("name", ["Café", "2440×1830", "Стекло", "Μίχος"])
-def test_bom_selects_utf_8_for_a_name_whose_bytes_are_also_gbk(shop, name):
-    [row] = review_file(shop, f"Name\n{name}".encode("utf-8-sig"), "customers")["previewRows"]
+@pytest.mark.parametrize("name", ["Café", "2440×1830", "Стекло", "Μίχος", "±½°×¥£²"])
+def test_utf_8_whose_bytes_are_also_gbk_reads_as_utf_8(shop, name):
+    [row] = review_file(shop, f"Name\n{name}".encode(), "customers")["previewRows"]
 
     assert row["name"] == name
 

@@ -1,5 +1,6 @@
 import csv
 import io
+import math
 from collections.abc import Iterator
 from functools import partial
 
@@ -17,7 +18,9 @@ DELIMITERS = ",;\t"
 def open_csv_sheets(content: bytes) -> list[Sheet]:
     """Return one reading of content per delimiter. Only the right one has a header."""
     # The default threshold refuses valid text that is rich in symbols, as a price list is.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    # matches is sorted by likelihood, which underrates UTF-8: other text is rarely valid as UTF-8.
+    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     if match is None or "\0" in str(match):
         raise FileError(
             _(
