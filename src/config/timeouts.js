@@ -4,7 +4,7 @@ export const REQUEST_TIMEOUT_MS = 15000;
 export const LONG_REQUEST_TIMEOUT_MS = 120000;
 
 /** The server's time limit for an export, which only a workbook approaches. */
-export const WORKBOOK_JOB_TIMEOUT_MS = 900000;
+export const WORKBOOK_JOB_TIMEOUT_MS = 1800000;
 
 export const SYNC_INTERVAL_MS = 60000;
 

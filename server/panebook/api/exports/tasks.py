@@ -15,8 +15,8 @@ from panebook.exports.services import complete_export, delete_expired_exports
 
 logger = logging.getLogger(__name__)
 
-# The workbook of a company with a million movements takes several minutes.
-TIME_LIMIT_SECONDS = 15 * 60
+# The workbook of a company with a million movements can take half of this.
+TIME_LIMIT_SECONDS = 30 * 60
 
 
 @shared_task(soft_time_limit=TIME_LIMIT_SECONDS)
