@@ -20,10 +20,11 @@ from panebook.products.models import Product
 
 
 def get_candidate_products(member: Member, rows: Sequence[Row]) -> QuerySet[Product]:
-    """Return the products that rows can update or conflict with. Without SKUs, that is all."""
+    """Return at least the products that rows can update or conflict with."""
     products = get_company_records(Product, member)
     sku_keys = [normalize_sku(row.values["sku"]) for row in rows if "sku" in row.values]
-    if not sku_keys:
+    # Filtering by the codes of a long file takes longer than loading a short catalog.
+    if not sku_keys or len(rows) > products.count():
         return products
     barcode_keys = [
         normalize_barcode(row.values["barcode"]) for row in rows if "barcode" in row.values
