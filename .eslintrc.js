@@ -72,6 +72,7 @@ module.exports = {
       files: ['App.js', 'src/**'],
       excludedFiles: ['src/adapters/**'],
       rules: {
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
         'no-restricted-imports': [
           'error',
           {

@@ -51,7 +51,7 @@ function WarehouseFigures({ warehouse, totals }) {
         label={t('warehouses.weightCases')}
         value={formatWeightCaseCount(totals.weightKg)}
       />
-      <Divider />{' '}
+      <Divider />
       <DetailRow
         label={t('products.fields.stockValue')}
         value={
