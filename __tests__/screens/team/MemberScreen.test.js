@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import MemberScreen from '../../../src/screens/team/MemberScreen';
 import { buildMember } from '../../support/factories';
-import { pressButton } from '../../support/formActions';
+import { fillField, pressButton } from '../../support/formActions';
 import { renderScreen } from '../../support/renderScreen';
 
 function renderEmployee(fields) {
@@ -27,6 +27,18 @@ test('saves a new role', async () => {
   expect(server.requests[0]).toMatchObject({
     url: '/members/member-2',
     data: { role: 'purchaser' },
+  });
+});
+
+test('a new name is saved without the role', async () => {
+  const { server } = renderEmployee();
+
+  await fillField('Name', 'Bo Li');
+  await pressButton('Save');
+
+  expect(server.requests[0].data).toEqual({
+    clientId: expect.any(String),
+    name: 'Bo Li',
   });
 });
 

@@ -77,7 +77,7 @@ describe('on a tablet', () => {
     await pressButton('Purchaser', 'radio');
     await pressButton('Save');
 
-    expect(screen.getByText('Changes to Bo saved')).toBeOnTheScreen();
+    expect(screen.getByText('Saved changes to Bo')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('Subject');
   });
 

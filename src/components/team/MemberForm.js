@@ -42,7 +42,11 @@ export default function MemberForm({ ref, memberId, onSaved }) {
     if (isSelf && values.role !== 'owner' && !(await confirmOwnDemotion())) {
       return { isIncomplete: true };
     }
-    await dispatch(updateMember(member.id, values));
+    // An unchanged field would undo what another owner saved meanwhile.
+    const changedEntries = Object.entries(values).filter(
+      ([name, value]) => value !== form.formik.initialValues[name],
+    );
+    await dispatch(updateMember(member.id, Object.fromEntries(changedEntries)));
     showToast({ message: t('team.saved', { name: values.name }) });
   }
 
