@@ -45,6 +45,16 @@ test('it keeps that cursor after the count has synced and the app restarts', asy
   expect(listSentCursors(device)).toEqual([COUNT_CURSOR, COUNT_CURSOR]);
 });
 
+test('it keeps that cursor when it fails and is edited', async () => {
+  const { device } = await setUpQueue([COUNT, buildStockOut()]);
+  device.server.respondOnce('POST /movements', INSUFFICIENT_STOCK);
+  await device.setReachable(true);
+
+  await device.submit(buildStockOut());
+
+  expect(listSentCursors(device)).toEqual([COUNT_CURSOR, COUNT_CURSOR]);
+});
+
 test('a movement entered before a count keeps its cursor when it is retried after it', async () => {
   const { device, entryCursor } = await setUpQueue([buildStockOut(), COUNT]);
   device.server.respondOnce('POST /movements', INSUFFICIENT_STOCK);

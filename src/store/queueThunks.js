@@ -47,6 +47,7 @@ function buildWrite({ type, clientId, payload, form }, state, queueStorage) {
     createdAt: failedWrite?.createdAt ?? new Date().toISOString(),
     status: 'pending',
     isReplacement: Boolean(failedWrite),
+    cursorAdvance: failedWrite?.cursorAdvance,
   };
 }
 
