@@ -156,6 +156,20 @@ test("masks a supplier's opening balance in its form", async () => {
   expect(screen.getByLabelText('Opening balance')).toHaveDisplayValue('');
 });
 
+test("masks the amount in the refusal of a supplier's opening balance", async () => {
+  const contacts = [{ ...RECORDS.contacts[0], openingDiscountAmount: '20.00' }];
+  await renderMasked(
+    ContactFormScreen,
+    { kind: 'supplier', ...SUPPLIER },
+    { records: { contacts } },
+  );
+
+  await fillField('Opening balance', '10');
+  await pressButton('Save');
+
+  expect(screen.getByText(/^•••• of the opening balance/)).toBeOnTheScreen();
+});
+
 test('masks the balance that keeps a supplier from being archived', async () => {
   await renderMasked(ContactDetailScreen, SUPPLIER);
 
@@ -205,6 +219,7 @@ test.each([
   ['createFinanceEntry', { type: 'refund', ...SUPPLIER, amount: '25' }],
   ['voidFinanceEntry', { entryId: 'entry-1' }],
   ['adjustOrderPrice', { orderId: 'order-1', amount: '25' }],
+  ['adjustOrderPrice', { orderId: 'uncached-order', amount: '25' }],
   ['allocateCredit', { orderId: 'order-1', amount: '25' }],
 ])('the queue masks the cost in %s %j', async (type, payload) => {
   await renderMasked(QueueScreen, {}, { writes: [{ type, payload }] });

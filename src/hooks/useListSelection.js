@@ -7,7 +7,8 @@ import { useLayout } from './useLayout';
 /**
  * Selection for a list in a SplitView. `openRecord(id)` fills the detail pane where
  * there is one, and otherwise pushes `routeName` with `{ [paramName]: id }`.
- * `detailId` starts as the first record; `highlightedId` is set only beside a pane.
+ * `detailId` starts as the first record if `isFirstSelected`. `highlightedId` is set only beside a
+ * pane.
  *
  * An action or a sync can move the selected record out of `records`. It stays selected until
  * `filterKey` changes or `selectRecordById(state, id)` no longer finds it, so that a tap never
@@ -19,6 +20,7 @@ export function useListSelection({
   selectRecordById,
   routeName,
   paramName,
+  isFirstSelected = true,
 }) {
   const navigation = useNavigation();
   const { hasDetailPane } = useLayout();
@@ -31,7 +33,8 @@ export function useListSelection({
   const isSelectionKept =
     (isSelectionStored && filterKey === previousFilterKey) ||
     records.some(record => record.id === selectedId);
-  const detailId = isSelectionKept ? selectedId : records[0]?.id;
+  const defaultId = isFirstSelected ? records[0]?.id : undefined;
+  const detailId = isSelectionKept ? selectedId : defaultId;
   if (detailId !== selectedId || filterKey !== previousFilterKey) {
     setSelectedId(detailId);
     setPreviousFilterKey(filterKey);

@@ -206,3 +206,13 @@ test('Hide balances leaves the total of a sale, but not what is owed on it', asy
   expect(row).toHaveTextContent(/¥900.00/);
   expect(row).not.toHaveTextContent(/owed/);
 });
+
+test('with balances hidden, the detail pane opens no sale by itself', async () => {
+  setWindowWidth(TABLET_WIDTH);
+  renderOrders({ role: 'sales' });
+  await pressButton('Hide balances');
+
+  await pressButton('Unpaid', 'tab');
+
+  expect(screen.queryByRole('heading', { name: /^SO-/ })).not.toBeOnTheScreen();
+});

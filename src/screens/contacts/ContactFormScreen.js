@@ -66,7 +66,7 @@ export default function ContactFormScreen() {
   const { t } = useTranslation();
   const { kind, contactId, name } = useRoute().params;
   const { canManageCompany } = usePermissions();
-  const { formatMoney } = useFormat();
+  const { formatMoneyOfKind } = useFormat();
   const contact = useSelector(state => selectContactById(state, contactId));
   const returnResult = useReturnResult();
 
@@ -76,7 +76,7 @@ export default function ContactFormScreen() {
     return (
       refusal &&
       t(`contactForm.refusals.${refusal.code}`, {
-        amount: formatMoney(refusal.amount),
+        amount: formatMoneyOfKind(contact.kind, refusal.amount),
       })
     );
   }

@@ -33,6 +33,8 @@ export default function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { toggleAction } = useCostMask();
   const balanceMask = useBalanceMask();
+  const isSale = kind === 'sale';
+  const isPaymentHidden = isSale && balanceMask.areBalancesMasked;
   const { refresh } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState('all');
@@ -45,6 +47,8 @@ export default function OrdersScreen({ navigation, route }) {
     selectRecordById: selectOrderById,
     routeName: 'OrderDetail',
     paramName: 'orderId',
+    // The detail pane shows what its customer owes.
+    isFirstSelected: !isPaymentHidden,
   });
 
   useParamHandler('status', status => {
@@ -55,7 +59,6 @@ export default function OrdersScreen({ navigation, route }) {
   const hasControls = orders.length > 0 || query !== '' || scope !== 'all';
   const addOrder = () => navigation.navigate('OrderForm', { kind });
 
-  const isSale = kind === 'sale';
   // The detail pane has its own toggle.
   const hasCostToggle = !isSale && hasControls && !highlightedId;
 
@@ -95,7 +98,7 @@ export default function OrdersScreen({ navigation, route }) {
             renderRow={order => (
               <OrderRow
                 order={order}
-                isPaymentHidden={isSale && balanceMask.areBalancesMasked}
+                isPaymentHidden={isPaymentHidden}
                 isSelected={order.id === highlightedId}
                 onPress={openRecord}
               />

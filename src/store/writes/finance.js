@@ -33,11 +33,9 @@ function formatAmount(
   const kind =
     findRecord('contacts', contactId)?.kind ??
     findRecord('orders', orderId)?.kind;
-  return format.formatMoneyOfKind(
-    kind ?? getEntryScopeKind({ type }),
-    amount,
-    options,
-  );
+  // An uncached order can be a purchase.
+  const defaultKind = type ? getEntryScopeKind({ type }) : 'purchase';
+  return format.formatMoneyOfKind(kind ?? defaultKind, amount, options);
 }
 
 function describeEntry(label, entry, context) {
