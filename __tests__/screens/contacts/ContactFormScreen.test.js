@@ -69,7 +69,7 @@ test('does not warn about the edited customer’s own name', async () => {
 test.each([
   [
     { openingBalance: '-300.00', availableCredit: '100.00' },
-    /^This removes ¥200.00 of credit/,
+    /^¥200.00 of this credit/,
   ],
   [
     { openingBalance: '200.00', openingDiscountAmount: '50.00' },

@@ -62,7 +62,7 @@ describe('an order of sheets, cut pieces and m²', () => {
 
   test.each([
     ['en', ['2 of 5 sheets', '0 of 4 pieces', '150 of 200 m²']],
-    ['zh', ['2 / 5 片', '裁切 0 / 4 片', '150 / 200 m²']],
+    ['zh', ['2 / 5 片', '0 / 4 片（裁切）', '150 / 200 m²']],
   ])('names the progress of each unit in %s', (language, expectedTexts) => {
     renderDetail(order, { language });
 

@@ -12,7 +12,7 @@ class OpeningCreditUsedError(PanebookError):
     code = "opening_credit_used"
     field_name = "opening_balance"
     message_template = _(
-        "This removes %(used_amount)s of credit that has already been applied or refunded."
+        "%(used_amount)s of this credit has been applied or refunded, so it cannot be removed."
     )
 
 

@@ -30,7 +30,7 @@ def test_lowering_paid_opening_balance_leaves_credit(shop):
 def test_refunded_opening_credit_cannot_be_removed(shop):
     shop.set_opening_balance("-200.00")
     shop.record_refund("150.00")
-    message = "This removes 150.00 of credit that has already been applied or refunded."
+    message = "150.00 of this credit has been applied or refunded, so it cannot be removed."
 
     with expect_refusal(shop, f"409 opening_credit_used: {message}"):
         shop.set_opening_balance("0.00")

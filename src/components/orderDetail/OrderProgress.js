@@ -31,7 +31,7 @@ function describeFulfillment(order, products, t, format) {
       unit,
       value:
         totals.length > 1 && unit === 'piece'
-          ? t('glass.cutPieces', { pieces: text })
+          ? t('orderDetail.cutProgress', { progress: text })
           : text,
       progress: toDecimal(fulfilledQty).dividedBy(qty).toNumber(),
     };
